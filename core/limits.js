@@ -1,0 +1,14 @@
+// Limits that both the app and the server enforce.
+
+export const MAX_SEARCH_RESULTS = 100;
+export const MAX_EXACT_TOTAL = 1000;
+
+export const MAX_PICKS = 25;
+/** The origin, an entry and an exit per pick, and the destination. */
+export const MAX_WAYPOINTS = 2 * MAX_PICKS + 2;
+export const MIN_ONE_WAY_GAP_M = 200;
+export const MAX_DISTANCE_TO_ROAD_M = 2000;
+
+export const MAX_ROUTE_NAME_LENGTH = 60;
+export const MAX_SEGMENT_ID_LENGTH = 64;
+export const MAX_PLACE_TEXT_LENGTH = 200;
