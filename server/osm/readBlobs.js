@@ -1,0 +1,98 @@
+// The container of an .osm.pbf file: a row of compressed blobs, each after a small header.
+// The format: https://wiki.openstreetmap.org/wiki/PBF_Format
+import { open } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { inflate } from 'node:zlib';
+import { PbfReader } from 'pbf';
+
+/** The format's own limits, which bound the memory that any file can claim. */
+export const MAX_BLOB_HEADER_BYTES = 64 * 1024;
+export const MAX_BLOB_BYTES = 32 * 1024 * 1024;
+
+const BLOBS_INFLATING_AHEAD = 4;
+const OTHER_COMPRESSIONS = { 4: 'LZMA', 5: 'bzip2', 6: 'LZ4', 7: 'Zstandard' };
+const CONVERT = 'Convert it with `osmium cat FILE -o region.osm.pbf`.';
+const WRONG_FORMATS = [
+  [/^(\xef\xbb\xbf)?\s*<(!doctype html|html)/i, 'is a web page. Check the download address.'],
+  [/^(\xef\xbb\xbf)?\s*<(\?xml|osm)/, `is XML, not PBF. ${CONVERT}`],
+  [/^.\x8b/s, 'is a gzip archive. Unpack it first.'],
+  [/^BZh/, `is a bzip2 archive, not PBF. ${CONVERT}`],
+  [/^PK/, 'is a zip archive. Download the .osm.pbf of the region instead.'],
+];
+
+/** A fault in a file whose cause is known. The message completes "The file …". */
+export class FormatFault extends Error {}
+
+const inflateAsync = promisify(inflate);
+
+async function readExactly(file, position, length) {
+  const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(length), 0, length, position);
+  if (bytesRead < length) throw new FormatFault('is truncated. Download it again.');
+  return buffer;
+}
+
+async function checkSignature(file) {
+  const { buffer, bytesRead } = await file.read(Buffer.alloc(64), 0, 64, 0);
+  if (bytesRead === 0) throw new FormatFault('is empty.');
+  const start = buffer.toString('latin1');
+  if (start.startsWith('\0\0') && (start.includes('OSMHeader') || bytesRead < 16)) return;
+  const known = WRONG_FORMATS.find(([signature]) => signature.test(start));
+  throw new FormatFault(known?.[1] ?? 'is not an OpenStreetMap .osm.pbf file.');
+}
+
+function decodeBlobHeader(bytes) {
+  const pbf = new PbfReader(bytes);
+  const header = {};
+  for (let field; (field = pbf.nextField());) {
+    if (field === 1) header.type = pbf.readString();
+    else if (field === 3) header.size = pbf.readVarint();
+  }
+  if (!header.type || !(header.size <= MAX_BLOB_BYTES)) throw new Error('bad block header');
+  return header;
+}
+
+async function unpack(bytes) {
+  const pbf = new PbfReader(bytes);
+  let size = 0;
+  for (let field; (field = pbf.nextField());) {
+    if (field === 1) return pbf.readBytes();
+    if (field === 2) size = pbf.readVarint();
+    if (field === 3) {
+      // One chunk of the stated size saves a trip to the thread pool per 16 KB.
+      const chunkSize = Math.min(size, MAX_BLOB_BYTES) + 64;
+      return inflateAsync(pbf.readBytes(), { chunkSize, maxOutputLength: MAX_BLOB_BYTES });
+    }
+    if (field in OTHER_COMPRESSIONS) {
+      throw new FormatFault(
+        `is compressed with ${OTHER_COMPRESSIONS[field]}, not zlib. ${CONVERT}`,
+      );
+    }
+  }
+  throw new Error('a block has no data');
+}
+
+/** Yields `{type, data, share}` per blob, where `share` is how much of the file has been read. */
+export async function* readBlobs(path) {
+  const file = await open(path);
+  try {
+    const { size } = await file.stat();
+    await checkSignature(file);
+    const ahead = [];
+    for (let position = 0; position < size;) {
+      const headerSize = (await readExactly(file, position, 4)).readUInt32BE();
+      if (headerSize > MAX_BLOB_HEADER_BYTES) throw new Error('bad block header');
+      const header = decodeBlobHeader(await readExactly(file, position + 4, headerSize));
+      position += 4 + headerSize;
+      const packed = await readExactly(file, position, header.size);
+      position += header.size;
+      const share = position / size;
+      const blob = unpack(packed).then((data) => ({ type: header.type, data, share }));
+      blob.catch(() => {}); // Its failure is thrown when its turn comes.
+      ahead.push(blob);
+      if (ahead.length > BLOBS_INFLATING_AHEAD) yield ahead.shift();
+    }
+    yield* ahead;
+  } finally {
+    await file.close();
+  }
+}
