@@ -12,3 +12,13 @@ export const MAX_DISTANCE_TO_ROAD_M = 2000;
 export const MAX_ROUTE_NAME_LENGTH = 60;
 export const MAX_SEGMENT_ID_LENGTH = 64;
 export const MAX_PLACE_TEXT_LENGTH = 200;
+
+export const MAX_SHARED_BYTES = 256 * 1024;
+
+/** The origin, each pick's midpoint and the destination. */
+export const MAX_FORECAST_POINTS = MAX_PICKS + 2;
+export const MAX_FORECAST_DAYS_AHEAD = 14;
+
+export const MIN_FEEDBACK_LENGTH = 10;
+export const MAX_FEEDBACK_LENGTH = 2000;
+export const MAX_FEEDBACK_LOG_LENGTH = 20000;
