@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { midpointOf, toPoint } from './geometry.js';
+import { MAX_FORECAST_POINTS } from './limits.js';
+import { pointSchema } from './schemas.js';
+import { finishOf } from './waypoints.js';
+
+export const RAIN_WARNING_PCT = 60;
+export const WIND_WARNING_KPH = 50;
+const MAX_OFFSET_S = 14 * 24 * 3600;
+
+export const CONDITIONS = [
+  'clear',
+  'partly-cloudy',
+  'cloudy',
+  'fog',
+  'drizzle',
+  'rain',
+  'freezing-rain',
+  'snow',
+  'thunder',
+];
+
+export const forecastRequestSchema = z.object({
+  points: z
+    .array(pointSchema.extend({ offsetS: z.number().min(0).max(MAX_OFFSET_S).default(0) }))
+    .min(1)
+    .max(MAX_FORECAST_POINTS),
+  time: z.iso.datetime({ offset: true }),
+});
+
+export const weatherPointSchema = pointSchema.extend({
+  time: z.string(),
+  tempC: z.number().nullable(),
+  precipPct: z.int().nullable(),
+  windKph: z.number().nullable(),
+  condition: z.enum(CONDITIONS).nullable(),
+});
+
+/** Riding time to a distance along a built route. Passes are slow, so it goes by maneuver. */
+function secondsTo(alongM, { maneuvers }) {
+  const shareRidden = ({ atM, distanceM }) =>
+    distanceM > 0 ? Math.max(0, Math.min(1, (alongM - atM) / distanceM)) : 0;
+  return maneuvers.reduce((sum, maneuver) => sum + maneuver.durationS * shareRidden(maneuver), 0);
+}
+
+/** The origin, each pick's midpoint and the finish. `offsetS` is 0 unless the route is built. */
+export function weatherStopsOf(route) {
+  const isBuilt = route.status === 'built';
+  const stop = (kind, label, { lat, lng }, offsetS) => ({
+    kind,
+    label,
+    lat,
+    lng,
+    offsetS: Math.round(offsetS),
+  });
+  const roadStop = ({ name, geometry }, i) => {
+    const span = isBuilt && route.spans[i];
+    const offsetS = span ? secondsTo((span.startM + span.endM) / 2, route) : 0;
+    return stop('road', name, toPoint(midpointOf(geometry)), offsetS);
+  };
+  const finish = finishOf(route);
+  return [
+    stop('origin', route.origin.label, route.origin, 0),
+    ...route.segments.map(roadStop),
+    stop('destination', finish.label, finish, isBuilt ? route.durationS : 0),
+  ];
+}
+
+/** The body of POST /forecast: every stop at departure, or each when the rider gets there. */
+export const forecastRequestFor = (stops, time, onArrival) => ({
+  points: stops.map(({ lat, lng, offsetS }) => ({ lat, lng, offsetS: onArrival ? offsetS : 0 })),
+  time,
+});
+
+/** What a weather point warns of. An unknown value warns of nothing. */
+export const warningsAt = ({ precipPct, windKph }) => ({
+  rain: precipPct >= RAIN_WARNING_PCT,
+  wind: windKph >= WIND_WARNING_KPH,
+});
