@@ -1,0 +1,92 @@
+// Valhalla's settings. Its own generator is a Python script, which users should not need.
+
+const MAX_TRIP_M = 20_000_000;
+const TILE_CACHE_BYTES = 200_000_000;
+
+/** Valhalla refuses to start without limits for the travel modes and services that go unused. */
+const UNUSED = {
+  max_distance: 0,
+  max_locations: 0,
+  max_matrix_distance: 0,
+  max_matrix_location_pairs: 0,
+};
+
+const serviceLimits = {
+  motorcycle: {
+    max_distance: MAX_TRIP_M,
+    max_locations: 500,
+    max_matrix_distance: MAX_TRIP_M,
+    max_matrix_location_pairs: 3000,
+  },
+  trace: {
+    max_distance: MAX_TRIP_M,
+    max_shape: 500_000,
+    max_gps_accuracy: 100,
+    max_search_radius: 100,
+    max_alternates: 0,
+    max_alternates_shape: 0,
+  },
+  // Without this, `exclude_tolls` and `exclude_highways` are ignored.
+  allow_hard_exclusions: true,
+  max_exclude_locations: 50,
+  max_exclude_polygons_length: 0,
+  max_reachability: 100,
+  max_radius: 200,
+  max_timedep_distance: 0,
+  max_alternates: 2,
+  pedestrian: { ...UNUSED, min_multimodal_walking_distance: 1, max_multimodal_walking_distance: 1 },
+  isochrone: { ...UNUSED, max_contours: 0, max_time_contour: 0, max_distance_contour: 0 },
+  skadi: { max_shape: 0, min_resample: 10 },
+};
+
+/** One config serves both the tile builder and the router. */
+export const valhallaConfig = (tileFolder) => ({
+  logging: { type: '' },
+  mjolnir: {
+    tile_dir: tileFolder,
+    max_cache_size: TILE_CACHE_BYTES,
+    hierarchy: true,
+    shortcuts: true,
+    include_driving: true,
+    include_driveways: false,
+    include_bicycle: false,
+    include_pedestrian: false,
+  },
+  loki: {
+    actions: ['locate', 'route', 'sources_to_targets', 'trace_attributes', 'status', 'tile'],
+    use_connectivity: true,
+    service_defaults: {
+      radius: 0,
+      minimum_reachability: 50,
+      search_cutoff: 35000,
+      node_snap_tolerance: 5,
+      street_side_tolerance: 5,
+      street_side_max_distance: 1000,
+      heading_tolerance: 60,
+      mvt_min_zoom_road_class: [7, 7, 8, 11, 11, 12, 13, 14],
+      mvt_cache_min_zoom: 11,
+    },
+  },
+  thor: { source_to_target_algorithm: 'select_optimal' },
+  odin: {},
+  meili: {
+    mode: 'auto',
+    customizable: [],
+    default: {
+      sigma_z: 4.07,
+      gps_accuracy: 5,
+      beta: 3,
+      max_route_distance_factor: 5,
+      max_route_time_factor: 5,
+      max_search_radius: 100,
+      breakage_distance: 2000,
+      interpolation_distance: 10,
+      search_radius: 50,
+      geometry: false,
+      route: true,
+      turn_penalty_factor: 0,
+    },
+    grid: { size: 500, cache_size: 100240 },
+  },
+  service_limits: serviceLimits,
+});
