@@ -1,0 +1,33 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { UserError } from './errors.js';
+import { assertSupportedPlatform } from './platform.js';
+import { readSettings } from './settings.js';
+
+/** Loads a command only when it runs, so that help is instant and native code waits for the platform check. */
+const run =
+  (file, name) =>
+  async (...args) => {
+    assertSupportedPlatform();
+    const settings = readSettings();
+    const command = await import(file);
+    await command[name](settings, ...args);
+  };
+
+const program = new Command('twisty').description(
+  'Find curvy roads and build a route that is sure to ride them.',
+);
+
+program
+  .command('serve')
+  .description('serve the API and the web app')
+  .action(run('./commands/serve.js', 'serveCommand'));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A system call's message already names the cause and the path: a full disk, a read-only folder.
+  if (!(error instanceof UserError) && !error.syscall) throw error;
+  console.error(`twisty: ${error.message.replace(/\s*\n\s*/g, ' ')}`);
+  process.exit(1);
+}

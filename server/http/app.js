@@ -1,0 +1,14 @@
+import { createShell } from './shell.js';
+import { statusEndpoints } from './statusEndpoints.js';
+import { serveWebApp } from './webApp.js';
+
+export function addEndpoints(app, services) {
+  statusEndpoints(app, services);
+}
+
+export async function buildApp(services, options) {
+  const app = await createShell(services.settings, options);
+  addEndpoints(app, services);
+  await serveWebApp(app, services.settings);
+  return app;
+}

@@ -1,0 +1,24 @@
+import { openDatabase } from './db/index.js';
+import { importPaths } from './import/dataFolder.js';
+import { currentTileSet, listRegions } from './import/regions.js';
+
+/** Everything that the endpoints call. `close()` closes each service that has a `close`. */
+export async function createServices(settings) {
+  const db = await openDatabase(settings);
+  const services = { settings, db };
+  services.regions = {
+    list: () => listRegions(db),
+    /** Null before the first import. An import beside a running server changes it. */
+    async tileFolder() {
+      const name = await currentTileSet(db);
+      return name && importPaths(settings.dataFolder).tileSet(name);
+    },
+  };
+
+  return {
+    ...services,
+    async close() {
+      for (const service of Object.values(services).reverse()) await service.close?.();
+    },
+  };
+}
