@@ -1,0 +1,80 @@
+import { constants, copyFile, mkdtemp, rm } from 'node:fs/promises';
+import { OBJECTS_PER_BLOCK } from './encodeBlocks.js';
+import { isSorted, mergeRuns, splitIntoRuns } from './sortedRuns.js';
+import { restoreClippedRefs } from './restoreClippedRefs.js';
+import { KINDS, writeBatches } from './writeExtract.js';
+
+/** The nodes that one copy of a way has and its winning copy lacks, each with an empty set. */
+async function findDisputedNodes(runs) {
+  const disputed = new Map();
+  for await (const groups of mergeRuns(runs, 'ways')) {
+    for (const copies of groups.filter(({ length }) => length > 1)) {
+      const kept = new Set(copies.at(-1).object.refs);
+      for (const ref of copies.flatMap(({ object }) => object.refs)) {
+        if (!kept.has(ref)) disputed.set(ref, new Set());
+      }
+    }
+  }
+  return disputed;
+}
+
+async function* mergedBatches(runs, sourcesOfDisputed) {
+  const resolve = {
+    nodes(copies) {
+      const sources = sourcesOfDisputed.get(copies[0].object.id);
+      if (sources) for (const { source } of copies) sources.add(source);
+      return copies.at(-1).object;
+    },
+    ways(copies) {
+      const winner = copies.pop();
+      const isOutside = (ref) => sourcesOfDisputed.get(ref)?.has(winner.source) === false;
+      winner.object.refs = copies.reduceRight(
+        (refs, { object }) => restoreClippedRefs(refs, object.refs, isOutside),
+        winner.object.refs,
+      );
+      return winner.object;
+    },
+    relations: (copies) => copies.at(-1).object,
+  };
+
+  for (const kind of KINDS) {
+    let objects = [];
+    for await (const groups of mergeRuns(runs, kind)) {
+      for (const copies of groups) {
+        if (objects.push(resolve[kind](copies)) < OBJECTS_PER_BLOCK) continue;
+        yield { kind, objects };
+        objects = [];
+      }
+    }
+    yield { kind, objects };
+  }
+}
+
+/**
+ * Writes the extracts as one file, sorted by kind and id, with each object once. Where they
+ * overlap, the later path wins, but a way that it clipped at its border is made whole again.
+ * Memory does not grow with the files: an unsorted one is sorted on disk, in runs of `runSize`.
+ */
+export async function mergeExtracts(paths, outputPath, { runSize } = {}) {
+  const sorted = [];
+  for (const path of paths) sorted.push(await isSorted(path));
+  if (paths.length === 1 && sorted[0]) {
+    return copyFile(paths[0], outputPath, constants.COPYFILE_FICLONE);
+  }
+
+  // Beside the output, since the system's temporary folder is often small, or held in memory.
+  const folder = await mkdtemp(`${outputPath}.sorting-`);
+  try {
+    const runs = [];
+    for (const [source, path] of paths.entries()) {
+      const parts = sorted[source]
+        ? [path]
+        : await splitIntoRuns(path, `${folder}/${source}`, runSize);
+      runs.push(...parts.map((part) => ({ source, path: part })));
+    }
+    const disputed = paths.length > 1 ? await findDisputedNodes(runs) : new Map();
+    await writeBatches(outputPath, mergedBatches(runs, disputed));
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
