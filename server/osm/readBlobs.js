@@ -2,7 +2,7 @@
 // The format: https://wiki.openstreetmap.org/wiki/PBF_Format
 import { open } from 'node:fs/promises';
 import { promisify } from 'node:util';
-import { inflate } from 'node:zlib';
+import { constants, inflate } from 'node:zlib';
 import { PbfReader } from 'pbf';
 
 /** The format's own limits, which bound the memory that any file can claim. */
@@ -59,7 +59,7 @@ async function unpack(bytes) {
     if (field === 2) size = pbf.readVarint();
     if (field === 3) {
       // One chunk of the stated size saves a trip to the thread pool per 16 KB.
-      const chunkSize = Math.min(size, MAX_BLOB_BYTES) + 64;
+      const chunkSize = Math.min(size, MAX_BLOB_BYTES) + constants.Z_DEFAULT_CHUNK;
       return inflateAsync(pbf.readBytes(), { chunkSize, maxOutputLength: MAX_BLOB_BYTES });
     }
     if (field in OTHER_COMPRESSIONS) {
