@@ -23,6 +23,13 @@ program
   .description('serve the API and the web app')
   .action(run('./commands/serve.js', 'serveCommand'));
 
+program
+  .command('feedback')
+  .description("print riders' feedback, oldest first")
+  .option('--after <number>', 'only the entries after this one')
+  .option('--no-logs', 'leave out attached logs')
+  .action(run('./commands/feedback.js', 'feedbackCommand'));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,4 +1,5 @@
 import { openDatabase } from './db/index.js';
+import { createFeedbackInbox } from './feedback/inbox.js';
 import { importPaths } from './import/dataFolder.js';
 import { currentTileSet, listRegions } from './import/regions.js';
 
@@ -14,6 +15,7 @@ export async function createServices(settings) {
       return name && importPaths(settings.dataFolder).tileSet(name);
     },
   };
+  services.feedback = createFeedbackInbox(db);
 
   return {
     ...services,

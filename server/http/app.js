@@ -1,9 +1,11 @@
+import { feedbackEndpoints } from '../feedback/endpoints.js';
 import { createShell } from './shell.js';
 import { statusEndpoints } from './statusEndpoints.js';
 import { serveWebApp } from './webApp.js';
 
 export function addEndpoints(app, services) {
   statusEndpoints(app, services);
+  feedbackEndpoints(app, services);
 }
 
 export async function buildApp(services, options) {

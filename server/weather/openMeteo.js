@@ -67,7 +67,7 @@ export async function askOpenMeteo(baseUrl, points, { timeoutMs = TIMEOUT_MS } =
     signal: AbortSignal.timeout(timeoutMs),
   });
   const body = await response.text();
-  if (!response.ok) throw new Error(`Open-Meteo answered ${response.status}`);
+  if (!response.ok) throw Object.assign(new Error('No forecast'), { status: response.status });
   // One location comes as an object, and several as an array.
   const locations = z
     .array(z.object({ hourly: hourlySchema }))
