@@ -1,0 +1,36 @@
+// What a rider is shown of a session, and what is kept of it.
+import { isLeftBehind, isOpen } from './picks.js';
+
+function secondsLeft({ maneuvers, secondsLeft: seconds }, index, alongM) {
+  const previous = maneuvers[index - 1];
+  const toGoM = maneuvers[index].atM - alongM;
+  if (!previous || toGoM <= 0) return seconds[index];
+  return seconds[index] + previous.durationS * Math.min(1, toGoM / previous.distanceM);
+}
+
+export function summarise({ route, course, track, picks, currentManeuver, failure }) {
+  const { alongM } = track;
+  const segmentWhere = (test) => route.segments[picks.findIndex(test)] ?? null;
+  const maneuver = course.maneuvers[currentManeuver];
+  const road = segmentWhere(({ startM, endM }) => alongM >= startM && alongM < endM);
+  return {
+    maneuver,
+    maneuverInM: Math.max(0, maneuver.atM - alongM),
+    street: road?.name || course.maneuvers[Math.max(0, currentManeuver - 1)].street,
+    remainingM: course.lengthM - alongM,
+    remainingS: secondsLeft(course, currentManeuver, alongM),
+    visitedCount: picks.filter(({ status }) => status === 'visited').length,
+    missedRoad: segmentWhere((pick) => isLeftBehind(pick, alongM)),
+    /** The road that Skip would drop: the one that the router cannot reach, or else the next. */
+    roadToSkip: segmentWhere(({ id }) => id === failure?.segmentId) ?? segmentWhere(isOpen),
+  };
+}
+
+export const rideLogOf = ({ routeId, startedAt, endedAt, riddenM, rerouteCount }, id) => ({
+  id,
+  routeId,
+  startedAt: new Date(startedAt).toISOString(),
+  endedAt: new Date(endedAt).toISOString(),
+  distanceM: Math.round(riddenM),
+  rerouteCount,
+});

@@ -1,0 +1,95 @@
+// Routes drawn on squared paper: a spot is [east, north] in metres.
+import { applyBuild, buildRequestFor, createDraft } from '../draft.js';
+import {
+  lineLengthM,
+  measureLine,
+  moveBy,
+  projectOnLine,
+  sliceLine,
+  toCoordinate,
+  toPoint,
+} from '../geometry.js';
+import { decodeLine, encodeLine } from '../polyline.js';
+
+const PLANNED_MPS = 15;
+
+export const spot = ([east, north], corner = [8, 46]) => moveBy(moveBy(corner, 90, east), 0, north);
+
+/** A router's reply. `turns` is {index in the line: type}, and `picks` is {id: [first, last index]}. */
+function replyFor(coordinates, { turns = {}, picks = {} }) {
+  const polyline = encodeLine(coordinates);
+  const line = decodeLine(polyline);
+  const marks = measureLine(line);
+  const stops = [[0, 'depart'], ...Object.entries(turns), [line.length - 1, 'arrive']];
+  const maneuvers = stops.map(([at, type], index) => {
+    const distanceM = marks[stops[index + 1]?.[0] ?? at] - marks[at];
+    return {
+      index,
+      type,
+      instruction: `${type} ${index}.`,
+      street: `Street ${index}`,
+      location: toPoint(line[at]),
+      atM: marks[at],
+      distanceM,
+      durationS: distanceM / PLANNED_MPS,
+    };
+  });
+  return {
+    polyline,
+    maneuvers,
+    distanceM: marks.at(-1),
+    durationS: marks.at(-1) / PLANNED_MPS,
+    notices: [],
+    segments: Object.entries(picks).map(([id, [first, last]]) => ({
+      id,
+      startM: marks[first],
+      endM: marks[last],
+    })),
+  };
+}
+
+/** A built route along spots. It is a round trip if it ends where it starts. */
+export function madeUpRoute(spots, { turns, picks, corner, ...changes }) {
+  const line = spots.map((at) => spot(at, corner));
+  const placeAt = (at) => ({ ...toPoint(at), label: 'Somewhere', placeId: null });
+  const isLoop = String(spots[0]) === String(spots.at(-1));
+  const segments = Object.entries(picks).map(([id, [first, last]]) => {
+    const geometry = line.slice(first, last + 1);
+    return { id, name: `Road ${id}`, geometry, lengthM: lineLengthM(geometry), score: 30 };
+  });
+  const draft = {
+    ...createDraft({ id: 'route-1', now: '2027-05-01T08:00:00.000Z' }),
+    tripType: isLoop ? 'roundtrip' : 'oneway',
+    origin: placeAt(line[0]),
+    destination: isLoop ? null : placeAt(line.at(-1)),
+    segments,
+    segmentIds: Object.keys(picks),
+    ...changes,
+  };
+  return applyBuild(draft, buildRequestFor(draft), replyFor(line, { turns, picks }));
+}
+
+/** Answers a re-route by going across country to each road, and then along it. */
+export function crossCountryReply(route, { waypoints }) {
+  const line = [toCoordinate(waypoints[0])];
+  const picks = {};
+  const turns = {};
+  for (let i = 1; i < waypoints.length - 1; i += 2) {
+    const { id, geometry } = route.segments.find(({ id }) => id === waypoints[i].segmentId);
+    const [entryM, exitM] = [i, i + 1].map(
+      (end) => projectOnLine(toCoordinate(waypoints[end]), geometry).alongM,
+    );
+    const road = sliceLine(geometry, Math.min(entryM, exitM), Math.max(entryM, exitM));
+    turns[line.length] = 'continue';
+    picks[id] = [line.length, line.length + road.length - 1];
+    line.push(...(entryM > exitM ? road.reverse() : road));
+  }
+  return replyFor([...line, toCoordinate(waypoints.at(-1))], { turns, picks });
+}
+
+/** Switchbacks that climb north from a spot, on legs that lie `gapM` apart. */
+export const hairpins = ([east, north], { legs, legM, gapM }) =>
+  Array.from({ length: legs }, (_, leg) => {
+    const ends = [east, east + legM].map((x) => [x, north + leg * gapM]);
+    return leg % 2 ? ends.reverse() : ends;
+  }).flat();

@@ -1,0 +1,92 @@
+// Plays a simulated rider against the engine, and judges the engine by where the rider really was.
+import { IDLE, isUnderWay, step } from '../guidance/session.js';
+import { createRider } from '../guidance/simulator.js';
+
+const REPLY_S = 2;
+const PATIENCE_S = 60;
+/** The arrival distance, plus three standard deviations of 15 m and a second of riding. */
+const EARLY_M = 100;
+const AHEAD_M = 30;
+/** A maneuver reached sooner than this after a dropout or a new line could not be warned of. */
+const NOTICE_S = 4;
+
+/** Maneuvers that the rider passed unwarned, or that left the screen before the rider got there. */
+function judgeManeuvers(watch, session, truth, effects) {
+  if (watch.course !== session.course) {
+    Object.assign(watch, { course: session.course, next: 1, spoken: new Set(), heardS: 0 });
+  }
+  for (const { type, maneuver } of effects) {
+    if (type !== 'maneuver') continue;
+    if (watch.spoken.has(maneuver.index)) watch.repeated.push(maneuver);
+    watch.spoken.add(maneuver.index);
+  }
+  if (truth.alongM === null) return;
+  const { maneuvers } = session.course;
+  for (; maneuvers[watch.next]?.atM <= truth.alongM; watch.next++) {
+    if (watch.heardS < NOTICE_S) continue;
+    watch.passed++;
+    if (!watch.spoken.has(watch.next)) watch.skipped.add(maneuvers[watch.next]);
+  }
+  const dismissed = maneuvers[session.currentManeuver - 1];
+  if (dismissed?.index > 0 && dismissed.atM > truth.alongM + AHEAD_M) watch.skipped.add(dismissed);
+}
+
+/**
+ * `reroute(request)` gives a reply or null. `detourAt(session, truth)` may give a wrong turn to
+ * take: a line, or true for the simulator's own. Other options are the simulator's.
+ */
+export async function replayRide(route, { reroute, detourAt, ...options }) {
+  let { session } = step(IDLE, { type: 'start', route, online: true, now: 0 });
+  const rider = createRider(session.course.line, options);
+  const watch = { skipped: new Set(), repeated: [], passed: 0 };
+  const result = { falseReroutes: 0, wrongTurns: 0, fixes: 0, trail: [] };
+  let asked = null;
+
+  const send = (event) => {
+    const truth = rider.truth();
+    const { course } = session;
+    const next = step(session, { ...event, now: truth.ts });
+    session = next.session;
+    if (session.course !== course) rider.follow(session.course.line);
+    for (const effect of next.effects.filter(({ type }) => type === 'reroute')) {
+      asked = { ...effect, dueTs: truth.ts + REPLY_S * 1000 };
+      if (truth.alongM !== null) result.falseReroutes++;
+    }
+    judgeManeuvers(watch, session, rider.truth(), next.effects);
+  };
+
+  for (let waitedS = 0; isUnderWay(session) && waitedS < 2 * PATIENCE_S;) {
+    const fix = rider.ride();
+    const truth = rider.truth();
+    result.trail.push(truth.coordinate);
+    watch.heardS = fix ? watch.heardS + 1 : 0;
+    if (fix) result.fixes++;
+    send(fix ? { type: 'fix', fix } : { type: 'tick' });
+    waitedS = truth.isAtEnd ? waitedS + Number(Boolean(fix)) : 0;
+
+    if (asked?.dueTs <= truth.ts) {
+      const { id, request } = asked;
+      asked = null;
+      const reply = await reroute(request);
+      send(reply ? { type: 'rerouted', id, reply } : { type: 'rerouteFailed', id });
+    }
+    const mayStray = session.state === 'guiding' && rider.truth().alongM !== null;
+    const detour = mayStray && (await detourAt?.(session, rider.truth()));
+    if (detour) {
+      rider.takeWrongTurn(detour === true ? undefined : detour);
+      result.wrongTurns++;
+    }
+  }
+
+  const { alongM } = rider.truth();
+  const arrived = session.state === 'arrived';
+  return {
+    ...result,
+    session,
+    arrived,
+    arrivedEarly: arrived && alongM !== null && session.course.lengthM - alongM > EARLY_M,
+    maneuversPassed: watch.passed,
+    skipped: [...watch.skipped],
+    repeated: watch.repeated,
+  };
+}
