@@ -2,6 +2,7 @@
 
 export const MAX_SEARCH_RESULTS = 100;
 export const MAX_EXACT_TOTAL = 1000;
+export const MAX_IDS_PER_LOOKUP = 100;
 
 export const MAX_PICKS = 25;
 /** The origin, an entry and an exit per pick, and the destination. */

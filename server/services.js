@@ -1,3 +1,4 @@
+import { createCatalogue } from './catalogue/catalogue.js';
 import { openDatabase } from './db/index.js';
 import { createFeedbackInbox } from './feedback/inbox.js';
 import { importPaths } from './import/dataFolder.js';
@@ -7,6 +8,7 @@ import { currentTileSet, listRegions } from './import/regions.js';
 export async function createServices(settings) {
   const db = await openDatabase(settings);
   const services = { settings, db };
+  services.catalogue = createCatalogue(db);
   services.regions = {
     list: () => listRegions(db),
     /** Null before the first import. An import beside a running server changes it. */

@@ -1,3 +1,4 @@
+import { catalogueEndpoints } from '../catalogue/endpoints.js';
 import { feedbackEndpoints } from '../feedback/endpoints.js';
 import { createShell } from './shell.js';
 import { statusEndpoints } from './statusEndpoints.js';
@@ -5,6 +6,7 @@ import { serveWebApp } from './webApp.js';
 
 export function addEndpoints(app, services) {
   statusEndpoints(app, services);
+  catalogueEndpoints(app, services);
   feedbackEndpoints(app, services);
 }
 

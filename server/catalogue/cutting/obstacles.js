@@ -1,0 +1,39 @@
+// Places where a ride is interrupted, so that no segment runs through them.
+import { cutAt, junctionsIn, without } from './stretch.js';
+
+const BARRIER_CLEARANCE_M = 20;
+const JUNCTION_CORNER_DEG = 60;
+const TOWN_JUNCTIONS = 5;
+const TOWN_SPAN_M = 400;
+
+/**
+ * Ends short of each barrier that could be shut. The router then judges each side by itself, so a
+ * gate near the top loses only what lies behind it.
+ */
+export const stopAtBarriers = (road, stretch) =>
+  without(
+    stretch,
+    road.barriers
+      .filter(({ blocks }) => blocks)
+      .map(({ atM }) => ({ fromM: atM - BARRIER_CLEARANCE_M, toM: atM + BARRIER_CLEARANCE_M })),
+  );
+
+/** A turn at a junction is no curve. Cutting there keeps it out of the score. */
+export const cutAtJunctionCorners = (road, stretch) =>
+  cutAt(
+    stretch,
+    junctionsIn(road, stretch)
+      .filter(({ turnDeg }) => Math.abs(turnDeg) >= JUNCTION_CORNER_DEG)
+      .map(({ atM }) => atM),
+  );
+
+/** Leaves out town centres, known by their side streets in close succession. */
+export function skipTowns({ junctions }, stretch) {
+  const runs = junctions
+    .slice(TOWN_JUNCTIONS - 1)
+    .map((last, i) => ({ fromM: junctions[i].atM, toM: last.atM }));
+  return without(
+    stretch,
+    runs.filter(({ fromM, toM }) => toM - fromM <= TOWN_SPAN_M),
+  );
+}
