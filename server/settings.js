@@ -44,6 +44,7 @@ const environmentSchema = z.object({
       (url) => ['{z}', '{x}', '{y}'].every((part) => url.includes(part)),
       'must hold {z}, {x} and {y}',
     )
+    .refine((url) => !URL.parse(url)?.host.includes('{'), 'must name one host, with no {s}')
     .optional(),
 });
 

@@ -1,14 +1,22 @@
 import { UserError } from '../errors.js';
 import { buildApp } from '../http/app.js';
+import { listRegions } from '../import/regions.js';
 import { createServices } from '../services.js';
 
 const DRAIN_LIMIT_MS = 25_000;
+const IDLE_SWEEP_MS = 100;
 
-function explainListenError(error, { host, port }) {
-  if (error.code === 'EADDRINUSE') {
-    return new UserError(`Port ${port} is in use. Stop what uses it, or set PORT to another.`);
+async function listen(app, { host, port }) {
+  await app.ready();
+  try {
+    return await app.listen({ host, port });
+  } catch ({ code }) {
+    throw new UserError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop what uses it, or set PORT to another.`
+        : `Cannot listen on ${host}:${port} (${code}). Check HOST and PORT.`,
+    );
   }
-  return new UserError(`Cannot listen on ${host}:${port} (${error.code}). Check HOST and PORT.`);
 }
 
 const stopSignal = () =>
@@ -17,21 +25,34 @@ const stopSignal = () =>
     process.on('SIGINT', resolve);
   });
 
-export async function serveCommand(settings) {
+/** Takes no new connections, and answers the requests under way. */
+async function drain(app) {
+  // A kept-alive connection would hold the server open long after its last reply.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS);
+  const limit = setTimeout(() => app.server.closeAllConnections(), DRAIN_LIMIT_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(limit);
+}
+
+/** Serves until told to stop. `prepare(db)` runs first, on the same open database. */
+export async function serve(settings, prepare) {
   const services = await createServices(settings);
   try {
+    await prepare(services.db);
     const app = await buildApp(services);
-    await app.ready();
+    const address = await listen(app, settings);
     const stopped = stopSignal();
-    const address = await app
-      .listen({ host: settings.host, port: settings.port })
-      .catch((error) => Promise.reject(explainListenError(error, settings)));
     console.log(`Twisty is at ${address}`);
-
     await stopped;
-    setTimeout(() => app.server.closeAllConnections(), DRAIN_LIMIT_MS).unref();
-    await app.close();
+    await drain(app);
   } finally {
     await services.close();
   }
 }
+
+export const serveCommand = (settings) =>
+  serve(settings, async (db) => {
+    if ((await listRegions(db)).length > 0) return;
+    console.log('There is no map data yet. Load some with `twisty import EXTRACT`.');
+  });

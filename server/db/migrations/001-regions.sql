@@ -9,7 +9,7 @@ CREATE TABLE regions (
   position integer NOT NULL,
   name text NOT NULL,
   source text NOT NULL,
-  bbox double precision[] NOT NULL,
+  bbox double precision[], -- Round its segments; null if it has none.
   segment_count integer NOT NULL,
   sample boolean NOT NULL
 );
