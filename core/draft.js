@@ -49,6 +49,22 @@ export function addSegments(route, segments, position = route.segments.length) {
 export const removeSegments = (route, ids) =>
   editRoute(route, picksOf(route.segments.filter(({ id }) => !ids.includes(id))));
 
+/**
+ * Adds a road's parts, given in order along it, as one run: where its first picked part stood,
+ * and from whichever end of the road the ride reaches first. Returns null past the limit.
+ */
+export function addRoad(route, parts) {
+  const ids = parts.map(({ id }) => id);
+  const pickedAt = route.segmentIds.findIndex((id) => ids.includes(id));
+  const position = pickedAt < 0 ? route.segments.length : pickedAt;
+  const previous = route.segments[position - 1]?.centroid ?? route.origin;
+  const awayM = ({ centroid }) => distanceM(toCoordinate(previous), toCoordinate(centroid));
+  const isBackwards =
+    previous && !parts.some(({ oneWay }) => oneWay) && awayM(parts.at(-1)) < awayM(parts[0]);
+  const run = isBackwards ? [...parts].reverse() : parts;
+  return addSegments(removeSegments(route, ids), run, position);
+}
+
 /** The rider's own order replaces the optimiser's, or the next build would undo the move. */
 export function moveSegment(route, from, to) {
   if (from === to || !route.segments[from] || !route.segments[to]) return route;

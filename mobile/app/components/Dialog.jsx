@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { palette, radii, sizes, spacing, tones } from '../constants/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { TextField } from './TextField';
+
+/** Answers with the field's text ('' if there is no field), or with null when dismissed. */
+export function Dialog(props) {
+  const { title, message, field, confirmLabel, cancelLabel, tone = 'info', icon, onAnswer } = props;
+  const { t } = useTranslation();
+  const [text, setText] = useState(field?.initial ?? '');
+  const [hasTried, setHasTried] = useState(false);
+  const problem = field?.validate?.(text);
+
+  const dismiss = () => onAnswer(null);
+  const accept = () => (problem ? setHasTried(true) : onAnswer(text));
+
+  return (
+    <Modal transparent statusBarTranslucent animationType="fade" onRequestClose={dismiss}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
+          <View style={styles.card}>
+            <View style={[styles.badge, { backgroundColor: tones[tone].ground }]}>
+              <Icon name={icon ?? tones[tone].icon} size={36} color={tones[tone].color} />
+            </View>
+            <AppText role="heading" variant="title" centred>
+              {title}
+            </AppText>
+            {message ? (
+              <AppText color="muted" centred>
+                {message}
+              </AppText>
+            ) : null}
+            {field && (
+              <TextField
+                autoFocus
+                selectTextOnFocus
+                returnKeyType="done"
+                label={field.label}
+                value={text}
+                error={hasTried && problem}
+                onChangeText={setText}
+                onSubmitEditing={accept}
+              />
+            )}
+            <View style={styles.buttons}>
+              {cancelLabel !== null && (
+                <Button
+                  kind="plain"
+                  label={cancelLabel ?? t('common.cancel')}
+                  onPress={dismiss}
+                  style={styles.button}
+                />
+              )}
+              <Button
+                label={confirmLabel ?? t('common.ok')}
+                onPress={accept}
+                style={styles.button}
+              />
+            </View>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  card: {
+    width: '100%',
+    maxWidth: sizes.panel,
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderRadius: 30,
+    backgroundColor: palette.white,
+  },
+  badge: { alignSelf: 'center', padding: spacing.lg, borderRadius: radii.pill },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: spacing.sm },
+  button: { flexGrow: 1, minWidth: 110, maxWidth: '100%' },
+});

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/theme';
+import { AppText } from './AppText';
+
+/** A row of `figures`, each `{ label, value }`. */
+export function Figures({ figures, faded }) {
+  return (
+    <View style={styles.row}>
+      {figures.map(({ label, value }) => (
+        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.figure}>
+          <AppText variant="heading" color={faded ? 'muted' : 'text'}>
+            {value}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  figure: { flexGrow: 1 },
+});

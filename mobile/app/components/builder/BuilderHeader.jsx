@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MAX_PICKS } from '../../../../core/limits.js';
+import { palette, radii, spacing } from '../../constants/theme';
+import { AppText } from '../AppText';
+import { RouteFigures } from '../RouteFigures';
+
+const STATUS_GROUNDS = { draft: palette.fill, built: palette.successTint, stale: palette.tint };
+
+/** The route's name and state and, once it has been built, its figures. */
+export function BuilderHeader({ route }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.title}>
+        <AppText role="heading" variant="heading" numberOfLines={1} style={styles.name}>
+          {route.name || t('builder.title')}
+        </AppText>
+        <AppText variant="label" color="muted">
+          {t('builder.roads', { count: route.segments.length, max: MAX_PICKS })}
+        </AppText>
+        <AppText
+          role="status"
+          testID="route-status"
+          variant="label"
+          style={[styles.status, { backgroundColor: STATUS_GROUNDS[route.status] }]}
+        >
+          {t(`builder.status.${route.status}`)}
+        </AppText>
+      </View>
+      {route.status !== 'draft' && <RouteFigures route={route} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
+  status: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: radii.md, overflow: 'hidden' },
+});

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { distanceM, toCoordinate } from '../../../../core/geometry.js';
+import { palette, radii, shadows, sizes, spacing } from '../../constants/theme';
+import { usePosition } from '../../context/PositionContext';
+import { isUnnamed } from '../../utils/places';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { RoundButton } from '../RoundButton';
+import { Touchable } from '../Touchable';
+
+const STILL_HERE_M = 50;
+
+function End({ field, caption, place }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { position } = usePosition();
+  // The stored label is the coordinates: "Current location" would mislead later, or a friend.
+  const isHere =
+    place &&
+    position &&
+    isUnnamed(place) &&
+    distanceM(toCoordinate(place), toCoordinate(position)) < STILL_HERE_M;
+  const name = isHere ? t('places.current') : (place?.label ?? t(`places.title.${field}`));
+
+  return (
+    <Touchable
+      aria-label={`${caption}: ${name}`}
+      onPress={() => navigation.navigate('PlacePicker', { field })}
+      style={styles.end}
+    >
+      <Icon
+        name={field === 'origin' ? 'location' : 'flag'}
+        color={field === 'origin' ? palette.orange : palette.text}
+      />
+      <View style={styles.fill}>
+        <AppText variant="tiny" color="muted">
+          {caption}
+        </AppText>
+        <AppText variant="strong" color={place ? 'text' : 'orangeText'} numberOfLines={1}>
+          {name}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+/** From and To. A round trip has no To. */
+export function EndsCard({ route: { tripType, origin, destination }, onSwap }) {
+  const { t } = useTranslation();
+  const isOneWay = tripType === 'oneway';
+  return (
+    <View style={styles.card}>
+      <View style={styles.fill}>
+        <End
+          field="origin"
+          caption={t(isOneWay ? 'builder.origin' : 'builder.originAndBack')}
+          place={origin}
+        />
+        {isOneWay && <View style={styles.rule} />}
+        {isOneWay && (
+          <End field="destination" caption={t('builder.destination')} place={destination} />
+        )}
+      </View>
+      {isOneWay && (
+        <RoundButton
+          kind="filled"
+          icon="swap-vertical"
+          label={t('builder.swap')}
+          onPress={onSwap}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: palette.orange,
+    backgroundColor: palette.white,
+    ...shadows.card,
+  },
+  end: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  rule: { height: 1, marginLeft: 32, backgroundColor: palette.line },
+  fill: { flex: 1 },
+});

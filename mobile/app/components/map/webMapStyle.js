@@ -1,0 +1,97 @@
+import { baseMapColors as colors, palette } from '../../constants/theme';
+
+export const STROKE_LAYERS = ['found', 'route', 'marked'];
+export const BASE_ROAD_LAYERS = ['road-edges', 'roads'];
+
+const ROUND = { 'line-cap': 'round', 'line-join': 'round' };
+const byClass = (motorway, major, minor, local) => [
+  'match',
+  ['get', 'class'],
+  'motorway',
+  motorway,
+  'major',
+  major,
+  'minor',
+  minor,
+  local,
+];
+
+const roadWidth = (extra) => [
+  'interpolate',
+  ['exponential', 1.5],
+  ['zoom'],
+  ...[6, ['+', extra / 2, byClass(0.8, 0.5, 0.2, 0)]],
+  ...[11, ['+', extra, byClass(2.2, 2, 1.2, 0.3)]],
+  ...[17, ['+', extra, byClass(16, 14, 11, 8)]],
+];
+
+const roadLayer = (id, color, extra) => ({
+  id,
+  type: 'line',
+  source: 'base',
+  'source-layer': 'roads',
+  layout: { ...ROUND, 'line-sort-key': byClass(3, 2, 1, 0) },
+  paint: { 'line-color': color, 'line-width': roadWidth(extra) },
+});
+
+const strokeLayer = (id) => ({
+  id,
+  type: 'line',
+  source: id,
+  layout: { ...ROUND, 'line-sort-key': ['get', 'z'] },
+  paint: {
+    'line-color': ['get', 'color'],
+    // From far away, full-width lines would run together.
+    'line-width': [
+      'interpolate',
+      ['linear'],
+      ['zoom'],
+      8,
+      ['*', 0.55, ['get', 'width']],
+      12,
+      ['get', 'width'],
+    ],
+  },
+});
+
+// With no glyph server named, MapLibre draws labels in the page's own font.
+const placeLabels = {
+  id: 'places',
+  type: 'symbol',
+  source: 'base',
+  'source-layer': 'places',
+  layout: {
+    'text-field': ['get', 'name'],
+    'text-font': ['Poppins_500Medium'],
+    'text-size': ['match', ['get', 'kind'], 'city', 14, 'town', 12, 11],
+    'text-max-width': 8,
+    'text-padding': 14,
+    'symbol-sort-key': ['get', 'rank'],
+  },
+  paint: {
+    'text-color': ['match', ['get', 'kind'], 'pass', colors.passLabel, colors.label],
+    'text-halo-color': palette.white,
+    'text-halo-width': 1.5,
+  },
+};
+
+/** The web map: this server's road tiles, then the app's strokes, then town names. */
+export const webMapStyle = (serverUrl) => ({
+  version: 8,
+  sources: {
+    base: { type: 'vector', tiles: [`${serverUrl}/tiles/{z}/{x}/{y}.mvt`], maxzoom: 14 },
+    ...Object.fromEntries(
+      STROKE_LAYERS.map((id) => [
+        id,
+        { type: 'geojson', data: { type: 'FeatureCollection', features: [] }, promoteId: 'key' },
+      ]),
+    ),
+  },
+  layers: [
+    { id: 'land', type: 'background', paint: { 'background-color': colors.land } },
+    roadLayer('road-edges', colors.roadEdge, 1.4),
+    roadLayer('roads', byClass(colors.motorway, colors.majorRoad, colors.road, colors.road), 0),
+    ...STROKE_LAYERS.map(strokeLayer),
+    placeLabels,
+  ],
+});

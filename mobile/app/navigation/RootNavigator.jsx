@@ -1,0 +1,31 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { palette } from '../constants/theme';
+import { BuilderScreen } from '../screens/BuilderScreen';
+import { PlacePickerScreen } from '../screens/PlacePickerScreen';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: palette.orange, background: palette.page },
+};
+
+export function RootNavigator({ onReady }) {
+  const { t } = useTranslation();
+  return (
+    <NavigationContainer
+      theme={THEME}
+      onReady={onReady}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Builder" component={BuilderScreen} />
+        <Stack.Screen name="PlacePicker" component={PlacePickerScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

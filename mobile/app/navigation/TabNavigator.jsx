@@ -1,0 +1,47 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { palette, typography } from '../constants/theme';
+import { ExploreScreen } from '../screens/ExploreScreen';
+
+const Tabs = createBottomTabNavigator();
+
+const TABS = [{ name: 'Explore', label: 'tabs.explore', icon: 'map', component: ExploreScreen }];
+
+const ICON_ROW_HEIGHT = 42;
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: palette.orangeText,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelStyle: typography.tiny,
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: ICON_ROW_HEIGHT + typography.tiny.lineHeight + bottom },
+      }}
+    >
+      {TABS.map(({ name, label, icon, component }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(label),
+            tabBarIcon: ({ focused, color }) => (
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                size={23}
+                color={focused ? palette.orange : color}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}
