@@ -3,6 +3,7 @@ import { openDatabase } from './db/index.js';
 import { createFeedbackInbox } from './feedback/inbox.js';
 import { importPaths } from './import/dataFolder.js';
 import { currentTileSet, listRegions } from './import/regions.js';
+import { createRouter } from './routing/router.js';
 
 /** Everything that the endpoints call. `close()` closes each service that has a `close`. */
 export async function createServices(settings) {
@@ -17,6 +18,11 @@ export async function createServices(settings) {
       return name && importPaths(settings.dataFolder).tileSet(name);
     },
   };
+  services.router = createRouter({
+    catalogue: services.catalogue,
+    tileFolder: services.regions.tileFolder,
+    valhallaUrl: settings.valhallaUrl,
+  });
   services.feedback = createFeedbackInbox(db);
 
   return {

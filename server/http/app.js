@@ -1,5 +1,6 @@
 import { catalogueEndpoints } from '../catalogue/endpoints.js';
 import { feedbackEndpoints } from '../feedback/endpoints.js';
+import { routingEndpoints } from '../routing/endpoints.js';
 import { createShell } from './shell.js';
 import { statusEndpoints } from './statusEndpoints.js';
 import { serveWebApp } from './webApp.js';
@@ -7,6 +8,7 @@ import { serveWebApp } from './webApp.js';
 export function addEndpoints(app, services) {
   statusEndpoints(app, services);
   catalogueEndpoints(app, services);
+  routingEndpoints(app, services);
   feedbackEndpoints(app, services);
 }
 

@@ -1,11 +1,11 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, readdir, rm } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { UserError } from '../errors.js';
 import { valhallaConfig } from './valhallaConfig.js';
-import { valhallaPrograms } from './valhallaPackage.js';
+import { valhallaProgram } from './valhallaPackage.js';
 
 /** Lines of the tile builder's log, and roughly how much of its work is done at each. */
 const MILESTONES = [
@@ -22,7 +22,7 @@ const MILESTONES = [
 ];
 
 async function runProgram(name, config, extractPath, onLine = () => {}) {
-  const args = [join(valhallaPrograms(), name), '-i', JSON.stringify(config), resolve(extractPath)];
+  const args = [valhallaProgram(name), '-i', JSON.stringify(config), resolve(extractPath)];
   const child = fork(new URL('./tether.js', import.meta.url), args, { execArgv: [], silent: true });
   const complaints = [];
   createInterface(child.stdout).on('line', onLine);

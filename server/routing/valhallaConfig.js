@@ -2,6 +2,8 @@
 
 const MAX_TRIP_M = 20_000_000;
 const TILE_CACHE_BYTES = 200_000_000;
+/** How many junctions the router will count to tell whether a road is cut off. */
+export const MAX_REACH = 1000;
 
 /** Valhalla refuses to start without limits for the travel modes and services that go unused. */
 const UNUSED = {
@@ -30,7 +32,7 @@ const serviceLimits = {
   allow_hard_exclusions: true,
   max_exclude_locations: 50,
   max_exclude_polygons_length: 0,
-  max_reachability: 100,
+  max_reachability: MAX_REACH,
   max_radius: 200,
   max_timedep_distance: 0,
   max_alternates: 2,

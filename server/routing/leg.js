@@ -1,0 +1,51 @@
+// A leg is one answer from the router: a line, the time that it takes and its steps.
+import { coordinateAt, distanceM, headingDeg, measureLine } from '../../core/geometry.js';
+import { decodeLine } from '../../core/polyline.js';
+import { EngineRefusal } from './engine.js';
+
+export const VALHALLA_PRECISION = 6;
+const ON_ROAD_M = 30;
+const HEADING_SPAN_M = 10;
+const REVERSAL_SPAN_M = 3;
+
+/** A location that is known to lie on a road, so that the router must not look for a better one. */
+export const pinAt = ([lon, lat], { heading, type } = {}) => ({
+  lat,
+  lon,
+  type,
+  ...(heading !== undefined && { heading: Math.round(heading) % 360, heading_tolerance: 80 }),
+  node_snap_tolerance: 0,
+  minimum_reachability: 0,
+  search_cutoff: ON_ROAD_M,
+});
+
+/** Turns the router's "there is no answer" into null, and lets any other failure through. */
+export function orNull(error) {
+  if (error instanceof EngineRefusal) return null;
+  throw error;
+}
+
+/** The leg through some locations, or null where there is none. */
+export async function requestLeg(engine, request) {
+  const reply = await engine.route(request).catch(orNull);
+  if (!reply) return null;
+  const [{ shape, summary, maneuvers }] = reply.trip.legs;
+  const line = decodeLine(shape, VALHALLA_PRECISION);
+  const marks = measureLine(line);
+  return { shape, line, marks, lengthM: marks.at(-1), durationS: summary.time, steps: maneuvers };
+}
+
+/** The direction of travel at a distance along a measured line. */
+export const headingAt = ({ line, marks }, alongM, spanM = HEADING_SPAN_M) =>
+  headingDeg(coordinateAt(line, alongM - spanM, marks), coordinateAt(line, alongM + spanM, marks));
+
+export const startHeading = (leg) => headingAt(leg, 0, REVERSAL_SPAN_M);
+export const endHeading = (leg) => headingAt(leg, leg.lengthM, REVERSAL_SPAN_M);
+
+/** Whether a line goes back the way it came at a distance along it. A hairpin does not. */
+export function reversesAt({ line, marks }, alongM) {
+  const spanM = Math.min(REVERSAL_SPAN_M, alongM, marks.at(-1) - alongM);
+  if (spanM < 1) return false;
+  const before = coordinateAt(line, alongM - spanM, marks);
+  return distanceM(before, coordinateAt(line, alongM + spanM, marks)) < spanM / 8;
+}

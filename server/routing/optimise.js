@@ -1,0 +1,116 @@
+// Optimise order: estimates choose which orders to plan, and planned tours decide.
+import { coordinateAt, distanceM } from '../../core/geometry.js';
+import { ridesBackwards } from '../../core/waypoints.js';
+import { allOrders, annealOrder, costOf } from './orders.js';
+import { INSET_M } from './rideRoad.js';
+import { travelTimes } from './travelTimes.js';
+
+const MAX_EXACT_PICKS = 7;
+const MAX_PLANNED_ORDERS = 400;
+/** A planned leg is taken to need at least this share of its estimate. */
+const OPTIMISM = 0.9;
+const TOP_SPEED_MPS = 35;
+/** What two places count for when the matrix finds no way between them: a toll bridge, say. */
+const UNKNOWN_WAY_S = 3600;
+
+/** A pick as its segment's geometry runs, and the other way. One that cannot turn is the same twice. */
+function bothWays(pick) {
+  if (!pick.reversible) return [pick, pick];
+  const turned = { ...pick, line: pick.line.toReversed(), backwards: !pick.backwards };
+  return pick.backwards ? [turned, pick] : [pick, turned];
+}
+
+/**
+ * The table of `orders.js`, where state `2 * pick` rides a pick forwards and the next backwards.
+ * `estimate` gives the cost of a link from its seconds by road (or null) and its straight metres.
+ */
+async function loadTables(engine, ways, { start: startPoint, origin, finish, options }) {
+  const size = ways.length / 2;
+  const start = ways.length;
+  const places = [];
+  const placeOf = (coordinate) => {
+    const known = places.findIndex((place) => distanceM(place, coordinate) < 3 * INSET_M);
+    return known >= 0 ? known : places.push(coordinate) - 1;
+  };
+  const exits = ways.map(({ line }) => placeOf(coordinateAt(line.slice(-20).reverse(), INSET_M)));
+  const entries = ways.map(({ line }) => placeOf(coordinateAt(line.slice(0, 20), INSET_M)));
+  exits.push(placeOf(origin.coordinate));
+  entries.push(placeOf(finish.coordinate));
+  const seconds = await travelTimes(engine, places, options);
+
+  const next = [...ways.map(({ line }) => line.at(-1)), startPoint].map((previous) =>
+    Array.from({ length: size + 1 }, (_, pick) => {
+      const way = ways[2 * pick];
+      return 2 * pick + (way?.reversible && ridesBackwards(way.segment, previous) ? 1 : 0);
+    }),
+  );
+  return (estimate) => {
+    const cost = next.map((states, state) =>
+      Float64Array.from(states, (to) => {
+        const [a, b] = [exits[state], entries[to]];
+        return estimate(seconds[a][b], distanceM(places[a], places[b]) / TOP_SPEED_MPS);
+      }),
+    );
+    return { size, start, next, cost };
+  };
+}
+
+/** The states that an order passes through, from the origin to the finish. */
+function statesOf({ size, start, next }, order) {
+  const states = [start];
+  for (const pick of [...order, size]) states.push(next[states.at(-1)][pick]);
+  return states;
+}
+
+/**
+ * The quickest tour of some picks. Orders are planned most promising first, each replacing
+ * estimates with real times, until no other could be quicker. Up to seven picks every order takes
+ * part; beyond that, the annealer's choice and the rider's own.
+ */
+export async function optimiseTour(engine, planTour, picks, trip) {
+  // Sorted, so that the answer does not depend on the order in which the roads were picked.
+  const sorted = picks.toSorted((a, b) => a.segment.id.localeCompare(b.segment.id, 'en'));
+  const ways = sorted.flatMap(bothWays);
+  const tableWith = await loadTables(engine, ways, trip);
+  const floors = tableWith((roadS, straightS) => (roadS === null ? straightS : roadS * OPTIMISM));
+  const ownOrder = picks.map((pick) => sorted.indexOf(pick));
+  const ridingS = new Float64Array(ways.length);
+
+  let best = null;
+  async function plan(order) {
+    const states = statesOf(floors, order);
+    const tour = await planTour(states.slice(1, -1).map((state) => ways[state]));
+    if (tour.failed) return;
+    if (!best || tour.durationS < best.durationS) best = tour;
+    [...order, floors.size].forEach((pick, i) => {
+      floors.cost[states[i]][pick] = tour.links[i].durationS;
+    });
+    tour.rides.forEach(({ durationS }, i) => {
+      ridingS[states[i + 1]] = durationS;
+      ridingS[states[i + 1] ^ 1] ||= durationS * OPTIMISM;
+    });
+  }
+  const floorS = (order) =>
+    statesOf(floors, order)
+      .slice(1, -1)
+      .reduce((sum, state) => sum + ridingS[state], costOf(floors, order));
+
+  const likely = tableWith((roadS, straightS) => roadS ?? 2 * straightS + UNKNOWN_WAY_S);
+  let open = picks.length <= MAX_EXACT_PICKS ? allOrders(picks.length) : [annealOrder(likely)];
+  for (let planned = 0; open.length > 0 && planned < MAX_PLANNED_ORDERS; planned++) {
+    const floorsS = open.map(floorS);
+    const first = floorsS.indexOf(Math.min(...floorsS));
+    if (floorsS[first] >= best?.durationS) break;
+    await plan(open[first]);
+    if (!best) break;
+    open = open.filter((_, i) => i !== first && floorsS[i] < best.durationS);
+  }
+
+  // The rider's own order is planned as it was sent. If nothing works, it also names the cause.
+  const followsRule = statesOf(floors, ownOrder).every(
+    (state, i) => !picks[i - 1] || ways[state] === picks[i - 1],
+  );
+  if (best && followsRule && floorS(ownOrder) >= best.durationS) return best;
+  const own = await planTour(picks);
+  return best && (own.failed || best.durationS <= own.durationS) ? best : own;
+}

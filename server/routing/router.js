@@ -1,0 +1,89 @@
+// Queues route builds and runs them in processes of their own. There, a long build cannot hold up
+// the server's event loop or thread pool, and a hang or a crash in native code costs one request.
+import { availableParallelism } from 'node:os';
+import { fileURLToPath } from 'node:url';
+import PQueue from 'p-queue';
+import workerpool from 'workerpool';
+import { MAX_BUILD_S, MAX_WAITING_BUILDS } from '../../core/limits.js';
+import { ApiError } from '../errors.js';
+
+const WORKER = fileURLToPath(new URL('./buildWorker.js', import.meta.url));
+
+/** `tileFolder()` names the current tiles, which an import can change while the server runs. */
+export function createRouter({
+  catalogue,
+  tileFolder,
+  valhallaUrl,
+  workers = Math.min(8, Math.max(2, Math.floor(availableParallelism() / 2))),
+  maxWaiting = MAX_WAITING_BUILDS,
+  timeoutMs = MAX_BUILD_S * 1000,
+}) {
+  const queue = new PQueue({ concurrency: workers });
+  let current = null;
+
+  /** Valhalla never lets go of tiles that it has opened, so new tiles get new processes. */
+  function poolFor(folder) {
+    if (current && current.folder === folder) return current.pool;
+    current?.pool.terminate();
+    const options = { workerType: 'process', maxWorkers: workers, forkOpts: { execArgv: [] } };
+    current = { folder, pool: workerpool.pool(WORKER, options) };
+    return current.pool;
+  }
+
+  const currentFolder = async () => (valhallaUrl ? null : tileFolder());
+
+  async function run(request, segments, signal) {
+    const folder = await currentFolder();
+    if (!folder && !valhallaUrl) {
+      throw new ApiError(422, 'no_route', 'This server has no map data yet.');
+    }
+    signal.throwIfAborted();
+    const task = poolFor(folder).exec('build', [
+      { tileFolder: folder, valhallaUrl },
+      request,
+      segments,
+    ]);
+    signal.addEventListener('abort', () => task.cancel());
+    const result = await task;
+    // An import may have removed the tiles under this build.
+    const isOutdated = result.refusal && folder !== (await currentFolder());
+    return isOutdated ? run(request, segments, signal) : result;
+  }
+
+  async function enqueue(request, segments) {
+    if (queue.size >= maxWaiting) {
+      throw new ApiError(503, 'busy', 'Too many routes are being built. Try again shortly.');
+    }
+    const deadline = new AbortController();
+    const { signal } = deadline;
+    const timer = setTimeout(() => {
+      deadline.abort(new ApiError(503, 'timeout', 'Building this route took too long.'));
+    }, timeoutMs);
+    // A rider who is on the move goes before those who are planning.
+    const priority = request.waypoints[0].heading === undefined ? 0 : 1;
+    try {
+      return await queue.add(() => run(request, segments, signal), { signal, priority });
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return {
+    /** The reply to a valid POST /route. Throws an ApiError where there is no route. */
+    async route(request) {
+      const ids = request.waypoints.flatMap(({ segmentId }) => segmentId ?? []);
+      const { segments, missing } = await catalogue.byIds(ids);
+      if (missing.length > 0) {
+        throw new ApiError(422, 'unknown_segment', 'This server does not know one of the roads.', {
+          segmentId: missing[0],
+        });
+      }
+      const { route, refusal, unavailable } = await enqueue(request, segments);
+      if (refusal) throw new ApiError(422, refusal.code, refusal.message, refusal.details);
+      if (!unavailable) return route;
+      console.error(`The Valhalla server at VALHALLA_URL did not answer: ${unavailable}`);
+      throw new ApiError(503, 'unavailable', 'The router is unavailable. Try again shortly.');
+    },
+    close: () => current?.pool.terminate(true),
+  };
+}
