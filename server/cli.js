@@ -19,6 +19,22 @@ const program = new Command('twisty').description(
 );
 
 program
+  .command('import')
+  .description('add OpenStreetMap extracts to the map data')
+  .argument('[extracts...]', 'paths or URLs of .osm.pbf files')
+  .option('--replace', 'drop the regions of earlier imports')
+  .option('--sample', 'import the made-up sample region instead')
+  .action(run('./commands/import.js', 'importCommand'));
+
+program
+  .command('start')
+  .description(
+    'import the extracts that are new, or the sample region if there is no data, and serve',
+  )
+  .argument('[extracts...]', 'paths or URLs of .osm.pbf files')
+  .action(run('./commands/start.js', 'startCommand'));
+
+program
   .command('serve')
   .description('serve the API and the web app')
   .action(run('./commands/serve.js', 'serveCommand'));

@@ -1,4 +1,5 @@
 // Runs the real `twisty` command.
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
@@ -24,7 +25,7 @@ const CLEAN_SETTINGS = {
 const children = new Set();
 process.prependListener('exit', () => children.forEach((child) => child.kill('SIGKILL')));
 
-/** Starts a command. `output()` is all that it has printed; `ended` gives `{ code, output }`. */
+/** Starts a command. `output()` is all that it has printed; `ended` gives `{ code, output, errors }`. */
 export function spawnTwisty(args, env, command = [process.execPath, CLI]) {
   if (!env.TWISTY_DATA) throw new Error('A test must set TWISTY_DATA.');
   const child = spawn(command[0], [...command.slice(1), ...args], {
@@ -35,7 +36,9 @@ export function spawnTwisty(args, env, command = [process.execPath, CLI]) {
   let output = '';
   const streams = [child.stdout, child.stderr];
   streams.forEach((stream) => stream.setEncoding('utf8').on('data', (text) => (output += text)));
-  const ended = once(child, 'close').then(([code]) => ({ code, output }));
+  let errors = '';
+  child.stderr.on('data', (text) => (errors += text));
+  const ended = once(child, 'close').then(([code]) => ({ code, output, errors }));
   return {
     pid: child.pid,
     ended,
@@ -55,12 +58,22 @@ export function spawnTwisty(args, env, command = [process.execPath, CLI]) {
   };
 }
 
-/** Runs a command to its end: `{ code, output }`. */
+/** Runs a command to its end. */
 export const runTwisty = (args, env, command) => spawnTwisty(args, env, command).ended;
+
+/** Asserts that a command failed with a single line that matches, whatever progress came before. */
+export function assertOneLine({ code, output, errors }, pattern) {
+  assert.equal(code, 1, output);
+  assert.match(errors, /^twisty: .+\n$/);
+  assert.match(errors, pattern);
+}
 
 /** Imports extracts, or the sample region if there are none, and throws if that fails. */
 export async function importInto(env, extracts = []) {
-  const { code, output } = await runTwisty(['import', ...extracts], env);
+  const { code, output } = await runTwisty(
+    ['import', ...(extracts.length ? extracts : ['--sample'])],
+    env,
+  );
   if (code !== 0) throw new Error(`The import failed:\n${output}`);
 }
 

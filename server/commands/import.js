@@ -1,0 +1,17 @@
+import { openDatabase } from '../db/index.js';
+import { UserError } from '../errors.js';
+import { importExtracts, importSample } from '../import/index.js';
+import { createProgress } from '../import/progress.js';
+
+export async function importCommand(settings, sources, { sample, replace }) {
+  if (Boolean(sample) === sources.length > 0) {
+    throw new UserError('Name .osm.pbf files or URLs to import, or use --sample alone.');
+  }
+  const db = await openDatabase(settings);
+  try {
+    const context = { db, settings, progress: createProgress() };
+    await (sample ? importSample(context) : importExtracts(sources, context, { replace }));
+  } finally {
+    await db.close();
+  }
+}

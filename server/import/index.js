@@ -1,0 +1,43 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { UserError } from '../errors.js';
+import { fetchExtracts, gatherRegions } from './gatherRegions.js';
+import { withImportSession } from './importSession.js';
+import { rebuild } from './rebuild.js';
+
+const SAMPLE_NAME = 'Sample region';
+
+/** Rebuilds the map from the extracts and the `kept` regions, unless that is what it holds already. */
+async function update(extracts, kept, session) {
+  const { regions, paths, tileSet, progress } = session;
+  const wanted = new Set([...kept, ...extracts].map(({ id }) => id));
+  const isCurrent =
+    wanted.size === regions.length &&
+    regions.every(({ id }) => wanted.has(id) && existsSync(paths.extract(id))) &&
+    existsSync(paths.tileSet(tileSet));
+  if (isCurrent)
+    return progress.note(`Already imported: ${extracts.map(({ name }) => name).join(', ')}.`);
+  await rebuild(await gatherRegions(kept, extracts, session), session);
+}
+
+/**
+ * Adds extracts (paths or URLs) to the earlier ones, or with `replace` puts them in their place.
+ * The sample region always gives way. `context` is `{ db, settings, progress }`.
+ */
+export const importExtracts = (sources, context, { replace = false } = {}) =>
+  withImportSession(context, async (session) => {
+    const kept = replace ? [] : session.regions.filter(({ sample }) => !sample);
+    await update(await fetchExtracts(sources, session), kept, session);
+  });
+
+export const importSample = (context) =>
+  withImportSession(context, async (session) => {
+    if (session.regions.some(({ sample }) => !sample)) {
+      throw new UserError('The sample region is made up, and cannot be mixed with real map data.');
+    }
+    const file = path.join(session.paths.scratch, 'sample.osm.pbf');
+    const { writeSampleExtract } = await import('../sample/index.js');
+    await writeSampleExtract(file);
+    const [extract] = await fetchExtracts([file], session);
+    await update([{ ...extract, name: SAMPLE_NAME, source: 'sample', sample: true }], [], session);
+  });

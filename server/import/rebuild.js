@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+import { boundsOf } from '../../core/bounds.js';
+import { findSegments } from '../catalogue/findSegments.js';
+import { saveSegments } from '../catalogue/store.js';
+import { UserError } from '../errors.js';
+import { mergeExtracts } from '../osm/mergeExtracts.js';
+import { buildTiles } from '../routing/buildTiles.js';
+import { currentTileSet, saveRegions } from './regions.js';
+
+function withSegmentTotals(region, segments) {
+  const own = segments.filter(({ geometry }) => region.footprint.covers(geometry[0]));
+  const corners = own.flatMap(({ geometry }) => {
+    const [west, south, east, north] = boundsOf(geometry);
+    return [
+      [west, south],
+      [east, north],
+    ];
+  });
+  return { ...region, segmentCount: own.length, bbox: own.length ? boundsOf(corners) : null };
+}
+
+/**
+ * Makes the catalogue, places and routing tiles of all the regions as one map, so that roads cross
+ * their borders. Nothing that a server reads changes until the one commit at the end.
+ */
+export async function rebuild(regions, { db, paths, progress, tileSet: previousTileSet }) {
+  const { step, note } = progress;
+  const map = path.join(paths.scratch, 'merged.osm.pbf');
+  const tileSet = randomUUID();
+  const tileFolder = paths.tileSet(tileSet);
+  const sample = regions.some((region) => region.sample);
+
+  const files = regions.map(({ id }) => paths.extract(id));
+  await step('Merging the map', () => mergeExtracts(files, map));
+  await step('Building routing tiles', (options) => buildTiles(map, tileFolder, options));
+  const segments = await step('Finding twisty roads', (options) => findSegments(map, options));
+  const totals = regions.map((region) => withSegmentTotals(region, segments));
+
+  await step('Saving', (options) =>
+    db.transaction(async (tx) => {
+      // The file lock does not reach an import from another machine.
+      await tx.query(`SELECT pg_advisory_xact_lock(hashtext('twisty import'))`);
+      if ((await currentTileSet(tx)) !== previousTileSet) {
+        throw new UserError('Another import changed the database meanwhile. Run this one again.');
+      }
+      await saveSegments(tx, segments, { ...options, sample });
+      await saveRegions(tx, totals, tileSet);
+    }),
+  );
+  // The embedded database has no background worker to do this.
+  await db.query('VACUUM ANALYZE');
+
+  for (const { name, segmentCount } of totals) {
+    note(`${name}: ${segmentCount.toLocaleString('en')} twisty segments.`);
+  }
+}

@@ -1,0 +1,61 @@
+// A source is what the operator names: the path or the URL of an extract.
+import { createHash } from 'node:crypto';
+import { createReadStream, createWriteStream } from 'node:fs';
+import path from 'node:path';
+import { unescape } from 'node:querystring';
+import { pipeline } from 'node:stream/promises';
+import { UserError } from '../errors.js';
+
+const FILE_FAULTS = { ENOENT: 'does not exist', EISDIR: 'is a folder, not a file' };
+
+export const isUrl = (source) => /^https?:\/\//i.test(source) && URL.canParse(source);
+
+/** The source for a message: a URL's query or user may be a secret. */
+export function describeSource(source) {
+  if (!isUrl(source)) return source;
+  const { origin, pathname } = new URL(source);
+  return origin + pathname;
+}
+
+/** "north-carolina-latest (1).osm.pbf" is "North Carolina". */
+export function regionNameOf(source) {
+  const file = path.basename(isUrl(source) ? unescape(describeSource(source)) : source);
+  const words = file
+    .replace(/(\.osm)?( ?\(\d+\))?\.pbf$/i, '')
+    .replace(/([-_](latest|\d{6}|\d{8}|\d{4}-\d\d-\d\d))?( ?\(\d+\))?$/i, '')
+    .split(/[-_\s]+/)
+    .filter(Boolean);
+  return words.map((word) => word[0].toUpperCase() + word.slice(1)).join(' ') || 'Region';
+}
+
+/** The same bytes give the same id, wherever they came from. */
+export async function regionIdOf(file) {
+  const hash = createHash('sha256');
+  try {
+    await pipeline(createReadStream(file), hash);
+  } catch ({ code }) {
+    throw new UserError(`${file} ${FILE_FAULTS[code] ?? `cannot be read (${code})`}.`);
+  }
+  return hash.digest('hex').slice(0, 16);
+}
+
+export async function download(url, file, { onProgress }) {
+  try {
+    const response = await fetch(url);
+    if (!response.ok) throw new Error(`the server answered ${response.status}`);
+    const size = Number(response.headers.get('content-length'));
+    let received = 0;
+    async function* counted(chunks) {
+      for await (const chunk of chunks) {
+        received += chunk.length;
+        if (size) onProgress(Math.min(1, received / size));
+        yield chunk;
+      }
+    }
+    await pipeline(response.body ?? [], counted, createWriteStream(file));
+  } catch (error) {
+    const cause = (error.cause?.message || error.cause?.code) ?? error.message;
+    const shown = describeSource(url);
+    throw new UserError(`Could not download ${shown}: ${cause.replaceAll(url, shown)}.`);
+  }
+}
