@@ -4,12 +4,14 @@ import { createFeedbackInbox } from './feedback/inbox.js';
 import { importPaths } from './import/dataFolder.js';
 import { currentTileSet, listRegions } from './import/regions.js';
 import { createRouter } from './routing/router.js';
+import { createPlaces } from './places/geocoder.js';
 
 /** Everything that the endpoints call. `close()` closes each service that has a `close`. */
 export async function createServices(settings) {
   const db = await openDatabase(settings);
   const services = { settings, db };
   services.catalogue = createCatalogue(db);
+  services.places = createPlaces(db);
   services.regions = {
     list: () => listRegions(db),
     /** Null before the first import. An import beside a running server changes it. */

@@ -1,6 +1,8 @@
+import { basemapEndpoints } from '../basemap/endpoints.js';
 import { catalogueEndpoints } from '../catalogue/endpoints.js';
 import { feedbackEndpoints } from '../feedback/endpoints.js';
 import { routingEndpoints } from '../routing/endpoints.js';
+import { placesEndpoints } from '../places/endpoints.js';
 import { createShell } from './shell.js';
 import { statusEndpoints } from './statusEndpoints.js';
 import { serveWebApp } from './webApp.js';
@@ -9,6 +11,8 @@ export function addEndpoints(app, services) {
   statusEndpoints(app, services);
   catalogueEndpoints(app, services);
   routingEndpoints(app, services);
+  placesEndpoints(app, services);
+  basemapEndpoints(app, services);
   feedbackEndpoints(app, services);
 }
 

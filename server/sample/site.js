@@ -1,0 +1,15 @@
+// The sample is an island in the open North Atlantic, 1,000 km from any real road.
+import { METRES_PER_DEGREE } from '../../core/geometry.js';
+
+const CENTRE = [-40, 36];
+
+/** The coordinate so many metres east and north of the island's centre. */
+export const toLngLat = ([east, north]) => [
+  CENTRE[0] + east / METRES_PER_DEGREE / Math.cos((CENTRE[1] * Math.PI) / 180),
+  CENTRE[1] + north / METRES_PER_DEGREE,
+];
+
+export const SAMPLE_BOUNDS = [...toLngLat([-20_000, -28_000]), ...toLngLat([20_000, 28_000])];
+
+/** A box round the island that holds no real land. */
+export const OPEN_SEA = [CENTRE[0] - 7, CENTRE[1] - 8, CENTRE[0] + 7, CENTRE[1] + 8];
