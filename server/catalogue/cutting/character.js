@@ -1,23 +1,40 @@
 // Cuts a road where its twistiness changes. This is change-point detection by optimal
 // partitioning, which takes the degrees turned as Poisson counts at a steady rate within a piece.
 import { edgeAt } from '../../../core/geometry.js';
-import { bendsIn, cutAt, junctionsIn, lengthOf, MAX_SEGMENT_M, MIN_SEGMENT_M } from './stretch.js';
+import {
+  cutAt,
+  junctionsIn,
+  KEPT_LEAD_IN_M,
+  lengthOf,
+  MAX_SEGMENT_M,
+  MIN_SEGMENT_M,
+  straightsIn,
+} from './stretch.js';
 
-/** The fit that a cut must gain. Scores of 40 and 20 over 2 km each differ by about this much. */
-const CUT_COST = 200;
+/** The fit that a cut must gain. Scores of 40 and 20 over 1.3 km each differ by this much. */
+const CUT_COST = 130;
 const JUNCTION_CUT_COST = 0.75 * CUT_COST;
 /** Makes a uniform road that is too long part evenly. Too small to cause a cut by itself. */
 const FULL_LENGTH_COST = 0.25 * CUT_COST;
 const NEAR_JUNCTION_M = 250;
+/** Weighing cuts more closely spaced would only take longer. */
+const CUT_SPACING_M = 50;
 
 /** A cut falls at a junction, or between two bends where no junction is near. */
 function possibleCuts(road, stretch) {
   const junctions = junctionsIn(road, stretch).map(({ atM }) => ({ atM, cost: JUNCTION_CUT_COST }));
-  const bends = bendsIn(road, stretch);
-  const between = bends.slice(1).map((bend, i) => (bends[i].toM + bend.fromM) / 2);
+  // Either end of a straight will do, so that it can go to the gentler piece.
+  const between = straightsIn(road, stretch).flatMap(({ fromM, toM }) =>
+    toM - fromM > 2 * KEPT_LEAD_IN_M
+      ? [fromM + KEPT_LEAD_IN_M, toM - KEPT_LEAD_IN_M]
+      : [(fromM + toM) / 2],
+  );
   const isFar = (atM) => junctions.every((near) => Math.abs(near.atM - atM) > NEAR_JUNCTION_M);
   const others = between.filter(isFar).map((atM) => ({ atM, cost: CUT_COST }));
-  return [...junctions, ...others].sort((a, b) => a.atM - b.atM);
+  const slotOf = (cut) => cut && Math.floor(cut.atM / CUT_SPACING_M);
+  return [...junctions, ...others]
+    .sort((a, b) => a.atM - b.atM)
+    .filter((cut, i, cuts) => slotOf(cut) !== slotOf(cuts[i - 1]));
 }
 
 /** The degrees turned from the first of some distances, which are in order, to each of them. */

@@ -1,9 +1,11 @@
 import { cutByCharacter } from './character.js';
-import { cutAtJunctionCorners, skipTowns, stopAtBarriers } from './obstacles.js';
+import { cutAtJunctionCorners, cutAtLoops, skipTowns, stopAtBarriers } from './obstacles.js';
 import { cutAtStraights, trimLeadIns } from './straights.js';
+import { wholeOf } from './stretch.js';
 import { dropEstates, dropScraps, dropZigzags } from './worthRiding.js';
 
 const STEPS = [
+  cutAtLoops,
   stopAtBarriers,
   cutAtJunctionCorners,
   skipTowns,
@@ -11,7 +13,6 @@ const STEPS = [
   dropScraps,
   trimLeadIns,
   cutByCharacter,
-  trimLeadIns,
   dropScraps,
   dropZigzags,
   dropEstates,
@@ -21,5 +22,5 @@ const STEPS = [
 export const cutRoad = (road) =>
   STEPS.reduce(
     (stretches, step) => stretches.flatMap((stretch) => step(road, stretch)),
-    [{ fromM: 0, toM: road.marks.at(-1) }],
+    [wholeOf(road)],
   );

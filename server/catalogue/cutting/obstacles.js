@@ -27,6 +27,16 @@ export const cutAtJunctionCorners = (road, stretch) =>
       .map(({ atM }) => atM),
   );
 
+/** Cuts where a road meets itself, as at a turning loop, so that no segment passes a node twice. */
+export function cutAtLoops({ junctions }, stretch) {
+  const visits = new Map();
+  for (const { row } of junctions) visits.set(row, (visits.get(row) ?? 0) + 1);
+  return cutAt(
+    stretch,
+    junctions.filter(({ row }) => visits.get(row) > 1).map(({ atM }) => atM),
+  );
+}
+
 /** Leaves out town centres, known by their side streets in close succession. */
 export function skipTowns({ junctions }, stretch) {
   const runs = junctions

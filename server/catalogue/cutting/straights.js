@@ -1,16 +1,13 @@
-import { bendsIn, cutAt, lengthOf, MIN_SEGMENT_M } from './stretch.js';
+import { bendsIn, cutAt, KEPT_LEAD_IN_M, lengthOf, MIN_SEGMENT_M, straightsIn } from './stretch.js';
 
 const LONG_STRAIGHT_M = 1200;
 const LONG_LEAD_IN_M = 300;
-const KEPT_LEAD_IN_M = 50;
 
 /** Cuts in the middle of each long straight. Its halves become lead-ins, which are trimmed later. */
 export function cutAtStraights(road, stretch) {
-  const bends = bendsIn(road, stretch);
-  const straights = bends.slice(1).map((bend, i) => ({ fromM: bends[i].toM, toM: bend.fromM }));
   return cutAt(
     stretch,
-    straights
+    straightsIn(road, stretch)
       .filter((straight) => lengthOf(straight) >= LONG_STRAIGHT_M)
       .map(({ fromM, toM }) => (fromM + toM) / 2),
   );

@@ -4,8 +4,11 @@ import { edgeAt } from '../../../core/geometry.js';
 
 export const MIN_SEGMENT_M = 1000;
 export const MAX_SEGMENT_M = 20000;
+/** How much of a straight stays before the first bend and after the last. */
+export const KEPT_LEAD_IN_M = 50;
 
 export const lengthOf = ({ fromM, toM }) => toM - fromM;
+export const wholeOf = (road) => ({ fromM: 0, toM: road.marks.at(-1) });
 
 /** What is left of a stretch without the gaps, which are in order. A gap of no length is a cut. */
 export function without(stretch, gaps) {
@@ -33,6 +36,12 @@ export const junctionsIn = (road, { fromM, toM }) =>
 /** The bends that reach into a stretch. */
 export const bendsIn = (road, { fromM, toM }) =>
   road.bends.filter((bend) => bend.toM > fromM && bend.fromM < toM);
+
+/** The stretches from each bend to the next. */
+export function straightsIn(road, stretch) {
+  const bends = bendsIn(road, stretch);
+  return bends.slice(1).map((bend, i) => ({ fromM: bends[i].toM, toM: bend.fromM }));
+}
 
 /** For each value of a trait, the share of a stretch that has it. */
 export function sharesOf({ marks, traits }, stretch, trait) {

@@ -4,6 +4,7 @@ import { headingDeg, turnDeg } from '../../../core/geometry.js';
 
 const NONE = -1;
 const STRAIGHT_ON_DEG = 40;
+const CORNER_DEG = 60;
 const DOUBLING_BACK_DEG = 135;
 /** More is a mapping error, and weighing every pair would take too long. */
 const MAX_WAYS_AT_A_NODE = 16;
@@ -32,17 +33,19 @@ function turnBetween(network, first, second) {
 /** How surely two ends that meet are one road. Nothing above 0 means that they are not. */
 function affinity(network, first, second) {
   if (flowAt(network, first) + flowAt(network, second) !== 0) return 0;
-  if (network.nodes.arms[rowFrom(network, first)] === 2) return 1;
-
   const [a, b] = [first, second].map((end) => network.ways[wayOf(end)].traits);
   const turn = turnBetween(network, first, second);
+  const sameness = (a.ref && a.ref === b.ref ? 4 : 0) + (a.name && a.name === b.name ? 2 : 0);
+  const sameClass = a.roadClass === b.roadClass;
+
+  if (network.nodes.arms[rowFrom(network, first)] === 2) {
+    // With no side road it is one road, unless another street starts at a corner.
+    return sameness > 0 || (sameClass && a.name === b.name) || turn < CORNER_DEG ? 1 : 0;
+  }
   // The two carriageways of one road meet like this where they merge.
   if (turn > DOUBLING_BACK_DEG) return 0;
-  const straightness = 1 - turn / 180;
-  const sameness = (a.ref && a.ref === b.ref ? 4 : 0) + (a.name && a.name === b.name ? 2 : 0);
-  if (sameness > 0) return sameness + straightness;
-  const alike = a.roadClass === b.roadClass && !(a.ref && b.ref);
-  return alike && turn <= STRAIGHT_ON_DEG ? straightness : 0;
+  const straightOn = sameClass && !(a.ref && b.ref) && turn <= STRAIGHT_ON_DEG;
+  return sameness > 0 || straightOn ? sameness + 1 - turn / 180 : 0;
 }
 
 /** Yields the ends that meet at each node. */

@@ -59,7 +59,7 @@ export function traceRoad(chain, network, minLengthM) {
   const junctions = [];
   const barriers = [];
   points.forEach((point, i) => {
-    if (isJunction(point)) junctions.push({ atM: marks[i], turnDeg: turns[i] });
+    if (isJunction(point)) junctions.push({ atM: marks[i], row: point.row, turnDeg: turns[i] });
     if (point.barrier) barriers.push({ atM: marks[i], ...point.barrier });
   });
   return {
