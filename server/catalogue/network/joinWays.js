@@ -11,6 +11,7 @@ const MAX_WAYS_AT_A_NODE = 16;
 
 const wayOf = (end) => end >> 1;
 const otherEnd = (end) => end ^ 1;
+const isResidential = ({ roadClass }) => roadClass === 'residential';
 
 /** The node so many steps in from an end. */
 function rowFrom({ ways, rows }, end, steps = 0) {
@@ -39,8 +40,9 @@ function affinity(network, first, second) {
   const sameClass = a.roadClass === b.roadClass;
 
   if (network.nodes.arms[rowFrom(network, first)] === 2) {
-    // With no side road it is one road, unless another street starts at a corner.
-    return sameness > 0 || (sameClass && a.name === b.name) || turn < CORNER_DEG ? 1 : 0;
+    // With no side road it is one road, unless it passes into an estate or round a street corner.
+    if (sameness > 0 || (sameClass && a.name === b.name)) return 1;
+    return isResidential(a) === isResidential(b) && turn < CORNER_DEG ? 1 : 0;
   }
   // The two carriageways of one road meet like this where they merge.
   if (turn > DOUBLING_BACK_DEG) return 0;
