@@ -9,33 +9,35 @@ export const RECORD_COLUMNS = `
   one_way AS "oneWay", seasonal, surface_unknown AS "surfaceUnknown",
   road_segment_ids AS "roadSegmentIds", sample`;
 
-const toRecord = (row) => ({ ...row, geometry: row.geometry.coordinates });
-
-function matching(boxIndex) {
-  const corners = [3, 4, 5, 6].map((n) => `$${n + 4 * boxIndex}`);
-  const box = `ST_MakeEnvelope(${corners}, 4326)`;
-  return `FROM segments WHERE offered AND geom && ${box}
-    AND rank < (101 - $1::bigint) << 44 AND length_m >= $2::integer
-    AND (geom @ ${box} OR ST_Intersects(geom, ${box}))`;
+function toRecord(row) {
+  const { count, ...record } = row;
+  return { ...record, geometry: record.geometry.coordinates };
 }
+
+// A box across 180° comes as two, and a road may be in both. The functions are in the migration.
+const SEARCH = `
+  WITH boxes AS (
+    SELECT ST_MakeEnvelope(west, south, east, north, 4326) AS box
+    FROM unnest($3::float8[], $4::float8[], $5::float8[], $6::float8[]) b (west, south, east, north)
+  ), best AS (
+    SELECT DISTINCT id FROM boxes, best_segments_through(box, $1, $2, ${MAX_SEARCH_RESULTS}) AS id
+  ), counted AS (
+    SELECT CASE WHEN count(*) < ${MAX_SEARCH_RESULTS} THEN count(*) ELSE (
+      SELECT count(DISTINCT id COLLATE "C")
+      FROM boxes, some_segments_through(box, $1, $2, ${MAX_EXACT_TOTAL + 1}) AS id
+    ) END AS count FROM best
+  )
+  SELECT ${RECORD_COLUMNS}, (SELECT count FROM counted)
+  FROM segments WHERE id = ANY(ARRAY(SELECT id FROM best))
+  ORDER BY rank LIMIT ${MAX_SEARCH_RESULTS}`;
 
 export function createCatalogue(db) {
   return {
     /** The best segments that pass through a box, and how many there are in all. */
     async search({ bbox, minScore = 0, minLength = 0 }) {
-      const boxes = splitAtAntimeridian(bbox);
-      const params = [Math.ceil(minScore), Math.ceil(minLength), ...boxes.flat()];
-      const each = (sql) => boxes.map((_, i) => `(${sql(matching(i))})`).join(' UNION ');
-      const rows = await db.query(
-        `SELECT ${RECORD_COLUMNS} FROM segments JOIN (
-          ${each((from) => `SELECT id ${from} ORDER BY rank <-> 0 LIMIT ${MAX_SEARCH_RESULTS}`)}
-        ) best USING (id) ORDER BY rank LIMIT ${MAX_SEARCH_RESULTS}`,
-        params,
-      );
-      const [{ count }] = await db.query(
-        `SELECT count(*) FROM (${each((from) => `SELECT id ${from} LIMIT ${MAX_EXACT_TOTAL + 1}`)}) m`,
-        params,
-      );
+      const sides = bbox.map((_, side) => splitAtAntimeridian(bbox).map((box) => box[side]));
+      const rows = await db.query(SEARCH, [Math.ceil(minScore), Math.ceil(minLength), ...sides]);
+      const count = rows[0]?.count ?? 0;
       return {
         segments: rows.map(toRecord),
         total: Math.min(count, MAX_EXACT_TOTAL),
