@@ -1,5 +1,8 @@
 // What a rider is shown of a session, and what is kept of it.
+import { coordinateAt, headingDeg, toPoint } from '../geometry.js';
 import { isLeftBehind, isOpen } from './picks.js';
+
+const HEADING_SPAN_M = 15;
 
 function secondsLeft({ maneuvers, secondsLeft: seconds }, index, alongM) {
   const previous = maneuvers[index - 1];
@@ -24,6 +27,15 @@ export function summarise({ route, course, track, picks, currentManeuver, failur
     /** The road that Skip would drop: the one that the router cannot reach, or else the next. */
     roadToSkip: segmentWhere(({ id }) => id === failure?.segmentId) ?? segmentWhere(isOpen),
   };
+}
+
+/** Where to draw the rider: on the line while following it, and otherwise at the last fix. */
+export function riderOf({ course, track, position, motion, offRoute }) {
+  if (position && (offRoute || track.fix !== position)) {
+    return { lat: position.lat, lng: position.lng, heading: motion.headingDeg ?? 0 };
+  }
+  const at = (offsetM) => coordinateAt(course.line, track.alongM + offsetM, course.marks);
+  return { ...toPoint(at(0)), heading: headingDeg(at(-HEADING_SPAN_M), at(HEADING_SPAN_M)) };
 }
 
 export const rideLogOf = ({ routeId, startedAt, endedAt, riddenM, rerouteCount }, id) => ({

@@ -83,7 +83,7 @@ export const spacing = {
 
 export const radii = { sm: 10, md: 12, lg: 16, sheet: 24, pill: 999 };
 
-export const sizes = { touch: 44, button: 52, page: 640, panel: 400, wideScreen: 840 };
+export const sizes = { touch: 44, button: 52, glove: 64, page: 640, panel: 400, wideScreen: 840 };
 
 export const shadows = {
   card: { boxShadow: '0 2px 6px rgba(0, 0, 0, 0.07)' },

@@ -3,6 +3,7 @@ import { CoverageProvider } from './CoverageContext';
 import { DraftProvider } from './DraftContext';
 import { MessagesProvider } from './MessagesContext';
 import { PositionProvider } from './PositionContext';
+import { RideProvider } from './RideContext';
 import { ServicesContext } from './ServicesContext';
 import { SettingsProvider } from './SettingsContext';
 
@@ -14,6 +15,7 @@ const PROVIDERS = [
   PositionProvider,
   SettingsProvider,
   DraftProvider,
+  RideProvider,
 ];
 
 export function Providers({ services, children }) {

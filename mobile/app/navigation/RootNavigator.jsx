@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { palette } from '../constants/theme';
 import { BuilderScreen } from '../screens/BuilderScreen';
 import { PlacePickerScreen } from '../screens/PlacePickerScreen';
+import { RideScreen } from '../screens/RideScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -25,6 +26,7 @@ export function RootNavigator({ onReady }) {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Builder" component={BuilderScreen} />
         <Stack.Screen name="PlacePicker" component={PlacePickerScreen} />
+        <Stack.Screen name="Ride" component={RideScreen} options={{ gestureEnabled: false }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { palette, typography } from '../constants/theme';
+import { useResumeOffer } from '../hooks/useResumeOffer';
 import { ExploreScreen } from '../screens/ExploreScreen';
 
 const Tabs = createBottomTabNavigator();
@@ -14,6 +15,7 @@ const ICON_ROW_HEIGHT = 42;
 export function TabNavigator() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  useResumeOffer();
   return (
     <Tabs.Navigator
       screenOptions={{

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, sizes, spacing } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Button } from '../Button';
+import { RideButtons } from '../RideButtons';
 import { BuildProblem } from './BuildProblem';
 
 /** The bar under the sheet, always in reach: Build, and what can be done with the route. */
@@ -25,6 +26,7 @@ export function BuilderActions({ route, build, isBuilding, problem, onLayout }) 
           onPress={isBuilding ? undefined : build}
         />
       )}
+      <RideButtons route={route} />
     </View>
   );
 }

@@ -19,7 +19,7 @@ const NONE = [];
  * - `focus`: `{ bounds }`, or `{ centre, heading, zoom }`. The map holds it until the rider moves
  *   the map, and goes there again when given a new object.
  * - `cover`: how much of the `top`, `bottom` and `left` is hidden by other things.
- * - `onSelect(segment or null)`, `onViewChange({ bounds, centre, byRider })`.
+ * - `onSelect(segment or null)`, `onViewChange({ bounds, centre, byRider })`, `onRiderMove()`.
  */
 export function RoadMap(props) {
   const { segments = NONE, picks = NONE, selected, failedId, routeLine, isStale } = props;
@@ -63,6 +63,7 @@ export function RoadMap(props) {
   function riderMoves() {
     isRiderMoving.current = true;
     setReleasedFocus(focus);
+    props.onRiderMove?.();
   }
 
   function settle(view) {

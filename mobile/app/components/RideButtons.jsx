@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/theme';
+import { useMessages } from '../context/MessagesContext';
+import { usePosition } from '../context/PositionContext';
+import { useRide } from '../context/RideContext';
+import { openLocationSettings } from '../ride/openLocationSettings';
+import { feelTap } from '../utils/haptics';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Chip } from './Chip';
+
+/** Start, or why the route cannot be ridden yet, and Preview ride. */
+export function RideButtons({ route }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const messages = useMessages();
+  const { permission, locate } = usePosition();
+  const { start, preview } = useRide();
+  const [isStarting, setIsStarting] = useState(false);
+  const isBuilt = route.status === 'built';
+  const isDenied = permission === 'denied';
+
+  async function startRide() {
+    feelTap();
+    setIsStarting(true);
+    if (await start(route)) navigation.navigate('Ride');
+    else locate({ ask: false });
+    setIsStarting(false);
+  }
+
+  function previewRide() {
+    preview(route);
+    navigation.navigate('Ride');
+  }
+
+  async function allowLocation() {
+    await openLocationSettings(messages);
+    locate({ ask: false });
+  }
+
+  const reason = (key) => (
+    <AppText variant="caption" color="muted" style={styles.half}>
+      {t(key)}
+    </AppText>
+  );
+
+  return (
+    <View style={styles.stack}>
+      {isBuilt && isDenied && (
+        <View style={styles.row}>
+          {reason('ride.needsLocation')}
+          <Chip role="link" label={t('ride.openSettings')} onPress={allowLocation} />
+        </View>
+      )}
+      <View style={styles.row}>
+        {isBuilt ? (
+          <Button
+            kind="secondary"
+            label={t('ride.preview')}
+            disabled={isStarting}
+            onPress={previewRide}
+            style={styles.half}
+          />
+        ) : (
+          reason(route.status === 'stale' ? 'ride.needsRebuild' : 'ride.needsBuild')
+        )}
+        <Button
+          icon="navigate"
+          label={t('ride.start')}
+          disabled={!isBuilt || isDenied}
+          busy={isStarting}
+          onPress={isStarting ? undefined : startRide}
+          style={styles.half}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  half: { flex: 1 },
+});

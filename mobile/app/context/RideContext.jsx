@@ -1,0 +1,121 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { requestForegroundPermissionsAsync } from 'expo-location';
+import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isUnderWay } from '../../../core/guidance/session.js';
+import { rideLogOf } from '../../../core/guidance/summary.js';
+import { feedFromReceiver, feedFromSimulator } from '../ride/feeds';
+import { askForBackground } from '../ride/locationFeed';
+import { createRide } from '../ride/ride';
+import { createVoice } from '../ride/voice';
+import { speechFor } from '../ride/wording';
+import { closeRide, keepRide } from '../storage/rides';
+import { newId } from '../utils/newId';
+import { useConnection } from './ConnectionContext';
+import { useMessages } from './MessagesContext';
+import { useServices } from './ServicesContext';
+import { useSettings } from './SettingsContext';
+
+const RideContext = createContext(null);
+
+async function askForLocation() {
+  const { status } = await requestForegroundPermissionsAsync();
+  if (status !== 'granted') throw new Error('Location is not allowed.');
+}
+
+/**
+ * `active` is `{ ride, feed, isPreview }`, or null. It stays the same from fix to fix: the ride
+ * screen subscribes to `ride` itself. `start` and `resume` resolve to whether guidance began.
+ */
+export function RideProvider({ children }) {
+  const { t } = useTranslation();
+  const { toast, confirm } = useMessages();
+  const { route: routeService } = useServices();
+  const { isOnline } = useConnection();
+  const { settings } = useSettings();
+  const [voice] = useState(createVoice);
+  const [active, setActive] = useState(null);
+
+  const latest = useRef();
+  useEffect(() => {
+    latest.current = { settings, isOnline };
+  });
+
+  // Fetched ahead, since a ride in the web app may start offline.
+  useEffect(() => void MaterialIcons.loadFont().catch(() => {}), []);
+  useEffect(() => active?.feed.stop, [active]);
+  useEffect(() => active?.ride.send({ type: 'connection', online: isOnline }), [active, isOnline]);
+  useEffect(() => void (settings.voice || voice.hush()), [settings.voice, voice]);
+
+  const actions = useMemo(() => {
+    const sayNotSaved = () => toast(t('ride.notSaved'), { tone: 'error' });
+
+    function speak(effects) {
+      const { voice: isOn, units } = latest.current.settings;
+      const text = isOn && speechFor(effects, units);
+      if (text) voice.say(text);
+    }
+
+    const open = (opening, onStep) =>
+      createRide({ ...opening, online: latest.current.isOnline }, { route: routeService, onStep });
+
+    const explainBackground = () =>
+      confirm({
+        icon: 'navigate',
+        title: t('ride.background.title'),
+        message: t('ride.background.message'),
+        confirmLabel: t('ride.background.allow'),
+        cancelLabel: t('ride.background.refuse'),
+      });
+
+    async function guide(opening, id) {
+      const keep = keepRide(id);
+      let feed = null;
+      let hasWarned = false;
+      const warnOnce = () => {
+        if (!hasWarned) sayNotSaved();
+        hasWarned = true;
+      };
+      const ride = open(opening, (session, effects) => {
+        if (session.state === 'ended') voice.hush();
+        speak(effects);
+        if (isUnderWay(session)) return void keep(session).catch(warnOnce);
+        feed?.stop();
+        closeRide(rideLogOf(session, id)).catch(sayNotSaved);
+      });
+      try {
+        await askForLocation();
+        const inBackground = await askForBackground(explainBackground);
+        feed = await feedFromReceiver(ride, { inBackground });
+      } catch {
+        toast(t('ride.noLocation'), { tone: 'error' });
+        return false;
+      }
+      setActive({ ride, feed, isPreview: false });
+      return true;
+    }
+
+    function preview(route) {
+      const ride = open({ type: 'start', route }, (session, effects) => {
+        if (session.state === 'ended') voice.hush();
+        // Speech could not keep up with a faster pace.
+        if (feed.pace() === 1) speak(effects);
+        if (!isUnderWay(session)) feed.stop();
+      });
+      const feed = feedFromSimulator(ride);
+      setActive({ ride, feed, isPreview: true });
+    }
+
+    return {
+      start: (route) => guide({ type: 'start', route }, newId()),
+      resume: ({ id, ...stored }) => guide({ type: 'resume', ...stored }, id),
+      preview,
+      leave: (left) => setActive((current) => (current === left ? null : current)),
+    };
+  }, [routeService, voice, toast, confirm, t]);
+
+  const value = useMemo(() => ({ active, ...actions }), [active, actions]);
+  return <RideContext value={value}>{children}</RideContext>;
+}
+
+export const useRide = () => useContext(RideContext);

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { rideLogOf } from '../../../core/guidance/summary.js';
+import { useMessages } from '../context/MessagesContext';
+import { useRide } from '../context/RideContext';
+import { closeRide, forgetRide, readUnfinishedRide } from '../storage/rides';
+
+/** At start-up, offers to go on with a ride that the app was killed in. */
+export function useResumeOffer() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm, toast } = useMessages();
+  const { resume } = useRide();
+
+  const offer = useEffectEvent(async () => {
+    const stored = await readUnfinishedRide().catch(async () => {
+      toast(t('storage.unreadable'), { tone: 'error' });
+      await forgetRide();
+    });
+    if (!stored) return;
+    const { id, route, progress } = stored;
+    const isWanted = await confirm({
+      icon: 'navigate',
+      title: t('ride.resume.title'),
+      message: t(route.name ? 'ride.resume.named' : 'ride.resume.unnamed', { name: route.name }),
+      confirmLabel: t('ride.resume.confirm'),
+      cancelLabel: t('ride.endRide'),
+    });
+    if (isWanted && (await resume(stored))) return navigation.navigate('Ride');
+    await closeRide(rideLogOf({ ...progress, routeId: route.id, endedAt: progress.heardAt }, id));
+  });
+
+  const sayNotSaved = useEffectEvent(() => toast(t('ride.notSaved'), { tone: 'error' }));
+  useEffect(() => void offer().catch(() => sayNotSaved()), []);
+}

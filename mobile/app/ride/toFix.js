@@ -1,0 +1,15 @@
+/** A fix that gives no accuracy can move the rider along the line, but never off it. */
+const UNKNOWN_ACCURACY_M = 50;
+
+// iOS gives -1 for what it does not know, and browsers give null or NaN.
+const known = (value) => (value !== null && value >= 0 ? value : null);
+
+/** The engine's fix, from expo-location's location or a browser's position. */
+export const toFix = ({ coords, timestamp }) => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+  accuracyM: known(coords.accuracy) ?? UNKNOWN_ACCURACY_M,
+  speedMps: known(coords.speed),
+  headingDeg: known(coords.heading),
+  ts: timestamp,
+});

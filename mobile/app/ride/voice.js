@@ -1,0 +1,34 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import * as Speech from 'expo-speech';
+
+const SPEECH = {
+  // The server's instructions are in English.
+  language: 'en',
+  // iOS then lowers the music while it speaks.
+  useApplicationAudioSession: false,
+};
+
+// The screen shows all that is said, so a sound that fails is not worth a message.
+const ignore = () => {};
+
+/** Made once at start-up, so that the web app has the sound before it goes offline. */
+export function createVoice() {
+  setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    // Any other mode would let the silent player in clock.js hold the music down for the whole ride.
+    interruptionMode: 'mixWithOthers',
+  }).catch(ignore);
+  const chime = createAudioPlayer(require('../../assets/sounds/chime.wav'));
+
+  return {
+    say(text) {
+      chime
+        .seekTo(0)
+        .then(() => chime.play())
+        .catch(ignore);
+      Speech.speak(text, SPEECH);
+    },
+    hush: () => Speech.stop().catch(ignore),
+  };
+}

@@ -1,0 +1,113 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isUnderWay } from '../../../core/guidance/session.js';
+import { summarise } from '../../../core/guidance/summary.js';
+import { ManeuverCard } from '../components/ride/ManeuverCard';
+import { PreviewControls } from '../components/ride/PreviewControls';
+import { RideMap } from '../components/ride/RideMap';
+import { RideNotice } from '../components/ride/RideNotice';
+import { ArrivalPanel, RidePanel } from '../components/ride/RidePanel';
+import { sizes, spacing } from '../constants/theme';
+import { useMessages } from '../context/MessagesContext';
+import { useRide } from '../context/RideContext';
+import { useIsWide } from '../hooks/useIsWide';
+
+function Ride({ ride, feed, isPreview, navigation }) {
+  const { t } = useTranslation();
+  const { confirm } = useMessages();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const [heights, setHeights] = useState({});
+  const session = useSyncExternalStore(ride.subscribe, ride.current);
+  const summary = summarise(session);
+  const hasArrived = session.state === 'arrived';
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  async function end() {
+    const question = { icon: 'flag', title: t('ride.endTitle'), confirmLabel: t('ride.endRide') };
+    if (isPreview || (await confirm({ ...question, cancelLabel: t('ride.keepRiding') }))) {
+      ride.send({ type: 'end' });
+    }
+  }
+
+  async function skip() {
+    const { id, name } = summary.roadToSkip;
+    const isSure = await confirm({
+      icon: 'play-skip-forward',
+      title: t('ride.skipTitle', { name }),
+      message: t('ride.skipMessage'),
+      confirmLabel: t('ride.skipConfirm'),
+    });
+    if (isSure) ride.send({ type: 'skip', segmentId: id });
+  }
+
+  usePreventRemove(isUnderWay(session), end);
+  useEffect(() => {
+    if (session.state === 'ended') navigation.goBack();
+  }, [session.state, navigation]);
+
+  const measure = (side) => (event) => {
+    const { height } = event.nativeEvent.layout;
+    setHeights((known) => ({ ...known, [side]: height }));
+  };
+  const column = [styles.column, isWide && styles.wide];
+
+  return (
+    <View testID={`ride-${session.state}`} style={styles.screen}>
+      <RideMap session={session} cover={isWide ? { left: sizes.panel } : heights} />
+      <View
+        onLayout={measure('top')}
+        style={[column, styles.top, { paddingTop: insets.top + spacing.md }]}
+      >
+        <ManeuverCard session={session} summary={summary} />
+        {!hasArrived && (
+          <RideNotice
+            session={session}
+            summary={summary}
+            isForegroundOnly={!isPreview && !feed.inBackground}
+          />
+        )}
+        {!hasArrived && isPreview && <PreviewControls feed={feed} />}
+      </View>
+      <View
+        onLayout={measure('bottom')}
+        style={[column, styles.bottom, { paddingBottom: insets.bottom + spacing.md }]}
+      >
+        {hasArrived ? (
+          <ArrivalPanel
+            session={session}
+            summary={summary}
+            isPreview={isPreview}
+            onDone={navigation.goBack}
+          />
+        ) : (
+          <RidePanel session={session} summary={summary} onSkip={skip} onEnd={end} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function RideScreen({ navigation }) {
+  const { active, leave } = useRide();
+  useEffect(() => () => leave(active), [leave, active]);
+  return active && <Ride {...active} navigation={navigation} />;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  column: {
+    position: 'absolute',
+    width: '100%',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  wide: { width: sizes.panel },
+  top: { top: 0 },
+  bottom: { bottom: 0 },
+});

@@ -1,0 +1,89 @@
+// The ride under way, kept so that it outlives the app, and the logs of finished rides.
+import { z } from 'zod';
+import { progressOf } from '../../../core/guidance/session.js';
+import { defineRecord } from './record';
+import { routeSchema } from './routeSchema';
+
+const SAVE_EVERY_MS = 10_000;
+
+const progressSchema = z.looseObject({
+  picks: z.array(z.looseObject({ id: z.string(), status: z.string() })),
+  alongM: z.number(),
+  startedAt: z.number(),
+  heardAt: z.number(),
+  riddenM: z.number(),
+  rerouteCount: z.int(),
+});
+
+/** Large, so written only when the line changes. */
+const rideRecord = defineRecord(
+  'ride',
+  z.object({
+    id: z.string(),
+    route: routeSchema,
+    plan: z.looseObject({ polyline: z.string() }),
+    progress: progressSchema,
+  }),
+);
+
+const progressRecord = defineRecord(
+  'ride-progress',
+  z.object({ id: z.string(), progress: progressSchema }),
+);
+
+export const rideLogsRecord = defineRecord(
+  'ride-logs',
+  z.array(
+    z.object({
+      id: z.string(),
+      routeId: z.string(),
+      startedAt: z.iso.datetime(),
+      endedAt: z.iso.datetime(),
+      distanceM: z.number(),
+      rerouteCount: z.int(),
+    }),
+  ),
+);
+
+/** A function to call with each new session. It writes what has changed, now and then. */
+export function keepRide(id) {
+  let kept = {};
+  return async (session) => {
+    const { route, course, picks } = session;
+    const doneCount = picks.filter(({ status }) => status !== 'open').length;
+    const isNewLine = course !== kept.course;
+    const isDue = doneCount !== kept.doneCount || Math.abs(Date.now() - kept.at) >= SAVE_EVERY_MS;
+    if (!isNewLine && !isDue) return;
+    kept = { course, doneCount, at: Date.now() };
+    const progress = progressOf(session);
+    if (isNewLine) await rideRecord.write({ id, route, plan: course.plan, progress });
+    else await progressRecord.write({ id, progress });
+  };
+}
+
+/** The ride that the app was killed in, or null. */
+export async function readUnfinishedRide() {
+  const ride = await rideRecord.read();
+  if (!ride) return null;
+  const latest = await progressRecord.read();
+  // Progress is measured along one line, and the app may have died just after taking another.
+  const isCurrent =
+    latest?.id === ride.id &&
+    latest.progress.rerouteCount === ride.progress.rerouteCount &&
+    latest.progress.heardAt >= ride.progress.heardAt;
+  return isCurrent ? { ...ride, progress: latest.progress } : ride;
+}
+
+export const forgetRide = () => Promise.all([rideRecord.remove(), progressRecord.remove()]);
+
+/** Saves a ride's log once, however often it is called, and only then forgets the ride. */
+export async function closeRide(log) {
+  // Logs that cannot be read have been put aside, and must not block all later ones.
+  const logs = (await rideLogsRecord.read().catch(ignoreIfUnreadable)) ?? [];
+  await rideLogsRecord.write([...logs.filter(({ id }) => id !== log.id), log]);
+  await forgetRide();
+}
+
+function ignoreIfUnreadable(error) {
+  if (!(error instanceof SyntaxError || error instanceof z.ZodError)) throw error;
+}
