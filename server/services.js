@@ -3,6 +3,7 @@ import { openDatabase } from './db/index.js';
 import { createFeedbackInbox } from './feedback/inbox.js';
 import { importPaths } from './import/dataFolder.js';
 import { currentTileSet, listRegions } from './import/regions.js';
+import { createForecaster } from './weather/forecaster.js';
 import { createRouter } from './routing/router.js';
 import { createPlaces } from './places/geocoder.js';
 
@@ -25,6 +26,7 @@ export async function createServices(settings) {
     tileFolder: services.regions.tileFolder,
     valhallaUrl: settings.valhallaUrl,
   });
+  services.weather = createForecaster(services);
   services.feedback = createFeedbackInbox(db);
 
   return {

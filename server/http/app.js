@@ -3,6 +3,7 @@ import { catalogueEndpoints } from '../catalogue/endpoints.js';
 import { feedbackEndpoints } from '../feedback/endpoints.js';
 import { routingEndpoints } from '../routing/endpoints.js';
 import { placesEndpoints } from '../places/endpoints.js';
+import { weatherEndpoints } from '../weather/endpoints.js';
 import { createShell } from './shell.js';
 import { statusEndpoints } from './statusEndpoints.js';
 import { serveWebApp } from './webApp.js';
@@ -13,6 +14,7 @@ export function addEndpoints(app, services) {
   routingEndpoints(app, services);
   placesEndpoints(app, services);
   basemapEndpoints(app, services);
+  weatherEndpoints(app, services);
   feedbackEndpoints(app, services);
 }
 
