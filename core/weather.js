@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { midpointOf, toPoint } from './geometry.js';
-import { MAX_FORECAST_POINTS } from './limits.js';
+import { MAX_FORECAST_DAYS_AHEAD, MAX_FORECAST_POINTS } from './limits.js';
 import { pointSchema } from './schemas.js';
 import { finishOf } from './waypoints.js';
 
 export const RAIN_WARNING_PCT = 60;
 export const WIND_WARNING_KPH = 50;
+const HOUR_MS = 3600_000;
 const MAX_OFFSET_S = 14 * 24 * 3600;
 
 export const CONDITIONS = [
@@ -35,6 +36,12 @@ export const weatherPointSchema = pointSchema.extend({
   windKph: z.number().nullable(),
   condition: z.enum(CONDITIONS).nullable(),
 });
+
+export const latestDepartureMs = (nowMs) => nowMs + MAX_FORECAST_DAYS_AHEAD * 24 * HOUR_MS;
+
+/** Whether a forecast covers a departure. "Now" stays good for an hour, as the rider reads on. */
+export const isForecastable = (departureMs, nowMs) =>
+  departureMs >= nowMs - HOUR_MS && departureMs <= latestDepartureMs(nowMs);
 
 /** Riding time to a distance along a built route. Passes are slow, so it goes by maneuver. */
 function secondsTo(alongM, { maneuvers }) {

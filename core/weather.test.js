@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { editRoute } from './draft.js';
 import { builtRoute, HOME } from './testing/savedRoutes.js';
-import { forecastRequestFor, warningsAt, weatherStopsOf } from './weather.js';
+import { forecastRequestFor, isForecastable, warningsAt, weatherStopsOf } from './weather.js';
 
 const offsetsOf = (stops) => stops.map(({ offsetS }) => offsetS);
 
@@ -47,4 +47,12 @@ test('warnings start at 60% rain and 50 km/h wind', () => {
   assert.deepEqual(warningsAt({ precipPct: 59, windKph: 49.9 }), { rain: false, wind: false });
   assert.deepEqual(warningsAt({ precipPct: 60, windKph: 0 }), { rain: true, wind: false });
   assert.deepEqual(warningsAt({ precipPct: null, windKph: 50 }), { rain: false, wind: true });
+});
+
+test('a departure can be from the last hour to 14 days ahead', () => {
+  const hoursAhead = [-1.1, -1, 0, 336, 336.1, NaN];
+  assert.deepEqual(
+    hoursAhead.map((hours) => isForecastable(hours * 3600_000, 0)),
+    [false, true, true, true, false, false],
+  );
 });

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { getNetworkStateAsync } from 'expo-network';
+import { logCall } from './callLog';
 import { serverUrl } from './serverUrl';
 
 const TIMEOUT_MS = 15_000;
@@ -28,11 +29,14 @@ export const http = axios.create({
 });
 
 http.interceptors.response.use(
-  ({ data }) => {
+  ({ data, status, config }) => {
+    logCall(config, status);
     if (typeof data === 'string' && data) throw new ServiceError({ code: 'unreachable' });
     return data;
   },
   async (error) => {
-    throw new ServiceError(serverUrl ? await explain(error) : { code: 'noServer' });
+    const failure = new ServiceError(serverUrl ? await explain(error) : { code: 'noServer' });
+    if (!axios.isCancel(error)) logCall(error.config, failure.code);
+    throw failure;
   },
 );

@@ -1,9 +1,12 @@
 import { ConnectionProvider } from './ConnectionContext';
 import { CoverageProvider } from './CoverageContext';
 import { DraftProvider } from './DraftContext';
+import { FeedbackProvider } from './FeedbackContext';
+import { ImportsProvider } from './ImportsContext';
 import { MessagesProvider } from './MessagesContext';
 import { PositionProvider } from './PositionContext';
 import { RideProvider } from './RideContext';
+import { RoutesProvider } from './RoutesContext';
 import { ServicesContext } from './ServicesContext';
 import { SettingsProvider } from './SettingsContext';
 
@@ -15,6 +18,9 @@ const PROVIDERS = [
   PositionProvider,
   SettingsProvider,
   DraftProvider,
+  RoutesProvider,
+  ImportsProvider,
+  FeedbackProvider,
   RideProvider,
 ];
 

@@ -5,10 +5,17 @@ import { Icon } from '../components/Icon';
 import { palette, typography } from '../constants/theme';
 import { useResumeOffer } from '../hooks/useResumeOffer';
 import { ExploreScreen } from '../screens/ExploreScreen';
+import { RoutesScreen } from '../screens/RoutesScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { useSharedRoutes } from '../sharing/useSharedRoutes';
 
 const Tabs = createBottomTabNavigator();
 
-const TABS = [{ name: 'Explore', label: 'tabs.explore', icon: 'map', component: ExploreScreen }];
+const TABS = [
+  { name: 'Explore', label: 'tabs.explore', icon: 'map', component: ExploreScreen },
+  { name: 'Routes', label: 'tabs.routes', icon: 'bookmark', component: RoutesScreen },
+  { name: 'Settings', label: 'tabs.settings', icon: 'settings', component: SettingsScreen },
+];
 
 const ICON_ROW_HEIGHT = 42;
 
@@ -16,6 +23,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   useResumeOffer();
+  useSharedRoutes();
   return (
     <Tabs.Navigator
       screenOptions={{

@@ -4,6 +4,8 @@ import { MAX_PICKS } from '../../../../core/limits.js';
 import { palette, radii, spacing } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { RouteFigures } from '../RouteFigures';
+import { SaveAction } from './SaveAction';
+import { WeatherAction } from './WeatherAction';
 
 const STATUS_GROUNDS = { draft: palette.fill, built: palette.successTint, stale: palette.tint };
 
@@ -29,6 +31,12 @@ export function BuilderHeader({ route }) {
         </AppText>
       </View>
       {route.status !== 'draft' && <RouteFigures route={route} />}
+      {route.status === 'built' && (
+        <View style={styles.actions}>
+          <WeatherAction route={route} style={styles.action} />
+          <SaveAction route={route} style={styles.action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -36,6 +44,8 @@ export function BuilderHeader({ route }) {
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
   name: { flexGrow: 1, flexShrink: 1 },
   status: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: radii.md, overflow: 'hidden' },
 });

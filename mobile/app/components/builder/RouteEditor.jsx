@@ -17,8 +17,11 @@ import { Notice } from '../Notice';
 import { RouteNotices } from '../RouteNotices';
 import { Toggle } from '../Toggle';
 import { EndsCard } from './EndsCard';
+import { MergeAction } from './MergeAction';
 import { PickRow } from './PickRow';
 import { ReorderList } from './ReorderList';
+import { SaveAction } from './SaveAction';
+import { WeatherAction } from './WeatherAction';
 
 /** Everything about the route that can be changed. `plan` is the draft with its default origin. */
 export function RouteEditor({ plan, blamedId, openId, onOpen, style }) {
@@ -76,6 +79,7 @@ export function RouteEditor({ plan, blamedId, openId, onOpen, style }) {
           label={t('builder.addRoads')}
           onPress={() => navigation.popTo('Tabs', { screen: 'Explore' })}
         />
+        <MergeAction />
         <Chip
           icon="swap-horizontal"
           label={t('builder.reverse')}
@@ -83,6 +87,8 @@ export function RouteEditor({ plan, blamedId, openId, onOpen, style }) {
           onPress={() => setDraft(reverseRoute(plan))}
         />
         <Chip icon="refresh" label={t('builder.clear')} onPress={startAgain} />
+        {plan.status !== 'built' && <WeatherAction route={plan} />}
+        {plan.status !== 'built' && <SaveAction route={plan} />}
       </View>
       <View>
         {['avoidHighways', 'avoidTolls'].map((option) => (

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useConnection } from '../../context/ConnectionContext';
+import { useImports } from '../../context/ImportsContext';
+import { describeFailure } from '../../utils/format';
+import { Chip } from '../Chip';
+import { Group } from '../Group';
+import { Row } from '../Row';
+
+/** Shared routes that have arrived but are not yet in the Route Builder. */
+export function WaitingImports() {
+  const { t } = useTranslation();
+  const { isOnline } = useConnection();
+  const { waiting, change, discard } = useImports();
+  if (waiting.length === 0) return null;
+
+  function stateOf({ isHeld, failure }) {
+    if (isHeld) return t('importing.held');
+    if (!isOnline) return t('importing.whenOnline');
+    return failure ? describeFailure(failure) : t('importing.opening');
+  }
+
+  return (
+    <Group title={t('importing.waiting')}>
+      {waiting.map((entry) => (
+        <View key={entry.id}>
+          <Row icon="download-outline" label={entry.shared.name} detail={stateOf(entry)} />
+          <View style={styles.actions}>
+            {entry.isHeld && (
+              <Chip
+                icon="open-outline"
+                label={t('importing.open')}
+                onPress={() => change(entry.id, { isHeld: false })}
+              />
+            )}
+            <Chip icon="close" label={t('importing.discard')} onPress={() => discard(entry.id)} />
+          </View>
+        </View>
+      ))}
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingBottom: spacing.md },
+});

@@ -1,0 +1,34 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import sanitize from 'sanitize-filename';
+import { gpxOf } from '../../../core/gpx.js';
+import { MAX_SHARED_BYTES } from '../../../core/limits.js';
+import { shareLinkFor } from '../../../core/share.js';
+import { ShareError } from '../../../core/shareCode.js';
+import i18n from '../locales/i18n';
+import { fileAt, linkBases } from './device';
+
+// A leading dot hides a file, and # or % would change the meaning of its URI.
+const fileStemOf = ({ name }) => sanitize(name.replace(/^[.\s]+|[#%]/g, '')).trim() || 'route';
+
+/** The file holds the link, so a friend without the app can read it and follow that. */
+export const routeFileOf = (route) => ({
+  name: `${fileStemOf(route)}.twisty`,
+  text: `${i18n.t('sharing.fileHeading')}\n\n${shareLinkFor(route, linkBases.web ?? linkBases.app)}\n`,
+  mimeType: 'application/octet-stream',
+});
+
+export const gpxFileOf = (route) => ({
+  name: `${fileStemOf(route)}.gpx`,
+  text: gpxOf(route),
+  mimeType: 'application/gpx+xml',
+});
+
+/** The text of a file given as `{ uri }`, or as the picker gives it. */
+export async function readTextFile(source) {
+  const file = fileAt(source);
+  if (file.size > MAX_SHARED_BYTES) throw new ShareError('tooLarge');
+  return new TextDecoder().decode(await file.arrayBuffer());
+}
+
+/** Any kind of file is offered, since chat apps change extensions. Resolves to undefined if none is. */
+export const pickFile = async () => (await getDocumentAsync({ base64: false })).assets?.[0];
