@@ -1,0 +1,15 @@
+const preset = require('jest-expo/jest-preset');
+
+// These ship as ES modules only, so they are compiled like the app's own code.
+const ES_MODULES = ['uuid', 'flatbush', 'flatqueue'];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
+  ),
+  testTimeout: 120_000,
+};

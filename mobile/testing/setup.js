@@ -1,0 +1,31 @@
+// Stand-ins for native modules. A test changes what they report through testing/device.js.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { resetDevice } from './device';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => require('./sheetStandIn'));
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('react-native-maps', () => require('./mapsStandIn'));
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => crypto.getRandomValues(bytes) }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', regionCode: require('./device').device.region }],
+}));
+jest.mock('expo-network', () => require('./device').network);
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  ...require('./device').location,
+}));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  resetDevice();
+  await AsyncStorage.clear();
+});
