@@ -35,9 +35,10 @@ export const bandShades = [
   { color: '#051A4F', width: 7.5, ink: palette.white },
 ];
 
-/** The web base map stays neutral, so that only scores are blue and only the route is orange. */
+/** The base map stays neutral, so that only scores are blue and only the route is orange. */
 export const baseMapColors = {
-  land: '#EFEFE8',
+  land: '#F1EFE8',
+  water: '#D0DCDB',
   roadEdge: '#CFCDC3',
   road: '#FFFFFF',
   majorRoad: '#FFFDF2',

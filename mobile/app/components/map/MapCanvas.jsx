@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { centreOf, normaliseBounds, widthDeg } from '../../../../core/bounds.js';
 import { METRES_PER_DEGREE } from '../../../../core/geometry.js';
+import { baseMapColors } from '../../constants/theme';
 import { marginOf, MOVE_MS } from './framing';
 import { hasTip, MapMarker } from './MapMarker';
 import { isSameStroke } from './strokes';
@@ -13,7 +14,7 @@ const SNAPSHOT_MS = 500;
 
 // Google's water is close to the lightest score shade, and its highways to the route.
 const QUIET_STYLE = [
-  { featureType: 'water', elementType: 'geometry', stylers: [{ color: '#D3DDDC' }] },
+  { featureType: 'water', elementType: 'geometry', stylers: [{ color: baseMapColors.water }] },
   { featureType: 'road.highway', elementType: 'geometry', stylers: [{ saturation: -100 }] },
   { featureType: 'poi.business', stylers: [{ visibility: 'off' }] },
 ];

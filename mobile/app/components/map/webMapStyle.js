@@ -54,6 +54,31 @@ const strokeLayer = (id) => ({
   },
 });
 
+const ground = (id, type, sourceLayer, paint, filter = true) => ({
+  id,
+  type,
+  source: 'base',
+  'source-layer': sourceLayer,
+  filter,
+  paint,
+});
+
+const isClass = (name) => ['==', ['get', 'class'], name];
+
+const groundLayers = [
+  { id: 'land', type: 'background', paint: { 'background-color': colors.land } },
+  ground('sea', 'fill', 'sea', { 'fill-color': colors.water, 'fill-antialias': false }),
+  ground('islands', 'fill', 'water', { 'fill-color': colors.land }, isClass('island')),
+  ground('lakes', 'fill', 'water', { 'fill-color': colors.water }, isClass('lake')),
+  ground(
+    'rivers',
+    'line',
+    'water',
+    { 'line-color': colors.water, 'line-width': 2 },
+    isClass('river'),
+  ),
+];
+
 // With no glyph server named, MapLibre draws labels in the page's own font.
 const placeLabels = {
   id: 'places',
@@ -88,7 +113,7 @@ export const webMapStyle = (serverUrl) => ({
     ),
   },
   layers: [
-    { id: 'land', type: 'background', paint: { 'background-color': colors.land } },
+    ...groundLayers,
     roadLayer('road-edges', colors.roadEdge, 1.4),
     roadLayer('roads', byClass(colors.motorway, colors.majorRoad, colors.road, colors.road), 0),
     ...STROKE_LAYERS.map(strokeLayer),
