@@ -5,7 +5,6 @@ import { headingDeg, turnDeg } from '../../../core/geometry.js';
 const NONE = -1;
 const STRAIGHT_ON_DEG = 40;
 const CORNER_DEG = 60;
-const DOUBLING_BACK_DEG = 135;
 /** More is a mapping error, and weighing every pair would take too long. */
 const MAX_WAYS_AT_A_NODE = 16;
 
@@ -36,6 +35,9 @@ function affinity(network, first, second) {
   if (flowAt(network, first) + flowAt(network, second) !== 0) return 0;
   const [a, b] = [first, second].map((end) => network.ways[wayOf(end)].traits);
   const turn = turnBetween(network, first, second);
+  // The two carriageways of one road meet like this where they merge.
+  if (a.direction !== 0 && turn >= CORNER_DEG) return 0;
+
   const sameness = (a.ref && a.ref === b.ref ? 4 : 0) + (a.name && a.name === b.name ? 2 : 0);
   const sameClass = a.roadClass === b.roadClass;
 
@@ -44,8 +46,6 @@ function affinity(network, first, second) {
     if (sameness > 0 || (sameClass && a.name === b.name)) return 1;
     return isResidential(a) === isResidential(b) && turn < CORNER_DEG ? 1 : 0;
   }
-  // The two carriageways of one road meet like this where they merge.
-  if (turn > DOUBLING_BACK_DEG) return 0;
   const straightOn = sameClass && !(a.ref && b.ref) && turn <= STRAIGHT_ON_DEG;
   return sameness > 0 || straightOn ? sameness + 1 - turn / 180 : 0;
 }

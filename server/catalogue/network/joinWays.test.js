@@ -62,6 +62,20 @@ test('a one-way road runs its legal way, and does not join a two-way road', asyn
   );
 });
 
+test('the two carriageways of a road are not one road', async () => {
+  const segments = await segmentsOf((map) => {
+    const tags = { ref: '1', oneway: 'yes' };
+    const merge = map.at(3030, 15);
+    map.road([...LINE, merge], tags);
+    map.road([merge, ...twisty(map, 30).reverse()], tags);
+    map.road([merge, map.at(3500, 15)], { ref: '1' });
+  });
+  assert.deepEqual(
+    segments.map(({ roadSegmentIds }) => roadSegmentIds.length),
+    [1, 1],
+  );
+});
+
 test('a ring starts and ends at its junction', async () => {
   const ring = madeUpMap().ring([0, 0], 500, { bends: 16, swingM: 50 });
   for (const oneway of ['no', 'yes']) {
