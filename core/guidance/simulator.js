@@ -76,12 +76,13 @@ export function createRider(line, options = {}) {
       return ts < silentUntil ? null : measure();
     },
 
-    /** Makes for a new line, and joins it near its start. */
-    follow(newLine) {
+    /** Makes for a line, and joins it soon after a distance along it. */
+    follow(newLine, fromM = 0) {
       const here = at(alongM);
-      const join = projectOnLine(here, sliceLine(newLine, 0, JOIN_WITHIN_M));
-      take([here, ...sliceLine(newLine, join.alongM, Infinity)]);
-      offsetM = join.alongM - marks[1];
+      const near = sliceLine(newLine, fromM, fromM + JOIN_WITHIN_M);
+      const joinM = fromM + projectOnLine(here, near).alongM;
+      take([here, ...sliceLine(newLine, joinM, Infinity)]);
+      offsetM = joinM - marks[1];
     },
 
     /** Leaves the line for a detour. By default: off to the emptier side, and back again. */

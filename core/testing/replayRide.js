@@ -1,4 +1,5 @@
 // Plays a simulated rider against the engine, and judges the engine by where the rider really was.
+import { needsNewLine } from '../guidance/reroute.js';
 import { IDLE, isUnderWay, step } from '../guidance/session.js';
 import { createRider } from '../guidance/simulator.js';
 
@@ -20,7 +21,8 @@ function judgeManeuvers(watch, session, truth, effects) {
     if (watch.spoken.has(maneuver.index)) watch.repeated.push(maneuver);
     watch.spoken.add(maneuver.index);
   }
-  if (truth.alongM === null) return;
+  // Astray, a rider may pass a maneuver a second time, and hear it again.
+  if (truth.alongM === null) return watch.spoken.clear();
   const { maneuvers } = session.course;
   for (; maneuvers[watch.next]?.atM <= truth.alongM; watch.next++) {
     if (watch.heardS < NOTICE_S) continue;
@@ -69,6 +71,11 @@ export async function replayRide(route, { reroute, detourAt, ...options }) {
       asked = null;
       const reply = await reroute(request);
       send(reply ? { type: 'rerouted', id, reply } : { type: 'rerouteFailed', id });
+    }
+    // A detour may have led back to the line, so that no new one was needed.
+    if (truth.isAtEnd && rider.truth().alongM === null && !needsNewLine(session)) {
+      rider.follow(session.course.line, Math.max(0, session.track.alongM - AHEAD_M));
+      Object.assign(watch, { next: session.nextToSpeak, heardS: 0 });
     }
     const mayStray = session.state === 'guiding' && rider.truth().alongM !== null;
     const detour = mayStray && (await detourAt?.(session, rider.truth()));
