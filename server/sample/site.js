@@ -9,7 +9,9 @@ export const toLngLat = ([east, north]) => [
   CENTRE[1] + north / METRES_PER_DEGREE,
 ];
 
-export const SAMPLE_BOUNDS = [...toLngLat([-20_000, -28_000]), ...toLngLat([20_000, 28_000])];
+export const fromKm = ([east, north]) => [east * 1000, north * 1000];
+
+export const SAMPLE_BOUNDS = [...toLngLat([-13_000, -20_000]), ...toLngLat([13_000, 21_000])];
 
 /** A box round the island that holds no real land. */
 export const OPEN_SEA = [CENTRE[0] - 7, CENTRE[1] - 8, CENTRE[0] + 7, CENTRE[1] + 8];
