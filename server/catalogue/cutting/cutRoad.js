@@ -1,10 +1,17 @@
 import { cutByCharacter } from './character.js';
-import { cutAtJunctionCorners, cutAtLoops, skipTowns, stopAtBarriers } from './obstacles.js';
+import {
+  cutAtJunctionCorners,
+  cutAtLoops,
+  skipShutIn,
+  skipTowns,
+  stopAtBarriers,
+} from './obstacles.js';
 import { cutAtStraights, trimLeadIns } from './straights.js';
 import { wholeOf } from './stretch.js';
 import { dropEstates, dropScraps, dropZigzags } from './worthRiding.js';
 
 const STEPS = [
+  skipShutIn,
   cutAtLoops,
   stopAtBarriers,
   cutAtJunctionCorners,

@@ -68,6 +68,21 @@ test('a gate near the end loses only what lies behind it', async () => {
   assert.deepEqual((await withBarrier('cattle_grid'))[0].geometry, LINE);
 });
 
+test('a dead end behind a locked gate, or one that bars cars, is left out', async () => {
+  for (const tags of [{ locked: 'yes' }, { motorcar: 'no' }]) {
+    const startsWith = async (...junctions) => {
+      const segments = await segmentsOf((map) => {
+        map.road(LINE);
+        map.addNode(LINE[60], { barrier: 'gate', ...tags });
+        for (const junction of junctions) sideStreet(map, LINE[junction]);
+      });
+      return segments.map(({ geometry }) => geometry[1]);
+    };
+    assert.deepEqual(await startsWith(0), [LINE[1]]);
+    assert.deepEqual(await startsWith(0, 100), [LINE[1], LINE[61]]);
+  }
+});
+
 test('a town centre is left out', async () => {
   const [before, after] = await segmentsOf((map) => {
     map.road(LINE);

@@ -1,5 +1,5 @@
 // Places where a ride is interrupted, so that no segment runs through them.
-import { cutAt, junctionsIn, without } from './stretch.js';
+import { cutAt, junctionsIn, wholeOf, without } from './stretch.js';
 
 const BARRIER_CLEARANCE_M = 20;
 const JUNCTION_CORNER_DEG = 60;
@@ -17,6 +17,24 @@ export const stopAtBarriers = (road, stretch) =>
       .filter(({ blocks }) => blocks)
       .map(({ atM }) => ({ fromM: atM - BARRIER_CLEARANCE_M, toM: atM + BARRIER_CLEARANCE_M })),
   );
+
+/**
+ * Leaves out what can only be entered through a shut barrier on the same road. The router, which
+ * rides a motorcycle and knows nothing of locks, would let some of these through.
+ */
+export function skipShutIn(road, stretch) {
+  const shutAtM = road.barriers.filter(({ shut }) => shut).map(({ atM }) => atM);
+  if (shutAtM.length === 0) return [stretch];
+  const whole = wholeOf(road);
+  const hasWayIn = (part) =>
+    junctionsIn(road, part).length > 0 ||
+    (part.fromM === whole.fromM && road.leadsOn.atStart) ||
+    (part.toM === whole.toM && road.leadsOn.atEnd);
+  return without(
+    stretch,
+    cutAt(whole, shutAtM).filter((part) => !hasWayIn(part)),
+  );
+}
 
 /** A turn at a junction is no curve. Cutting there keeps it out of the score. */
 export const cutAtJunctionCorners = (road, stretch) =>

@@ -43,8 +43,16 @@ export function closureOf(tags) {
   return `outside ${cleanText(tags.seasonal).replaceAll('_', ' ').replace(/;\s*/g, ', ')}`;
 }
 
+const isShut = (tags) => !isPublic(tags) || (tags.locked === 'yes' && !closureOf(tags));
+
 /** Whether a barrier could stop a rider. Whether it does is for the router to say. */
 export function mayBlock(tags) {
-  if (!isPublic(tags) || tags.locked === 'yes') return true;
+  if (isShut(tags)) return true;
   return !NEVER_IN_THE_WAY.has(tags.barrier) && !rulings(tags).every(Boolean) && !closureOf(tags);
 }
+
+export const barrierTraits = (tags) => ({
+  blocks: mayBlock(tags),
+  shut: isShut(tags),
+  closure: closureOf(tags),
+});

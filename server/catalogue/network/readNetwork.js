@@ -1,5 +1,5 @@
 import { readExtract } from '../../osm/readExtract.js';
-import { closureOf, mayBlock } from './access.js';
+import { barrierTraits } from './access.js';
 import { cleanText } from './cleanText.js';
 import { NodeTable } from './NodeTable.js';
 import { isStreet, roadTraits } from './roadTraits.js';
@@ -44,7 +44,7 @@ async function readNodes(path, nodes, onProgress) {
       const row = nodes.rowOf(id);
       if (row < 0) continue;
       nodes.locate(row, lng, lat);
-      if (tags.barrier) barriers.set(row, { blocks: mayBlock(tags), closure: closureOf(tags) });
+      if (tags.barrier) barriers.set(row, barrierTraits(tags));
     }
   }
   return { barriers, towns: towns.sort((a, b) => a.id - b.id) };

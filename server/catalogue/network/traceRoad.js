@@ -69,6 +69,7 @@ export function traceRoad(chain, network, minLengthM) {
     oneWay,
     junctions,
     barriers,
+    leadsOn: { atStart: points[0].arms > 1, atEnd: points.at(-1).arms > 1 },
     bends: bendsAlong(line, marks, turns),
     nodeIds: points.map(({ row }) => network.nodes.idAt(row)),
     traits: points.map(({ traits }) => traits),
