@@ -1,7 +1,7 @@
 const preset = require('jest-expo/jest-preset');
 
 // These ship as ES modules only, so they are compiled like the app's own code.
-const ES_MODULES = ['uuid', 'flatbush', 'flatqueue'];
+const ES_MODULES = ['uuid', 'flatbush', 'flatqueue', 'd3-random'];
 
 module.exports = {
   preset: 'jest-expo',

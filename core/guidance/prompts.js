@@ -21,7 +21,9 @@ export function cuesFrom(course, alongM) {
 /** Moves on to the next maneuver, and speaks those that have come near, once each. */
 export function cue(session) {
   const { course, track, motion } = session;
-  const currentManeuver = nextManeuver(course, track.alongM, session.currentManeuver);
+  // Smoothing alone would carry a rider who misses a turn through it.
+  const passedM = Math.min(track.alongM, track.seenM);
+  const currentManeuver = nextManeuver(course, passedM, session.currentManeuver);
   const warningM = Math.max(MIN_WARNING_M, (motion.speedMps ?? 0) * WARNING_S);
   const effects = [];
   let index = Math.max(session.nextToSpeak, currentManeuver);

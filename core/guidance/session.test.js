@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { editRoute } from '../draft.js';
-import { toPoint } from '../geometry.js';
+import { distanceM, toCoordinate, toPoint } from '../geometry.js';
 import { handRide } from '../testing/handRide.js';
 import { madeUpRoute, spot } from '../testing/madeUpRoute.js';
 import { progressOf } from './session.js';
-import { rideLogOf } from './summary.js';
+import { rideLogOf, riderOf } from './summary.js';
 
 const near = (actual, expected, margin) =>
   assert.ok(Math.abs(actual - expected) <= margin, `${actual} is not about ${expected}`);
@@ -143,6 +143,25 @@ test('a turn close behind another is spoken as following it', () => {
     ride.effectsOf('maneuver').map(({ follows }) => follows),
     [false, false, true],
   );
+});
+
+test('a turn that the rider overshoots stays on screen', () => {
+  const ride = handRide(corner());
+  ride.goTo([1000, 0]);
+  for (const east of [1020, 1040]) {
+    ride.fixAt([east, 0], { speedMps: 20, headingDeg: 90, accuracyM: 10 });
+  }
+  assert.equal(ride.summary().maneuver.type, 'left');
+});
+
+test('the rider is drawn on the line while following it, and at the fix once off it', () => {
+  const ride = handRide(corner());
+  const gapTo = (at) => distanceM(toCoordinate(riderOf(ride.session)), spot(at));
+  ride.goTo([300, 20]);
+  near(gapTo([300, 0]), 0, 5);
+  near(riderOf(ride.session).heading, 90, 1);
+  ride.goTo([300, 200]);
+  near(gapTo([300, 200]), 0, 1);
 });
 
 test('repeated, late and vague fixes move nothing', () => {

@@ -26,9 +26,13 @@ const WRONG_WAY_COST = 4;
 const DOUBT_COST = 2;
 const HOPELESS_COST = 25;
 
-/** A track at a known place, last seen at a fix (or null). `alongM` never goes back. */
+/**
+ * A track at a known place, last seen at a fix (or null). `alongM` is smoothed and never goes back;
+ * `seenM` and `offM` are where the fix itself lies, along the line and off it.
+ */
 export const trackAt = (alongM, fix) => ({
   alongM,
+  seenM: alongM,
   offM: 0,
   fix,
   guesses: [{ alongM, speedMps: 0, cost: 0 }],
@@ -90,6 +94,7 @@ function successorsOf(guess, course, track, fix) {
     const surpriseM = pass.alongM - (guess.alongM + likelyM);
     return {
       alongM: pass.alongM - clamp(trust * surpriseM, -3 * fix.accuracyM, 3 * fix.accuracyM),
+      seenM: pass.alongM,
       offM: pass.offM,
       speedMps: clamp(speedMps + surpriseM / (SPEED_MEMORY_S + seconds), 0, TOP_SPEED_MPS),
       cost: guess.cost + Math.abs(surpriseM) / spreadM + costOfPass(pass, fix),
@@ -108,5 +113,5 @@ export function follow(course, track, fix) {
     guess.cost <= DOUBT_COST && guess.alongM < best.alongM ? guess : best,
   );
   const alongM = Math.min(course.lengthM, Math.max(track.alongM, chosen.alongM));
-  return { alongM, offM: chosen.offM, fix, guesses: kept };
+  return { alongM, seenM: chosen.seenM, offM: chosen.offM, fix, guesses: kept };
 }

@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { resetDevice } from './device';
+import { resetPhone } from './rideDevice';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -21,11 +22,20 @@ jest.mock('expo-network', () => require('./device').network);
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   ...require('./device').location,
+  ...require('./rideDevice').rideLocation,
 }));
+jest.mock('expo-task-manager', () => require('./rideDevice').taskManager);
+jest.mock('expo-speech', () => require('./rideDevice').speech);
+jest.mock('expo-audio', () => require('./rideDevice').audio);
+jest.mock('expo-keep-awake', () => require('./rideDevice').keepAwake);
+jest.mock('@expo/vector-icons/MaterialIcons', () =>
+  Object.assign(() => null, { loadFont: async () => {} }),
+);
 
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
   resetDevice();
+  resetPhone();
   await AsyncStorage.clear();
 });
