@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 /** The frame of a map and its sheet. `children` is a function of the height that they have. */
 export function MapScreen({ children }) {
@@ -13,4 +13,7 @@ export function MapScreen({ children }) {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  // A browser scrolls a 'hidden' box to reach a focused control, which shifts the whole screen.
+  screen: { flex: 1, overflow: Platform.OS === 'web' ? 'clip' : 'hidden' },
+});

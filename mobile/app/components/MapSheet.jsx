@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { palette, radii, shadows, sizes, spacing } from '../constants/theme';
 import { useIsWide } from '../hooks/useIsWide';
 
@@ -23,6 +23,8 @@ export const SHEET_LOOK = {
   animationConfigs: { duration: 220 },
   enableDynamicSizing: false,
   backgroundComponent: Ground,
+  // Attached, the sheet sits in a 'hidden' box of its own, which a browser would scroll too.
+  detached: Platform.OS === 'web',
 };
 
 export const SheetGrip = () => (
