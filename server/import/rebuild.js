@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { boundsOf } from '../../core/bounds.js';
+import { drawBasemap } from '../basemap/drawBasemap.js';
+import { saveBasemap } from '../basemap/store.js';
 import { findSegments } from '../catalogue/findSegments.js';
 import { saveSegments } from '../catalogue/store.js';
 import { UserError } from '../errors.js';
 import { mergeExtracts } from '../osm/mergeExtracts.js';
+import { findPlaces } from '../places/findPlaces.js';
+import { savePlaces } from '../places/store.js';
 import { buildTiles } from '../routing/buildTiles.js';
 import { currentTileSet, saveRegions } from './regions.js';
 
@@ -35,6 +39,8 @@ export async function rebuild(regions, { db, paths, progress, tileSet: previousT
   await step('Merging the map', () => mergeExtracts(files, map));
   await step('Building routing tiles', (options) => buildTiles(map, tileFolder, options));
   const segments = await step('Finding twisty roads', (options) => findSegments(map, options));
+  const places = await step('Finding places', () => findPlaces(map));
+  const basemap = await step('Drawing the map', () => drawBasemap(map));
   const totals = regions.map((region) => withSegmentTotals(region, segments));
 
   await step('Saving', (options) =>
@@ -45,6 +51,8 @@ export async function rebuild(regions, { db, paths, progress, tileSet: previousT
         throw new UserError('Another import changed the database meanwhile. Run this one again.');
       }
       await saveSegments(tx, segments, { ...options, sample });
+      await savePlaces(tx, places);
+      await saveBasemap(tx, basemap);
       await saveRegions(tx, totals, tileSet);
     }),
   );
