@@ -66,10 +66,13 @@ export const audio = {
   setAudioModeAsync: async (mode) => (phone.audioMode = mode),
   createAudioPlayer() {
     const player = { plays: 0, isReleased: false };
-    const untilReleased = (act) => (...given) => {
-      if (player.isReleased) throw new Error('Cannot use shared object that was already released');
-      act(...given);
-    };
+    const untilReleased =
+      (act) =>
+      (...given) => {
+        if (player.isReleased)
+          throw new Error('Cannot use shared object that was already released');
+        act(...given);
+      };
     phone.players.push(player);
     return Object.assign(player, {
       seekTo: async () => {},
