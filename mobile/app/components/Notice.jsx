@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, tones } from '../constants/theme';
+import { palette, radii, sizes, spacing, tones } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** A line that stays on screen: a banner, a warning or an error. */
-export function Notice({ text, tone = 'info', icon = tones[tone].icon, style }) {
+export function Notice({ text, tone = 'info', icon = tones[tone].icon, endIcon, style }) {
   useAnnouncement(text);
   return (
     <View
@@ -16,12 +16,14 @@ export function Notice({ text, tone = 'info', icon = tones[tone].icon, style }) 
       <AppText variant="label" style={styles.text}>
         {text}
       </AppText>
+      {endIcon && <Icon name={endIcon} size={18} color={palette.muted} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: {
+    minHeight: sizes.touch,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -20,7 +20,7 @@ export function BuilderActions({ route, build, isBuilding, problem, onLayout }) 
       {problem && <BuildProblem problem={problem} />}
       {route.status !== 'built' && (
         <Button
-          icon="git-branch"
+          icon="trail-sign"
           label={t(isBuilding ? 'builder.building' : 'builder.build')}
           busy={isBuilding}
           onPress={isBuilding ? undefined : build}

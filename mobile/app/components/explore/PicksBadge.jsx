@@ -10,7 +10,7 @@ export function PicksBadge({ count }) {
   return (
     <Button
       kind={count > 0 ? 'primary' : 'white'}
-      icon="git-branch"
+      icon="trail-sign"
       label={t('picks.badge', { count })}
       aria-label={t('picks.open', { count })}
       onPress={() => navigation.navigate('Builder')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { countByBand } from '../../../../core/score.js';
 import { palette, radii, sizes, spacing } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useIsWide';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { MapSheet, SHEET } from '../MapSheet';
@@ -20,6 +21,8 @@ export function ResultsSheet(props) {
   const list = useRef(null);
   const [showsFilters, setShowsFilters] = useState(false);
   const { segments, total, error, isSearching } = result;
+  const isWide = useIsWide();
+  const isListOpen = sheet.level > SHEET.low;
   const hasSearched = total !== null;
   const isFiltered = filters.minScore > 0 || filters.minLengthM > 0;
 
@@ -28,7 +31,7 @@ export function ResultsSheet(props) {
   }, [segments, showsFilters]);
 
   function toggleFilters() {
-    const opens = !showsFilters || sheet.level === SHEET.low;
+    const opens = !showsFilters || !(isListOpen || isWide);
     setShowsFilters(opens);
     if (opens) sheet.onLevel(Math.max(sheet.level, SHEET.half));
   }
@@ -59,7 +62,11 @@ export function ResultsSheet(props) {
         minScore={filters.minScore}
         onMinScore={(minScore) => onFilters({ minScore })}
       />
-      <SearchStatus {...result} />
+      <SearchStatus
+        result={result}
+        isListOpen={isListOpen}
+        onToggleList={isWide ? null : () => sheet.onLevel(isListOpen ? SHEET.low : SHEET.half)}
+      />
     </View>
   );
 

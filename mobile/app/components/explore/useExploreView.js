@@ -8,8 +8,7 @@ import { focusAround } from '../map/framing';
 
 const viewRecord = defineRecord('view', z.object({ bounds: z.array(z.number()).length(4) }));
 
-/** About half an hour's ride. */
-export const NEARBY_RADIUS_M = 15_000;
+export const NEARBY_RADIUS_M = 12_000;
 
 /**
  * Where the map looks. It opens on the device, else on the last viewed area, else on the first

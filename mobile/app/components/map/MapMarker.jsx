@@ -3,16 +3,18 @@ import { palette, radii } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
+// A pick's number is a pin too, so that it does not hide the shade of a short road.
 const PINS = {
   origin: { icon: 'location', color: palette.orange },
   destination: { icon: 'flag', color: palette.text },
+  order: { color: palette.orange },
 };
 
 /** A pin points with its tip. Every other marker is centred on its spot. */
 export const hasTip = (kind) => kind in PINS;
 
 export function MapMarker({ kind, text }) {
-  if (kind === 'position') return <View style={styles.dot} />;
+  if (kind === 'position') return <View style={[styles.disc, styles.dot]} />;
   if (kind === 'rider') {
     return (
       <View style={[styles.disc, styles.rider]}>
@@ -20,21 +22,20 @@ export function MapMarker({ kind, text }) {
       </View>
     );
   }
-  if (kind === 'order') {
-    return (
-      <View style={[styles.disc, styles.order]}>
-        <AppText variant="label" maxScale={1}>
-          {text}
-        </AppText>
-      </View>
-    );
-  }
   const { icon, color } = PINS[kind];
   return (
     <View style={styles.pin}>
-      <View style={[styles.disc, { backgroundColor: color }]}>
-        <Icon name={icon} size={16} color={palette.white} />
-      </View>
+      {icon ? (
+        <View style={[styles.disc, { backgroundColor: color }]}>
+          <Icon name={icon} size={16} color={palette.white} />
+        </View>
+      ) : (
+        <View style={[styles.disc, styles.order]}>
+          <AppText variant="label" maxScale={1}>
+            {text}
+          </AppText>
+        </View>
+      )}
       <View style={[styles.tip, { borderTopColor: color }]} />
     </View>
   );
@@ -52,19 +53,12 @@ const styles = StyleSheet.create({
   },
   rider: { width: 40, height: 40, borderWidth: 3, backgroundColor: palette.text },
   order: { width: 24, height: 24, borderColor: palette.orange, backgroundColor: palette.white },
-  dot: {
-    width: 18,
-    height: 18,
-    borderRadius: radii.pill,
-    borderWidth: 3,
-    borderColor: palette.white,
-    backgroundColor: palette.text,
-  },
+  dot: { width: 18, height: 18, borderWidth: 3, backgroundColor: palette.text },
   pin: { alignItems: 'center' },
   tip: {
-    marginTop: -3,
-    borderWidth: 6,
-    borderTopWidth: 10,
+    marginTop: -2,
+    borderWidth: 5,
+    borderTopWidth: 9,
     borderBottomWidth: 0,
     borderColor: 'transparent',
   },

@@ -47,7 +47,7 @@ const strokeLayer = (id) => ({
       ['linear'],
       ['zoom'],
       8,
-      ['*', 0.55, ['get', 'width']],
+      ['*', 0.7, ['get', 'width']],
       12,
       ['get', 'width'],
     ],

@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { moveBy } from './geometry.js';
+import { scoreLine } from './score.js';
+import { twistStrip } from './twistStrip.js';
+
+/** Edges of 24 m, each turning so many degrees from the one before. */
+function lineOf(turns) {
+  const line = [[8, 46]];
+  let heading = 0;
+  for (const turn of turns) line.push(moveBy(line.at(-1), (heading += turn), 24));
+  return line;
+}
+
+test('hairpins show in their own stretch of a straight road', () => {
+  const turns = Array(42).fill(0).fill(60, 23, 27).fill(-60, 27, 31);
+  assert.deepEqual(twistStrip(lineOf(turns)), [0, 0, 63, 0]);
+});
+
+test("the stretches average to the road's score", () => {
+  fc.assert(
+    fc.property(
+      fc.array(fc.integer({ min: -40, max: 40 }), { minLength: 2, size: 'large' }),
+      (turns) => {
+        const scores = twistStrip(lineOf(turns));
+        const mean = scores.reduce((sum, score) => sum + score) / scores.length;
+        assert.ok(Math.abs(mean - scoreLine(lineOf(turns))) <= 1);
+      },
+    ),
+    { seed: 1 },
+  );
+});
