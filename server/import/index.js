@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { UserError } from '../errors.js';
+import { writeSampleExtract } from '../sample/index.js';
 import { fetchExtracts, gatherRegions } from './gatherRegions.js';
 import { withImportSession } from './importSession.js';
 import { rebuild } from './rebuild.js';
@@ -36,7 +37,6 @@ export const importSample = (context) =>
       throw new UserError('The sample region is made up, and cannot be mixed with real map data.');
     }
     const file = path.join(session.paths.scratch, 'sample.osm.pbf');
-    const { writeSampleExtract } = await import('../sample/index.js');
     await writeSampleExtract(file);
     const [extract] = await fetchExtracts([file], session);
     await update([{ ...extract, name: SAMPLE_NAME, source: 'sample', sample: true }], [], session);

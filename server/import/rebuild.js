@@ -10,6 +10,7 @@ import { mergeExtracts } from '../osm/mergeExtracts.js';
 import { findPlaces } from '../places/findPlaces.js';
 import { savePlaces } from '../places/store.js';
 import { buildTiles } from '../routing/buildTiles.js';
+import { keepRideable } from '../routing/rideable.js';
 import { currentTileSet, saveRegions } from './regions.js';
 
 function withSegmentTotals(region, segments) {
@@ -25,7 +26,7 @@ function withSegmentTotals(region, segments) {
 }
 
 /**
- * Makes the catalogue, places and routing tiles of all the regions as one map, so that roads cross
+ * Makes the catalogue, places, base map and routing tiles of all the regions as one map, so that roads cross
  * their borders. Nothing that a server reads changes until the one commit at the end.
  */
 export async function rebuild(regions, { db, paths, progress, tileSet: previousTileSet }) {
@@ -38,9 +39,12 @@ export async function rebuild(regions, { db, paths, progress, tileSet: previousT
   const files = regions.map(({ id }) => paths.extract(id));
   await step('Merging the map', () => mergeExtracts(files, map));
   await step('Building routing tiles', (options) => buildTiles(map, tileFolder, options));
-  const segments = await step('Finding twisty roads', (options) => findSegments(map, options));
+  const found = await step('Finding twisty roads', (options) => findSegments(map, options));
+  const segments = await step('Checking them with the router', (options) =>
+    keepRideable(found, { ...options, tileFolder }),
+  );
   const places = await step('Finding places', () => findPlaces(map));
-  const basemap = await step('Drawing the map', () => drawBasemap(map));
+  const basemap = await step('Drawing the base map', () => drawBasemap(map));
   const totals = regions.map((region) => withSegmentTotals(region, segments));
 
   await step('Saving', (options) =>

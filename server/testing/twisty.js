@@ -90,9 +90,9 @@ export function importedDataFolder(extracts = []) {
  * A real server on a free port: `{ url, dataFolder, stop(), output(), get(path), post(path, body) }`.
  * It serves `extracts` (by default the sample region), or `dataFolder` as it is.
  */
-export async function startServer({ extracts, dataFolder, env, command } = {}) {
+export async function startServer({ extracts, dataFolder, env, args = ['serve'], command } = {}) {
   dataFolder ??= await importedDataFolder(extracts);
-  const server = spawnTwisty(['serve'], { TWISTY_DATA: dataFolder, ...env }, command);
+  const server = spawnTwisty(args, { TWISTY_DATA: dataFolder, ...env }, command);
   const [, url] = await server.printed(/Twisty is at (\S+)\n/);
   async function call(address, options) {
     const response = await fetch(url + address, options);
