@@ -8,6 +8,7 @@ const ACTIONS = {
   matrix: 'sources_to_targets',
   locate: 'locate',
   traceAttributes: 'trace_attributes',
+  expansion: 'expansion',
   tile: 'tile',
 };
 

@@ -23,12 +23,27 @@ const TYPES = new Map(
   Object.entries(NUMBERS).flatMap(([type, numbers]) => numbers.map((number) => [number, type])),
 );
 
+const typeOf = (step) => TYPES.get(step.type) ?? 'continue';
 const streetOf = (step) => (step.begin_street_names ?? step.street_names)?.[0] ?? '';
 
+/** Valhalla's sentence, with "Main Street/A1" as "Main Street (A1)", which a voice can say. */
+function instructionOf(step, onto) {
+  let text = step.instruction.replace(/(\. Continue on .*)?\.$/, '');
+  for (const names of [onto.begin_street_names, onto.street_names]) {
+    if (!(names?.length > 1)) continue;
+    const other = names.find((name) => name.toLowerCase() !== names[0].toLowerCase());
+    text = text.replace(names.join('/'), () => (other ? `${names[0]} (${other})` : names[0]));
+  }
+  return text;
+}
+
 /** What to tell the rider at a step, or null where the ride simply goes on. */
-function describe(step, previous) {
-  const type = TYPES.get(step.type) ?? 'continue';
-  const street = streetOf(step);
+function describe(step, previous, next) {
+  const type = typeOf(step);
+  // "Take the 2nd exit onto X" says it all, so a roundabout is one maneuver, named for its exit.
+  if (type === 'exit-roundabout' && previous?.type === 'roundabout') return null;
+  const onto = type === 'roundabout' && typeOf(next) === 'exit-roundabout' ? next : step;
+  const street = streetOf(onto);
   if (previous && step.reverses) {
     const instruction = street ? `Turn around and go back along ${street}` : 'Turn around';
     return { type: 'turn-around', instruction, street };
@@ -37,7 +52,7 @@ function describe(step, previous) {
     const isNewStreet = street && !previous.names.includes(street);
     return isNewStreet ? { type: 'continue', instruction: `Continue on ${street}`, street } : null;
   }
-  return { type, instruction: step.instruction.replace(/\.$/, ''), street };
+  return { type, instruction: instructionOf(step, onto), street };
 }
 
 /**
@@ -46,9 +61,9 @@ function describe(step, previous) {
  */
 export function toManeuvers(steps, { line, marks }) {
   const kept = [];
-  for (const step of steps) {
-    if (TYPES.get(step.type) === 'arrive') continue;
-    const said = describe(step, kept.at(-1));
+  for (const [i, step] of steps.entries()) {
+    if (typeOf(step) === 'arrive') continue;
+    const said = describe(step, kept.at(-1), steps[i + 1]);
     if (said) kept.push({ ...said, at: step.at, durationS: 0, names: [] });
     kept.at(-1).durationS += step.time;
     kept.at(-1).names = [...(step.begin_street_names ?? []), ...(step.street_names ?? [])];

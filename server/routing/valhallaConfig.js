@@ -20,6 +20,14 @@ const serviceLimits = {
     max_matrix_distance: MAX_TRIP_M,
     max_matrix_location_pairs: 3000,
   },
+  auto: { ...UNUSED, max_distance: MAX_TRIP_M, max_locations: 1 },
+  isochrone: {
+    max_locations: 1,
+    max_distance: MAX_TRIP_M,
+    max_contours: 1,
+    max_time_contour: 0,
+    max_distance_contour: 100,
+  },
   trace: {
     max_distance: MAX_TRIP_M,
     max_shape: 500_000,
@@ -37,7 +45,6 @@ const serviceLimits = {
   max_timedep_distance: 0,
   max_alternates: 2,
   pedestrian: { ...UNUSED, min_multimodal_walking_distance: 1, max_multimodal_walking_distance: 1 },
-  isochrone: { ...UNUSED, max_contours: 0, max_time_contour: 0, max_distance_contour: 0 },
   skadi: { max_shape: 0, min_resample: 10 },
 };
 
@@ -47,6 +54,8 @@ export const valhallaConfig = (tileFolder) => ({
   mjolnir: {
     tile_dir: tileFolder,
     max_cache_size: TILE_CACHE_BYTES,
+    // Only a first guess, and the default reserves room for the planet.
+    id_table_size: 1_000_000,
     hierarchy: true,
     shortcuts: true,
     include_driving: true,
@@ -55,7 +64,7 @@ export const valhallaConfig = (tileFolder) => ({
     include_pedestrian: false,
   },
   loki: {
-    actions: ['locate', 'route', 'sources_to_targets', 'trace_attributes', 'status', 'tile'],
+    actions: ['locate', 'route', 'sources_to_targets', 'trace_attributes', 'expansion', 'tile'],
     use_connectivity: true,
     service_defaults: {
       radius: 0,
@@ -69,7 +78,21 @@ export const valhallaConfig = (tileFolder) => ({
       mvt_cache_min_zoom: 11,
     },
   },
-  thor: { source_to_target_algorithm: 'select_optimal' },
+  thor: {
+    source_to_target_algorithm: 'select_optimal',
+    // The matrix only proposes orders, so it stops soon after it has joined two places.
+    costmatrix: {
+      min_iterations: 10,
+      max_iterations: 50,
+      check_reverse_connection: false,
+      max_reserved_locations: 30,
+    },
+    // Room for searches grows when needed. By default each thread reserves gigabytes.
+    max_reserved_labels_count_astar: 100_000,
+    max_reserved_labels_count_bidir_astar: 100_000,
+    max_reserved_labels_count_dijkstras: 100_000,
+    max_reserved_labels_count_bidir_dijkstras: 20_000,
+  },
   odin: {},
   meili: {
     mode: 'auto',

@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { keepRideable } from './rideable.js';
+import { scene, sceneTiles, segmentOn } from './testing/scenes.js';
+
+/** A main road with one side street, and a twisty road that `join` may connect to it. */
+const beyond = (join, tags) =>
+  scene((map) => {
+    map.road(map.line([-2000, 0], [-1000, 0], [0, 0], [1000, 0]));
+    map.road(map.line([-1000, 0], [-1000, -1000]));
+    join(map, map.line([0, 0], [0, 250], [0, 500]));
+    return map.pick(map.wave([0, 500], [0, 3000]), tags);
+  });
+const by = (tags) => (map, line) => map.road(line, tags);
+const through = (barrier) => (map, line) => {
+  map.road(line);
+  map.addNode(line[1], barrier);
+};
+
+const kept = {
+  'a dead end': beyond(by({})),
+  'a seasonal pass': beyond(by({}), { 'access:conditional': 'no @ (Oct-May)' }),
+  'beyond a toll': beyond(by({ toll: 'yes' })),
+  'beyond a public gate': beyond(through({ barrier: 'gate', access: 'yes' })),
+  'beyond a cattle grid': beyond(through({ barrier: 'cattle_grid' })),
+  'the only road of an island': scene((map) => map.pick(map.wave([0, 0], [2000, 0]))),
+  'a one-way loop': scene((map) => {
+    map.road(map.line([-1000, 0], [0, 0], [0, -500], [2000, -500], [2000, 0]));
+    return map.pick(map.wave([0, 0], [2000, 0]), { oneway: 'yes' });
+  }),
+};
+
+const dropped = {
+  'cut off': beyond(() => {}),
+  'beyond a private road': beyond(by({ access: 'private' })),
+  'beyond gravel': beyond(by({ surface: 'gravel' })),
+  'beyond a road barred to motorcycles': beyond(by({ motorcycle: 'no' })),
+  'beyond a private gate': beyond(through({ barrier: 'gate', access: 'private' })),
+  'beyond a shut gate': beyond(through({ barrier: 'gate', access: 'no' })),
+  'beyond a bollard': beyond(through({ barrier: 'bollard' })),
+  'with a way in and none out': beyond(by({ oneway: 'yes' })),
+  'with a way out and none in': beyond(by({ oneway: '-1' })),
+  'a one-way dead end': beyond(by({}), { oneway: 'yes' }),
+  'barred to motorcycles': beyond(by({}), { motorcycle: 'no' }),
+  'not on the map': scene((map) => segmentOn(map.wave([0, 0], [2000, 0]))),
+};
+
+const gated = scene((map) => {
+  map.road(map.line([-2000, 0], [0, 0], [2000, 0]));
+  const line = map.wave([0, 0], [0, 6000], { bends: 30 });
+  map.road(line);
+  map.addNode(line[60], { barrier: 'gate', access: 'private' });
+  return { before: segmentOn(line.slice(0, 60)), behind: segmentOn(line.slice(61)) };
+});
+
+const survivors = async (segments, options) =>
+  keepRideable(segments, { tileFolder: await sceneTiles(), ...options });
+
+for (const [name, segment] of Object.entries(kept)) {
+  test(`keeps a road: ${name}`, async () =>
+    assert.deepEqual(await survivors([segment]), [segment]));
+}
+
+for (const [name, segment] of Object.entries(dropped)) {
+  test(`drops a road: ${name}`, async () => assert.equal((await survivors([segment])).length, 0));
+}
+
+test('keeps the road up to a private gate, and drops the rest', async () => {
+  assert.deepEqual(await survivors([gated.behind, gated.before]), [gated.before]);
+});
+
+test('keeps the order, and reports progress up to 1', async () => {
+  const shares = [];
+  const onProgress = (share) => shares.push(share);
+  const all = [...Object.values(dropped), ...Object.values(kept)];
+  assert.deepEqual(await survivors(all, { onProgress }), Object.values(kept));
+  assert.deepEqual(shares, shares.toSorted());
+  assert.equal(shares.at(-1), 1);
+  assert.deepEqual(await survivors([]), []);
+});
