@@ -40,7 +40,8 @@ export function copyNameFor(name, takenNames) {
   const stem = name.replace(/ \(\d+\)$/, '');
   for (let number = 2; ; number++) {
     const suffix = ` (${number})`;
-    const copyName = clipText(stem, MAX_ROUTE_NAME_LENGTH - characterCount(suffix)) + suffix;
+    const copyName =
+      clipText(stem, MAX_ROUTE_NAME_LENGTH - characterCount(suffix)).trimEnd() + suffix;
     if (!takenNames.includes(copyName)) return copyName;
   }
 }

@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
   },
   back: { marginLeft: -spacing.md },
   fill: { flex: 1 },

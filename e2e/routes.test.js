@@ -1,0 +1,183 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { describe, test } from 'node:test';
+import { decodeLine } from '../core/polyline.js';
+import { shareLinkFor } from '../core/share.js';
+import { ANDORRA, skipWithoutExtracts } from '../server/testing/extracts.js';
+import {
+  ANDORRA_LA_VELLA,
+  eventually,
+  skipWithoutChromium,
+  SMALL_PHONE,
+  useApp,
+} from './support/app.js';
+import { mapAtRest, strokesIn } from './support/map.js';
+import { build, openBuilder, pickBest, planRoundTrip, statusIs } from './support/planning.js';
+import { field, inDialog, openSaved, saveAs } from './support/saving.js';
+
+const EMPTY = 'No routes yet — pick twisties on Explore.';
+const AT_HOME = { at: ANDORRA_LA_VELLA };
+
+async function download(app, name) {
+  const started = app.page.waitForEvent('download');
+  await app.button(name).click();
+  const file = await started;
+  return { name: file.suggestedFilename(), text: await readFile(await file.path(), 'utf8') };
+}
+
+async function upload(app, name, buffer) {
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.button('Choose a file').click();
+  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer });
+}
+
+describe('saved routes', { skip: skipWithoutChromium() || skipWithoutExtracts() }, () => {
+  const openApp = useApp({ extracts: [ANDORRA] });
+
+  async function withSavedRoute(t, name, options) {
+    const app = await openApp(t, { ...AT_HOME, ...options });
+    const route = await planRoundTrip(app, 2);
+    await saveAs(app, name);
+    await app.button('Back').click();
+    return { app, route };
+  }
+
+  test('acceptance 1: a fresh install shows the empty state and no routes', async (t) => {
+    const app = await openApp(t, AT_HOME);
+    await app.tab('Routes').click();
+    await app.text(EMPTY).waitFor();
+    assert.equal(await app.part('saved-route').count(), 0);
+  });
+
+  test('acceptance 12: deleting the only route, once confirmed, shows the empty state', async (t) => {
+    const { app } = await withSavedRoute(t, 'Sunday loop', { viewport: SMALL_PHONE });
+    await openSaved(app, 'Sunday loop');
+    await app.button('Delete').click();
+    await inDialog(app, 'Cancel').click();
+    await app.page.reload();
+
+    await openSaved(app, 'Sunday loop');
+    await app.button('Delete').click();
+    await inDialog(app, 'Delete').click();
+    await app.text(EMPTY).waitFor();
+    await app.page.reload();
+    await app.tab('Routes').click();
+    await app.text(EMPTY).waitFor();
+  });
+
+  test('a saved route opens offline, with its line, and can be duplicated', async (t) => {
+    const { app, route } = await withSavedRoute(t, 'Sunday loop');
+    await app.context.setOffline(true);
+    await openSaved(app, 'Sunday loop');
+    await eventually(async () => {
+      assert.deepEqual((await strokesIn(app, 'route'))[0].line, decodeLine(route.polyline));
+    });
+    await app.button('Duplicate').click();
+    await app.text('Sunday loop (2)').waitFor();
+    assert.equal(await app.part('saved-route').count(), 2);
+  });
+
+  test('Merge appends the roads of another route, without duplicates', async (t) => {
+    const { app, route } = await withSavedRoute(t, 'Sunday loop');
+    await openBuilder(app);
+    await app.button('New route').click();
+    await app.button('Back').click();
+    const rows = app.page.getByTestId(/^result-/).getByRole('button', { name: /^Add / });
+    await rows.nth(2).click();
+    await rows.nth(1).click();
+    await openBuilder(app);
+    const picked = (await app.stored('draft')).segmentIds;
+    await app.button('Merge').click();
+    await app.button(/^Sunday loop/).click();
+    await app.text('Added 1 road from “Sunday loop”').waitFor();
+    assert.deepEqual((await build(app)).segmentIds, [...picked, route.segmentIds[0]]);
+  });
+
+  test('a route shared by link or by file builds the same line in another profile', async (t) => {
+    const app = await openApp(t, AT_HOME);
+    await app.context.grantPermissions(['geolocation', 'clipboard-read', 'clipboard-write']);
+    await pickBest(app, 5);
+    await openBuilder(app);
+    await app.toggle('Optimise order').click();
+    await app.toggle('Avoid tolls').click();
+    const route = await build(app);
+    await saveAs(app, 'Cols/“Andorrà” 🏍');
+    await app.button('Back').click();
+    await openSaved(app, 'Cols/“Andorrà” 🏍');
+    await app.button('Share').click();
+    await app.text(/sees its start point/).waitFor();
+    await app.button(/^Copy link/).click();
+    await app.text('Link copied').waitFor();
+    const link = await app.page.evaluate(() => navigator.clipboard.readText());
+    const file = await download(app, /^Route file/);
+    const gpx = await download(app, /^GPX file/);
+    assert.deepEqual([file.name, gpx.name], ['Cols“Andorrà” 🏍.twisty', 'Cols“Andorrà” 🏍.gpx']);
+    assert.equal(gpx.text.match(/<trkpt /g).length, decodeLine(route.polyline).length);
+
+    const byLink = await openApp(t, { address: `${link.slice(0, 90)} ${link.slice(90)}).` });
+    await statusIs(byLink, 'Draft');
+    assert.equal(new URL(byLink.page.url()).hash, '');
+    const rebuilt = await build(byLink);
+    assert.deepEqual([rebuilt.name, rebuilt.polyline], ['Cols/“Andorrà” 🏍', route.polyline]);
+
+    const byFile = await openApp(t, { at: { lat: 42.57, lng: 1.6 } });
+    await byFile.tab('Routes').click();
+    await byFile.button('Import').click();
+    await upload(byFile, 'track.gpx', Buffer.from('<gpx/>'));
+    await byFile.text(/isn't a Twisty route/).waitFor();
+    await upload(byFile, 'route.txt', Buffer.from(`\ufeff${file.text}`, 'utf16le'));
+    assert.equal((await build(byFile)).polyline, route.polyline);
+  });
+
+  test('an import waits while offline, survives a restart, and asks before replacing picks', async (t) => {
+    const app = await openApp(t, AT_HOME);
+    const mine = await planRoundTrip(app, 2);
+    const segments = [mine.segments[1], { id: 'ad-gone', name: 'Old Pass' }];
+    const theirs = { ...mine, name: 'Theirs', segments, segmentIds: segments.map(({ id }) => id) };
+
+    await app.context.setOffline(true);
+    await app.page.goto(shareLinkFor(theirs, `${app.server.url}/`));
+    await app.text(/^You're offline. “Theirs” opens/).waitFor();
+    await app.page.goto('about:blank');
+    await app.context.setOffline(false);
+    await app.page.goto(app.server.url);
+
+    await inDialog(app, 'Keep mine').click();
+    assert.deepEqual((await app.stored('draft')).segmentIds, mine.segmentIds);
+    await app.tab('Routes').click();
+    await app.button('Open').click();
+    await inDialog(app, 'Replace').click();
+    await app.text(/This server doesn't have: Old Pass/).waitFor();
+    await inDialog(app, 'OK').click();
+    await mapAtRest(app);
+    assert.deepEqual((await app.stored('draft')).segmentIds, [mine.segmentIds[1]]);
+    assert.deepEqual(await app.stored('imports'), []);
+  });
+
+  test('feedback written offline survives a restart, and is sent once', async (t) => {
+    const app = await openApp(t, AT_HOME);
+    await pickBest(app, 1);
+    await app.tab('Settings').click();
+    await app.button('Send feedback').click();
+    await app.context.setOffline(true);
+    await field(app, 'Your message').fill('More hairpins, please.');
+    await app.toggle('Attach a log').click();
+    const log = await app.part('feedback-log').textContent();
+    assert.match(log, /GET \/segments 200/);
+    assert.doesNotMatch(log, /bbox|42\.\d{4}/);
+    await app.button('Send').click();
+    await app.text('1 message is waiting to be sent').waitFor();
+
+    await app.page.goto('about:blank');
+    await app.context.setOffline(false);
+    const answered = app.page.waitForResponse(/\/feedback$/);
+    await app.page.goto(app.server.url);
+    const reply = await answered;
+    const sent = reply.request().postDataJSON();
+    assert.deepEqual(
+      [reply.status(), sent.message, sent.log],
+      [200, 'More hairpins, please.', log],
+    );
+    await eventually(async () => assert.equal(await app.stored(`feedback/${sent.id}`), undefined));
+  });
+});
