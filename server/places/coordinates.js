@@ -18,13 +18,14 @@ function angleOf([sign, ...parts]) {
 export function placeAtCoordinates(text) {
   const tidy = text.trim().replace(/\s+/g, ' ').replaceAll('−', '-');
   const match = SIDE_AFTER.exec(tidy.replace(SIDE_BEFORE, '$2$1 $4$3'));
-  // Two bare whole numbers are as likely the start of an address.
-  if (!match || /^\d+[ /]\d+$/.test(tidy) || /^\d+ \d+ ?[nsew]$/i.test(tidy)) return null;
+  // Whole numbers with only spaces between them are the start of an address.
+  if (!match || !/[.,;°]/.test(tidy)) return null;
 
   const angles = [angleOf(match.slice(1, 6)), angleOf(match.slice(6))];
   if (/[ew]/.test(angles[0].side ?? '')) angles.reverse();
   const [lat, lng] = angles.map(({ value }) => Math.round(value * 1e6) / 1e6);
   if (!pointSchema.safeParse({ lat, lng }).success) {
+    if (!/[.°]/.test(tidy)) return null;
     throw new ApiError(
       400,
       'bad_coordinates',

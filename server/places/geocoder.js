@@ -80,6 +80,8 @@ function resultsOfReading(reading, matches, towns, near) {
   const bestFits = new Map();
   for (const match of matches) {
     const { place, key } = match;
+    // In "CG-3" and "Route 66", the number is part of the name.
+    if (number && key.startsWith(reading.key) && /\d/.test(key[reading.key.length])) continue;
     const known = where.length > 0 ? whereWords(place) : [];
     const isAround = (town) =>
       town.placeId !== place.placeId && metresBetween(place, town) < 2000 + 2 * reachM(town);

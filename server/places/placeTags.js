@@ -59,6 +59,6 @@ export function addressOf(tags) {
   const numbers = tags['addr:housenumber']
     .split(/[;,]/)
     .map((number) => tidy(number, MAX_NUMBER_LENGTH))
-    .filter(Boolean);
+    .filter((number) => /\d/.test(number));
   return name ? { name, numbers, city: tidy(tags['addr:city']) } : null;
 }

@@ -3,6 +3,10 @@ import { isGeneric, keyOf, numberKeyOf, wordsOf } from './searchText.js';
 const MAX_WORDS = 14;
 const MAX_NUMBER_GUESSES = 4;
 
+/** A flat within a house, the sign before a house number, and Spanish for having none. */
+const NOT_ON_THE_MAP =
+  /\b(?:apt|suite|unit|flat)[. #]+(?:\d\w*|[a-z])\b|\bn[ro]\.? ?(?=\d)|\bs[/.]n\b/gi;
+
 const isNumber = (word = '') => /^\d+[a-z]?$/.test(word);
 const isNumberSuffix = (word = '') => /^([a-z]|bis|ter|\d{1,3})$/.test(word);
 const isPostcode = (word) => /^\d{3,6}$/.test(word);
@@ -12,10 +16,13 @@ function numberGuesses(words) {
   const guesses = [];
   for (const [i, word] of words.entries()) {
     if (!isNumber(word)) continue;
-    for (const length of isNumberSuffix(words[i + 1]) ? [1, 2] : [1]) {
-      const number = numberKeyOf(words.slice(i, i + length));
-      guesses.push({ number, rest: words.toSpliced(i, length) });
-    }
+    const guess = (start, length) => {
+      const number = numberKeyOf(words.slice(start, start + length));
+      guesses.push({ number, rest: words.toSpliced(start, length) });
+    };
+    guess(i, 1);
+    if (isNumberSuffix(words[i + 1])) guess(i, 2);
+    if (/^[a-z]$/.test(words[i - 1] ?? '')) guess(i - 1, 2);
   }
   return [{ number: null, rest: words }, ...guesses.slice(0, MAX_NUMBER_GUESSES)];
 }
@@ -27,7 +34,8 @@ function numberGuesses(words) {
  */
 export function readingsOf(text) {
   const readings = new Map();
-  for (const { number, rest } of numberGuesses(wordsOf(text).slice(0, MAX_WORDS))) {
+  const words = wordsOf(text.replace(NOT_ON_THE_MAP, ' ')).slice(0, MAX_WORDS);
+  for (const { number, rest } of numberGuesses(words)) {
     const add = (name, others, isNameLast) => {
       const where = others.filter((word) => !isPostcode(word));
       if (where.some(isNumber) || (others.length > 0 && name.every(isNumber))) return;

@@ -68,7 +68,8 @@ export function prefixesOf(words) {
       if (long.startsWith(last)) prefixes.push(`${before}${short} `);
     }
   }
-  const joined = /^(.{3,})s(?:t|tra|tras|trass)?$/.exec(last);
+  if (before && [...FILLERS].some((filler) => filler.startsWith(last))) prefixes.push(before);
+  const joined = /^(.{3,}?)s(?:t|tra|tras|trass)?$/.exec(last);
   if (joined) prefixes.push(`${keyOf([...words.slice(0, -1), joined[1]])}st `);
   const unique = [...new Set(prefixes.map((prefix) => prefix.slice(0, MAX_KEY_LENGTH)))];
   return unique.filter((one) => !unique.some((other) => other !== one && one.startsWith(other)));
