@@ -5,6 +5,9 @@ const NO_KEY = 'no-key';
 
 const ROUTE_FILE_TYPE = 'org.twisty.planner.route';
 
+const WHILE_RIDING =
+  'Twisty keeps guiding you by voice while the screen is off. It stops when the ride ends.';
+
 module.exports = {
   name: 'Twisty',
   slug: 'twisty',
@@ -15,7 +18,9 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'org.twisty.planner',
+    config: { usesNonExemptEncryption: false },
     infoPlist: {
+      UIBackgroundModes: ['audio'],
       UTExportedTypeDeclarations: [
         {
           UTTypeIdentifier: ROUTE_FILE_TYPE,
@@ -36,6 +41,16 @@ module.exports = {
   },
   android: {
     package: 'org.twisty.planner',
+    permissions: [
+      // The task manager delivers fixes as persisted jobs, which throw without this.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.POST_NOTIFICATIONS',
+    ],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     // Android hands over a file of an extension that it does not know as plain bytes.
     intentFilters: [
       {
@@ -50,6 +65,25 @@ module.exports = {
   plugins: [
     'expo-font',
     'expo-localization',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Twisty finds twisty roads near you, starts routes where you are, and guides you along them.',
+        locationAlwaysAndWhenInUsePermission: WHILE_RIDING,
+        locationAlwaysPermission: WHILE_RIDING,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/mark.png',
+      },
+    ],
+    // On Android the location service keeps the app alive, so it needs no media service too.
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     ['expo-splash-screen', { image: './assets/mark.png', backgroundColor: '#FF5C00' }],
     [
       'react-native-maps',

@@ -4,7 +4,7 @@ import { isAccurate, isStopped, secondsBetween } from './fixes.js';
 import { courseFits, isOpen } from './picks.js';
 
 const ARRIVAL_M = 30;
-const LAST_STRETCH_M = 100;
+const LAST_STRETCH_M = 70;
 const UNBROKEN_S = 3;
 
 /** At speed, the finish can slip by between two fixes. */

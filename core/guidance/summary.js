@@ -1,8 +1,9 @@
 // What a rider is shown of a session, and what is kept of it.
-import { coordinateAt, headingDeg, toPoint } from '../geometry.js';
+import { coordinateAt, headingDeg, sliceLine, toPoint } from '../geometry.js';
 import { isLeftBehind, isOpen } from './picks.js';
 
 const HEADING_SPAN_M = 15;
+const TURN_SPAN_M = 70;
 
 function secondsLeft({ maneuvers, secondsLeft: seconds }, index, alongM) {
   const previous = maneuvers[index - 1];
@@ -36,6 +37,13 @@ export function riderOf({ course, track, position, motion, offRoute }) {
   }
   const at = (offsetM) => coordinateAt(course.line, track.alongM + offsetM, course.marks);
   return { ...toPoint(at(0)), heading: headingDeg(at(-HEADING_SPAN_M), at(HEADING_SPAN_M)) };
+}
+
+/** The line through a maneuver, which tells the way where a route crosses itself. */
+export function wayThrough({ line, marks, maneuvers }, index) {
+  const { atM, type } = maneuvers[index];
+  const toM = type === 'roundabout' ? maneuvers[index + 1].atM : atM;
+  return sliceLine(line, Math.max(0, atM - TURN_SPAN_M), toM + TURN_SPAN_M, marks);
 }
 
 export const rideLogOf = ({ routeId, startedAt, endedAt, riddenM, rerouteCount }, id) => ({

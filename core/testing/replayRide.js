@@ -1,4 +1,5 @@
 // Plays a simulated rider against the engine, and judges the engine by where the rider really was.
+import { projectOnLine, sliceLine } from '../geometry.js';
 import { needsNewLine } from '../guidance/reroute.js';
 import { IDLE, isUnderWay, step } from '../guidance/session.js';
 import { createRider } from '../guidance/simulator.js';
@@ -10,6 +11,9 @@ const EARLY_M = 100;
 const AHEAD_M = 30;
 /** A maneuver reached sooner than this after a dropout or a new line could not be warned of. */
 const NOTICE_S = 4;
+
+const isNearStart = ({ line }, { coordinate }) =>
+  projectOnLine(coordinate, sliceLine(line, 0, 150)).offM < 10;
 
 /** Maneuvers that the rider passed unwarned, or that left the screen before the rider got there. */
 function judgeManeuvers(watch, session, truth, effects) {
@@ -43,13 +47,16 @@ export async function replayRide(route, { reroute, detourAt, ...options }) {
   const watch = { skipped: new Set(), repeated: [], passed: 0 };
   const result = { falseReroutes: 0, wrongTurns: 0, fixes: 0, trail: [] };
   let asked = null;
+  let isOnRoads = false;
 
   const send = (event) => {
     const truth = rider.truth();
     const { course } = session;
     const next = step(session, { ...event, now: truth.ts });
     session = next.session;
-    if (session.course !== course) rider.follow(session.course.line);
+    // A rider on real roads who has already passed the new line's first turn rides on.
+    const canJoin = () => !isOnRoads || truth.alongM !== null || isNearStart(session.course, truth);
+    if (session.course !== course && canJoin()) rider.follow(session.course.line);
     for (const effect of next.effects.filter(({ type }) => type === 'reroute')) {
       asked = { ...effect, dueTs: truth.ts + REPLY_S * 1000 };
       if (truth.alongM !== null) result.falseReroutes++;
@@ -73,14 +80,16 @@ export async function replayRide(route, { reroute, detourAt, ...options }) {
       send(reply ? { type: 'rerouted', id, reply } : { type: 'rerouteFailed', id });
     }
     // A detour may have led back to the line, so that no new one was needed.
-    if (truth.isAtEnd && rider.truth().alongM === null && !needsNewLine(session)) {
+    const isSeenOnLine = watch.heardS > NOTICE_S && !session.strayCount && !needsNewLine(session);
+    if (truth.isAtEnd && rider.truth().alongM === null && isSeenOnLine) {
       rider.follow(session.course.line, Math.max(0, session.track.alongM - AHEAD_M));
       Object.assign(watch, { next: session.nextToSpeak, heardS: 0 });
     }
     const mayStray = session.state === 'guiding' && rider.truth().alongM !== null;
     const detour = mayStray && (await detourAt?.(session, rider.truth()));
     if (detour) {
-      rider.takeWrongTurn(detour === true ? undefined : detour);
+      isOnRoads = detour !== true;
+      rider.takeWrongTurn(isOnRoads ? detour : undefined);
       result.wrongTurns++;
     }
   }

@@ -1,6 +1,14 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { requestForegroundPermissionsAsync } from 'expo-location';
-import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { isUnderWay } from '../../../core/guidance/session.js';
 import { rideLogOf } from '../../../core/guidance/summary.js';
@@ -110,11 +118,11 @@ export function RideProvider({ children }) {
       start: (route) => guide({ type: 'start', route }, newId()),
       resume: ({ id, ...stored }) => guide({ type: 'resume', ...stored }, id),
       preview,
-      leave: (left) => setActive((current) => (current === left ? null : current)),
     };
   }, [routeService, voice, toast, confirm, t]);
 
-  const value = useMemo(() => ({ active, ...actions }), [active, actions]);
+  const leave = useCallback((left) => setActive((now) => (now === left ? null : now)), []);
+  const value = useMemo(() => ({ active, leave, ...actions }), [active, leave, actions]);
   return <RideContext value={value}>{children}</RideContext>;
 }
 

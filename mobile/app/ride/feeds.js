@@ -1,4 +1,4 @@
-// What drives a ride: the phone's receiver, or a simulated rider. Each has `stop()`.
+// What drives a ride: the phone's receiver, or a simulated rider. Each has a `stop()`, which may be called twice.
 import { createRider } from '../../../core/guidance/simulator.js';
 import { startClock } from './clock';
 import { startFixes } from './locationFeed';
@@ -8,9 +8,12 @@ const PREVIEW_NOISE_M = 2;
 export async function feedFromReceiver(ride, options) {
   const fixes = await startFixes((fix) => ride.send({ type: 'fix', fix }), options);
   const stopClock = startClock(() => ride.send({ type: 'tick' }), fixes);
+  let isStopped = false;
   return {
     inBackground: fixes.inBackground,
     stop() {
+      if (isStopped) return;
+      isStopped = true;
       stopClock();
       fixes.stop();
     },

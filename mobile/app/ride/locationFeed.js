@@ -6,7 +6,7 @@ import { palette } from '../constants/theme';
 import i18n from '../locales/i18n';
 import { toFix } from './toFix';
 
-export const LOCATION_TASK = 'ride-location';
+const LOCATION_TASK = 'ride-location';
 
 const EVERY_SECOND = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -22,7 +22,7 @@ const stopTask = () => Location.stopLocationUpdatesAsync(LOCATION_TASK).catch(()
 TaskManager.defineTask(LOCATION_TASK, async ({ data }) => {
   // The system keeps a task alive after the app is killed, with no ride left to guide.
   if (!listener) return stopTask();
-  for (const location of data?.locations ?? []) listener(toFix(location));
+  data?.locations.map(toFix).forEach(listener);
 });
 
 /** Android refuses a foreground service until the app is back from the permission screen. */

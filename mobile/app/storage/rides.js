@@ -1,6 +1,8 @@
 // The ride under way, kept so that it outlives the app, and the logs of finished rides.
 import { z } from 'zod';
 import { progressOf } from '../../../core/guidance/session.js';
+import { defineCollection } from './collection';
+import { largeStore } from './largeStore';
 import { defineRecord } from './record';
 import { routeSchema } from './routeSchema';
 
@@ -24,6 +26,8 @@ const rideRecord = defineRecord(
     plan: z.looseObject({ polyline: z.string() }),
     progress: progressSchema,
   }),
+  [],
+  largeStore,
 );
 
 const progressRecord = defineRecord(
@@ -31,18 +35,16 @@ const progressRecord = defineRecord(
   z.object({ id: z.string(), progress: progressSchema }),
 );
 
-export const rideLogsRecord = defineRecord(
+export const rideLogs = defineCollection(
   'ride-logs',
-  z.array(
-    z.object({
-      id: z.string(),
-      routeId: z.string(),
-      startedAt: z.iso.datetime(),
-      endedAt: z.iso.datetime(),
-      distanceM: z.number(),
-      rerouteCount: z.int(),
-    }),
-  ),
+  z.object({
+    id: z.string(),
+    routeId: z.string(),
+    startedAt: z.iso.datetime(),
+    endedAt: z.iso.datetime(),
+    distanceM: z.number(),
+    rerouteCount: z.int(),
+  }),
 );
 
 /** A function to call with each new session. It writes what has changed, now and then. */
@@ -76,14 +78,8 @@ export async function readUnfinishedRide() {
 
 export const forgetRide = () => Promise.all([rideRecord.remove(), progressRecord.remove()]);
 
-/** Saves a ride's log once, however often it is called, and only then forgets the ride. */
+/** A log is stored under its ride's id, so a ride that is closed twice still has only one. */
 export async function closeRide(log) {
-  // Logs that cannot be read have been put aside, and must not block all later ones.
-  const logs = (await rideLogsRecord.read().catch(ignoreIfUnreadable)) ?? [];
-  await rideLogsRecord.write([...logs.filter(({ id }) => id !== log.id), log]);
+  await rideLogs.at(log.id).write(log);
   await forgetRide();
-}
-
-function ignoreIfUnreadable(error) {
-  if (!(error instanceof SyntaxError || error instanceof z.ZodError)) throw error;
 }

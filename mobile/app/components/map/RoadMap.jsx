@@ -6,7 +6,7 @@ import { sizes } from '../../constants/theme';
 import { useSettings } from '../../context/SettingsContext';
 import { MapCanvas } from './MapCanvas';
 import { MapCredit } from './MapCredit';
-import { roadStrokes, routeStrokes } from './strokes';
+import { roadStrokes, routeStrokes, turnStrokes } from './strokes';
 
 const NONE = [];
 
@@ -14,7 +14,7 @@ const NONE = [];
  * The map of every screen. It fills its parent.
  *
  * - `segments`, `picks` (numbered), `selected`, `failedId`: the roads.
- * - `routeLine`, `isStale`: the route, as coordinates.
+ * - `routeLine`, `isStale`: the route, as coordinates. `turnLine`: its next turn.
  * - `markers`: `{ kind, lat, lng, heading }`, of kind origin, destination, position or rider.
  * - `focus`: `{ bounds }`, or `{ centre, heading, zoom }`. The map holds it until the rider moves
  *   the map, and goes there again when given a new object.
@@ -40,6 +40,12 @@ export function RoadMap(props) {
     );
     return selected ? [...strokes, ...roadStrokes(selected, 'selected')] : strokes;
   }, [picks, failedId, selected]);
+
+  const { turnLine } = props;
+  const topmost = useMemo(
+    () => (turnLine ? [...marked, ...turnStrokes(turnLine)] : marked),
+    [marked, turnLine],
+  );
 
   const orderMarkers = useMemo(
     () =>
@@ -74,7 +80,7 @@ export function RoadMap(props) {
   return (
     <View style={styles.map}>
       <MapCanvas
-        layers={{ found, route, marked }}
+        layers={{ found, route, marked: topmost }}
         markers={[...orderMarkers, ...markers]}
         satellite={mapStyle === 'satellite'}
         focus={focus === releasedFocus ? null : focus}

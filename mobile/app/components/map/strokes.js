@@ -33,5 +33,11 @@ export const routeStrokes = (line, isStale) => [
   { key: 'route', line, color: isStale ? palette.grey : palette.orange, width: 5, z: 21 },
 ];
 
+/** The way through the next turn of a ride, over everything else. */
+export const turnStrokes = (line) => [
+  { key: 'turn casing', line, color: palette.text, width: 10, z: 60 },
+  { key: 'turn', line, color: palette.white, width: 6, z: 61 },
+];
+
 export const isSameStroke = (first, second) =>
   first.line === second.line && first.color === second.color && first.width === second.width;

@@ -7,7 +7,7 @@ import { instructionOf } from '../../ride/wording';
 import { AppText } from '../AppText';
 import { RideCard } from './RideCard';
 
-export const MANEUVER_ICONS = {
+const MANEUVER_ICONS = {
   depart: 'navigation',
   continue: 'straight',
   'slight-left': 'turn-slight-left',
@@ -21,7 +21,7 @@ export const MANEUVER_ICONS = {
   merge: 'merge',
   // The icons for roundabouts all point to one exit, which may not be the one to take.
   roundabout: 'loop',
-  'exit-roundabout': 'logout',
+  'exit-roundabout': 'outbound',
   'turn-around': 'u-turn-left',
   ferry: 'directions-boat',
   arrive: 'sports-score',

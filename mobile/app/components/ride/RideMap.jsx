@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { riderOf } from '../../../../core/guidance/summary.js';
+import { riderOf, wayThrough } from '../../../../core/guidance/summary.js';
 import { sizes, spacing } from '../../constants/theme';
 import { endMarkersOf } from '../map/framing';
 import { LayerButton } from '../map/LayerButton';
@@ -15,7 +15,7 @@ const ASTRAY_ZOOM = 15;
 /** The map, which follows the rider until it is moved by hand. */
 export function RideMap({ session, cover }) {
   const { t } = useTranslation();
-  const { route, course, picks, offRoute } = session;
+  const { route, course, picks, offRoute, currentManeuver } = session;
   const [isFollowing, setIsFollowing] = useState(true);
   const { lat, lng, heading } = riderOf(session);
 
@@ -24,6 +24,8 @@ export function RideMap({ session, cover }) {
     () => (isFollowing ? { centre: { lat, lng }, heading, zoom } : null),
     [isFollowing, lat, lng, heading, zoom],
   );
+
+  const turnLine = useMemo(() => wayThrough(course, currentManeuver), [course, currentManeuver]);
 
   // Picks change with every fix, but the roads to draw only when one is skipped.
   const skipped = picks.map(({ status }) => Number(status === 'skipped')).join('');
@@ -37,6 +39,7 @@ export function RideMap({ session, cover }) {
       <RoadMap
         picks={roads}
         routeLine={course.line}
+        turnLine={offRoute ? null : turnLine}
         markers={[...endMarkersOf(route), { kind: 'rider', lat, lng, heading }]}
         focus={focus}
         cover={cover}

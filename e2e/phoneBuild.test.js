@@ -1,0 +1,93 @@
+// The parts of a phone build that need no native SDK: the generated projects, and the bundles.
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { cpSync, readFileSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
+import { before, test } from 'node:test';
+import { promisify } from 'node:util';
+import plist from '@expo/plist';
+import plugins from 'expo/config-plugins.js';
+import { ROOT } from '../scripts/setup.js';
+import { tempFolder } from '../server/testing/folders.js';
+
+const expo = (args, cwd, env) =>
+  promisify(execFile)(process.execPath, [path.join(ROOT, 'node_modules/expo/bin/cli'), ...args], {
+    cwd,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+  });
+
+let android;
+let ios;
+
+before(async () => {
+  const project = tempFolder();
+  for (const name of ['app.config.js', 'package.json', 'assets']) {
+    cpSync(path.join(ROOT, 'mobile', name), path.join(project, name), { recursive: true });
+  }
+  symlinkSync(path.join(ROOT, 'node_modules'), path.join(project, 'node_modules'));
+  await expo(['prebuild', '--no-install'], project, {
+    GOOGLE_MAPS_ANDROID_KEY: '',
+    GOOGLE_MAPS_IOS_KEY: 'key-from-the-environment',
+  });
+  const manifestFile = path.join(project, 'android/app/src/main/AndroidManifest.xml');
+  android = (await plugins.XML.readXMLAsync({ path: manifestFile })).manifest;
+  ios = plist.default.parse(readFileSync(path.join(project, 'ios/Twisty/Info.plist'), 'utf8'));
+});
+
+test('Android asks for what guidance needs with the screen off, and nothing more', () => {
+  const asked = android['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+  assert.deepEqual(asked.sort(), [
+    'ACCESS_BACKGROUND_LOCATION',
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
+  ]);
+});
+
+test('iOS runs location and audio in the background, and says why in its own words', () => {
+  assert.ok(['location', 'audio'].every((mode) => ios.UIBackgroundModes.includes(mode)));
+  for (const when of ['WhenInUse', 'AlwaysAndWhenInUse', 'Always']) {
+    assert.match(ios[`NSLocation${when}UsageDescription`], /^Twisty .*guid/);
+  }
+  assert.equal(ios.NSMicrophoneUsageDescription, undefined);
+  assert.equal(ios.NSMotionUsageDescription, undefined);
+});
+
+test('map keys come from the environment, and a build without one still has an entry', () => {
+  assert.equal(ios.GMSApiKey, 'key-from-the-environment');
+  const entry = android.application[0]['meta-data'].find(
+    ({ $ }) => $['android:name'] === 'com.google.android.geo.API_KEY',
+  );
+  assert.equal(entry.$['android:value'], 'no-key');
+});
+
+test('both phones open twisty:// links', () => {
+  assert.ok(ios.CFBundleURLTypes.some((type) => type.CFBundleURLSchemes.includes('twisty')));
+  const filters = android.application[0].activity[0]['intent-filter'];
+  assert.ok(
+    filters.flatMap(({ data = [] }) => data).some(({ $ }) => $['android:scheme'] === 'twisty'),
+  );
+});
+
+test('the app bundles for both phones, with the background task in it', async () => {
+  const output = tempFolder();
+  const platforms = ['--platform', 'android', '--platform', 'ios'];
+  // The bytecode compiler has no build for Linux on Arm.
+  await expo(
+    ['export', ...platforms, '--no-bytecode', '--output-dir', output],
+    path.join(ROOT, 'mobile'),
+  );
+  const read = (file) => readFileSync(path.join(output, file), 'utf8');
+  const { fileMetadata } = JSON.parse(read('metadata.json'));
+  for (const platform of ['android', 'ios']) {
+    assert.ok(read(fileMetadata[platform].bundle).includes('ride-location'));
+  }
+});
