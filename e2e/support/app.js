@@ -11,7 +11,7 @@ export const SMALL_PHONE = { width: 360, height: 640 };
 export const DESKTOP = { width: 1280, height: 800 };
 export const ANDORRA_LA_VELLA = { lat: 42.5063, lng: 1.5218 };
 
-const PATIENCE_MS = 90_000;
+const PATIENCE_MS = Number(process.env.TWISTY_TEST_PATIENCE_MS ?? 90_000);
 const SCREENSHOTS = fileURLToPath(new URL('../screenshots/', import.meta.url));
 
 /**

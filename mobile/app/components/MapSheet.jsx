@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { palette, radii, shadows, sizes, spacing } from '../constants/theme';
 import { useIsWide } from '../hooks/useIsWide';
+import { SHEET_MOTION_MS, useSheetLevel } from '../hooks/useSheetLevel';
 
 export const SHEET = { low: 0, half: 1, full: 2 };
 export const GRIP_HEIGHT = 22;
@@ -20,7 +21,7 @@ export const SHEET_LOOK = {
   accessibilityRole: null,
   accessibilityLabel: null,
   animateOnMount: false,
-  animationConfigs: { duration: 220 },
+  animationConfigs: { duration: SHEET_MOTION_MS },
   enableDynamicSizing: false,
   backgroundComponent: Ground,
   // Attached, the sheet sits in a 'hidden' box of its own, which a browser would scroll too.
@@ -53,6 +54,8 @@ export function MapSheet(props) {
     return [low, Math.max(low + MIN_STEP, Math.round(areaHeight * HALF_SHARE)), areaHeight];
   }, [headerHeight, footerHeight, areaHeight]);
 
+  const { sheetProps, handleProps } = useSheetLevel(level, heights, onLevel);
+
   // Fully open, the sheet hides the map anyway, so the map keeps its half-open frame.
   const covered = heights[Math.min(level, SHEET.half)];
   useEffect(() => {
@@ -71,6 +74,7 @@ export function MapSheet(props) {
   const isFull = level === SHEET.full;
   const handle = (
     <View
+      {...handleProps}
       aria-hidden={hidden}
       inert={hidden}
       onLayout={({ nativeEvent: { layout } }) => layout.height && setHeaderHeight(layout.height)}
@@ -91,11 +95,9 @@ export function MapSheet(props) {
     <HandleContext value={handle}>
       <BottomSheet
         {...SHEET_LOOK}
-        index={level}
-        snapPoints={heights}
+        {...sheetProps}
         enableContentPanningGesture={false}
         handleComponent={Handle}
-        onChange={(index) => index >= 0 && onLevel(index)}
       >
         <View aria-hidden={hidden} inert={hidden} style={styles.body}>
           {children(areaHeight - heights[level] + footerHeight)}
