@@ -8,17 +8,23 @@ import { rebuild } from './rebuild.js';
 
 const SAMPLE_NAME = 'Sample region';
 
+function holdsExactly(wanted, { regions, paths, tileSet }) {
+  const ids = new Set(wanted.map(({ id }) => id));
+  return (
+    ids.size === regions.length &&
+    regions.every(({ id }) => ids.has(id) && existsSync(paths.extract(id))) &&
+    existsSync(paths.tileSet(tileSet))
+  );
+}
+
 /** Rebuilds the map from the extracts and the `kept` regions, unless that is what it holds already. */
 async function update(extracts, kept, session) {
-  const { regions, paths, tileSet, progress } = session;
-  const wanted = new Set([...kept, ...extracts].map(({ id }) => id));
-  const isCurrent =
-    wanted.size === regions.length &&
-    regions.every(({ id }) => wanted.has(id) && existsSync(paths.extract(id))) &&
-    existsSync(paths.tileSet(tileSet));
-  if (isCurrent)
-    return progress.note(`Already imported: ${extracts.map(({ name }) => name).join(', ')}.`);
-  await rebuild(await gatherRegions(kept, extracts, session), session);
+  if (!holdsExactly([...kept, ...extracts], session)) {
+    // Gathering drops an extract that is named together with its newer version.
+    const regions = await gatherRegions(kept, extracts, session);
+    if (!holdsExactly(regions, session)) return rebuild(regions, session);
+  }
+  session.progress.note(`Already imported: ${extracts.map(({ name }) => name).join(', ')}.`);
 }
 
 /**
