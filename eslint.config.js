@@ -8,7 +8,7 @@ const banImports = (regex, message) => ({
 });
 
 export default [
-  { ignores: ['mobile/dist', 'mobile/public', 'mobile/android', 'mobile/ios', '**/.expo'] },
+  { ignores: ['mobile/dist*', 'mobile/public', 'mobile/android', 'mobile/ios', '**/.expo'] },
   js.configs.recommended,
   {
     rules: {

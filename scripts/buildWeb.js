@@ -3,11 +3,12 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { ensureInstalled, ROOT, runOrExit } from './setup.js';
 
 const DIST = path.join(ROOT, 'mobile/dist');
 const STAMP = '.sources';
-const NOT_SOURCE = /^(node_modules|dist.*|android|ios|testing|\.expo)$|\.test\.jsx?$/;
+const NOT_SOURCE = /^(node_modules|dist.*|public|android|ios|testing|\..*)$|\.test\.jsx?$/;
 
 const filesIn = (folder) =>
   readdirSync(path.join(ROOT, folder), { withFileTypes: true })
@@ -25,6 +26,18 @@ function hashSources() {
   return hash.digest('hex');
 }
 
+/** Spares the server from packing megabytes of script for each new visitor. */
+function precompress(folder) {
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  for (const name of readdirSync(folder, { recursive: true })) {
+    if (!/\.(m?js|css|ttf)$/.test(name)) continue;
+    const file = path.join(folder, name);
+    const content = readFileSync(file);
+    writeFileSync(`${file}.br`, brotliCompressSync(content, { params }));
+    writeFileSync(`${file}.gz`, gzipSync(content));
+  }
+}
+
 export async function ensureWebBuilt() {
   const sources = hashSources();
   const stamp = path.join(DIST, STAMP);
@@ -38,6 +51,7 @@ export async function ensureWebBuilt() {
     // `npm pack` runs this, and its own output is read by programs.
     stdio: ['ignore', process.stderr, process.stderr],
   });
+  precompress(fresh);
   writeFileSync(path.join(fresh, STAMP), sources);
   rmSync(DIST, { recursive: true, force: true });
   renameSync(fresh, DIST);

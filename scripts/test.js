@@ -46,7 +46,7 @@ async function browserTest(files) {
 }
 
 const suites = [
-  { name: 'core and server', files: testsIn('core', 'server'), runner: nodeTest },
+  { name: 'core and server', files: testsIn('core', 'server', 'scripts'), runner: nodeTest },
   { name: 'app', files: testsIn('mobile'), runner: jest },
   { name: 'browser', files: testsIn('e2e'), runner: browserTest },
 ].filter(({ files }) => files.length > 0);

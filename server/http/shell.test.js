@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, test } from 'node:test';
-import { brotliDecompressSync, gunzipSync } from 'node:zlib';
+import { brotliDecompressSync, gunzipSync, gzipSync } from 'node:zlib';
 import { z } from 'zod';
 import { pointSchema } from '../../core/schemas.js';
 import { readSettings } from '../settings.js';
@@ -19,6 +19,7 @@ async function appWith(environment = {}) {
   mkdirSync(path.join(webApp, '_expo'), { recursive: true });
   writeFileSync(path.join(webApp, 'index.html'), '<title>Twisty</title>');
   writeFileSync(path.join(webApp, BUNDLE), 'start()');
+  writeFileSync(path.join(webApp, `${BUNDLE}.gz`), gzipSync('start()'));
   writeFileSync(path.join(folder, 'private.txt'), 'private');
 
   const settings = readSettings({ TWISTY_WEB_APP: webApp, ...environment });
@@ -143,6 +144,18 @@ describe('the web app', () => {
       assert.equal(page.headers['cache-control'], 'no-cache');
     }
     assert.match((await app.inject(`/${BUNDLE}`)).headers['cache-control'], /immutable/);
+  });
+
+  test('sends the packed copy of a file where the build made one', async () => {
+    const app = await appWith();
+    const { headers, rawPayload } = await app.inject({
+      url: `/${BUNDLE}`,
+      headers: { 'accept-encoding': 'br, gzip' },
+    });
+    assert.equal(String(gunzipSync(rawPayload)), 'start()');
+    assert.match(headers['content-type'], /javascript/);
+    assert.match(headers['cache-control'], /immutable/);
+    assert.match(String(headers.vary), /accept-encoding/i);
   });
 
   test('serves nothing outside its folder', async () => {
