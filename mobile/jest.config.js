@@ -12,5 +12,7 @@ module.exports = {
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
   ),
+  // Metro takes this package's source. Its compiled copy lacks the worklets that Reanimated needs.
+  moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
   testTimeout: 120_000,
 };

@@ -69,9 +69,27 @@ const localRoute = (segments) =>
     };
   };
 
+const FAIR = { tempC: 18, precipPct: 10, windKph: 12, condition: 'clear' };
+
+/** Fair weather, but for what `changes` holds at a point's index. */
+export const localForecast =
+  (changes = []) =>
+  async (points, time) => ({
+    sample: false,
+    points: points.map(({ lat, lng, offsetS }, index) => ({
+      lat,
+      lng,
+      time: new Date(Date.parse(time) + offsetS * 1000).toISOString(),
+      ...FAIR,
+      ...changes[index],
+    })),
+  });
+
 export const localServices = (segments = SEGMENTS) => ({
   catalogue: localCatalogue(segments),
   route: localRoute(segments),
+  forecast: localForecast(),
+  sendFeedback: async ({ id }) => ({ id }),
   geocode: async (text) =>
     GAZETTEER.filter(({ label }) => label.toLowerCase().startsWith(text.toLowerCase())),
 });
