@@ -51,7 +51,7 @@ describe(
       const [{ line }] = await strokesIn(app, 'route');
       assert.ok(distanceM(line[0], HOME) < 50 && distanceM(line.at(-1), HOME) < 50);
       for (const road of roads)
-        assert.ok(shareRidden(route, road) >= 0.98, `${road.name} is not ridden`);
+        assert.ok(shareRidden(route, road.geometry) >= 0.98, `${road.name} is not ridden`);
       assert.equal((await shadesIn(app, 'marked')).size, 3);
 
       const twistyM = roads.reduce((sum, { lengthM }) => sum + lengthM, 0);

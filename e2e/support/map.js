@@ -15,14 +15,16 @@ export const mapAtRest = (app) =>
   });
 
 /** The strokes in a layer ('found', 'route' or 'marked'): `{ key, color, width, z, line }`. */
-export const strokesIn = (app, layer) =>
-  app.part('map').evaluate(async ({ map }, name) => {
+export async function strokesIn(app, layer) {
+  await mapAtRest(app);
+  return app.part('map').evaluate(async ({ map }, name) => {
     const { features } = await map.getSource(name).getData();
     return features.map(({ properties, geometry }) => ({
       ...properties,
       line: geometry.coordinates,
     }));
   }, layer);
+}
 
 /** The coloured line of each road in a layer, by segment id. */
 export async function shadesIn(app, layer) {
