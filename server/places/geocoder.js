@@ -8,7 +8,7 @@ import { findMatches, LANDMARKS, STREETS } from './store.js';
 import { worldCityNames } from './worldCities.js';
 
 const MAX_RESULTS = 8;
-const MAX_TOWNS_PER_READING = 3;
+const MAX_TOWNS_PER_READING = 5;
 const MAX_TOWN_NAME_WORDS = 5;
 /** Spare matches, for those that the rest of the text then rules out. */
 const MATCHES_PER_LOOKUP = 12;

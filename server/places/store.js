@@ -6,8 +6,6 @@ export const LANDMARKS = { id: 0, cellDeg: 2 };
 export const STREETS = { id: 1, cellDeg: 0.3 };
 
 const PLACES_PER_INSERT = 5000;
-/** How many keys a look-up reads from one cell or tier, however many match. */
-const MAX_KEYS_READ = 600;
 const MAX_LABELS = 300;
 
 function cellOf({ id, cellDeg }, lng, lat) {
@@ -60,27 +58,11 @@ export async function savePlaces(tx, places) {
   await tx.query('ANALYZE places, place_keys');
 }
 
-const keysIn = (column, areas) => `
-  SELECT k.* FROM unnest(${areas}) AS area, LATERAL (
-    SELECT * FROM place_keys
-    WHERE ${column} = area AND key >= l.prefix AND key < l.prefix || '~'
-    ORDER BY key LIMIT ${MAX_KEYS_READ}
-  ) AS k`;
-
 const FIND_MATCHES = `
-  SELECT l.index, k.key, k.is_inner AS "isInner", p.place_id AS "placeId", p.kind, p.name,
-    p.town, p.region, p.country, p.importance, p.lng, p.lat,
-    (SELECT jsonb_object_agg(n, p.numbers -> n) FROM unnest($2::text[]) AS n
-     WHERE p.numbers ? n) AS numbers
-  FROM json_to_recordset($1::text::json) AS l (
-    index int, prefix text, tiers smallint[], cells int[], lng real, lat real, squeeze real, count int
-  ), LATERAL (
-    SELECT * FROM (${keysIn('tier', 'l.tiers')} UNION ALL ${keysIn('cell', 'l.cells')}) AS k
-    ORDER BY k.key IN (l.prefix, l.prefix || ' ') DESC,
-      CASE WHEN cardinality(l.cells) = 0 THEN k.importance END DESC,
-      ((k.lng - l.lng) * l.squeeze)::float8 ^ 2 + (k.lat - l.lat)::float8 ^ 2, k.place
-    LIMIT l.count
-  ) AS k, LATERAL (SELECT * FROM places WHERE id = k.place LIMIT 1) AS p`;
+  SELECT lookup, key, is_inner AS "isInner", place_id AS "placeId", kind, name, town, region,
+    country, importance, lng, lat,
+    (SELECT jsonb_object_agg(n, numbers -> n) FROM unnest($2::text[]) AS n WHERE numbers ? n) AS numbers
+  FROM match_place_keys($1::text::json) JOIN places ON id = place`;
 
 /**
  * Runs look-ups `{ prefix, tier, near, isLocal, count }` in one query, and returns the matches
@@ -90,11 +72,11 @@ const FIND_MATCHES = `
 export async function findMatches(db, lookups, numbers = []) {
   const matches = lookups.map(() => []);
   if (lookups.length === 0) return matches;
-  const requests = lookups.map(({ prefix, tier, near, isLocal, count }, index) => ({
-    index,
+  const requests = lookups.map(({ prefix, tier, near, isLocal, count }, lookup) => ({
+    lookup,
     prefix,
     count,
-    tiers: isLocal ? [] : [tier.id],
+    tier: isLocal ? null : tier.id,
     cells: isLocal ? cellsAround(tier, near) : [],
     ...(near && {
       lng: near.lng.toFixed(5),
@@ -103,8 +85,8 @@ export async function findMatches(db, lookups, numbers = []) {
     }),
   }));
   const rows = await db.query(FIND_MATCHES, [JSON.stringify(requests), numbers]);
-  for (const { index, key, isInner, ...place } of rows) {
-    matches[index].push({ key, isInner, place: { ...place, isImported: true } });
+  for (const { lookup, key, isInner, ...place } of rows) {
+    matches[lookup].push({ key, isInner, place: { ...place, isImported: true } });
   }
   return matches;
 }
