@@ -1,3 +1,5 @@
+import { toEwkb } from './ewkb.js';
+
 const ROWS_PER_INSERT = 1000;
 
 /** Each column's type and its value for a record. */
@@ -15,10 +17,9 @@ const COLUMNS = Object.entries({
   name: ['text', (segment) => segment.name],
   country_code: ['text', (segment) => segment.countryCode],
   road_segment_ids: ['text[]', (segment) => segment.roadSegmentIds],
-  geom: ['geometry', (segment) => toWkt(segment.geometry)],
+  geom: ['geometry', (segment) => toEwkb(segment.geometry)],
 });
 
-const toWkt = (line) => `SRID=4326;LINESTRING(${line.map(([lng, lat]) => `${lng} ${lat}`)})`;
 const toRow = (segment) => Object.fromEntries(COLUMNS.map(([name, [, of]]) => [name, of(segment)]));
 
 const names = (prefix = '') => COLUMNS.map(([name]) => prefix + name).join(', ');
