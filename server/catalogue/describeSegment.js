@@ -6,7 +6,7 @@ import { sharesOf } from './cutting/stretch.js';
 import { countryCodeAt, mappedName } from './naming.js';
 
 /** OpenStreetMap's own precision, about a centimetre. */
-export const COORDINATE_DECIMALS = 7;
+const COORDINATE_DECIMALS = 7;
 /** An end moves to a node this near, as rounding would spoil the heading of a very short edge. */
 const SNAP_M = 3;
 const MIN_UNKNOWN_SURFACE_SHARE = 0.25;
