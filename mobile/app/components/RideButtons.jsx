@@ -12,8 +12,8 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Chip } from './Chip';
 
-/** Start, or why the route cannot be ridden yet, and Preview ride. */
-export function RideButtons({ route }) {
+/** Start and Preview ride. Until the route is built, `buildButton` or a reason stands by Start. */
+export function RideButtons({ route, buildButton }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const messages = useMessages();
@@ -65,7 +65,8 @@ export function RideButtons({ route }) {
             style={styles.half}
           />
         ) : (
-          reason(route.status === 'stale' ? 'ride.needsRebuild' : 'ride.needsBuild')
+          (buildButton ??
+          reason(route.status === 'stale' ? 'ride.needsRebuild' : 'ride.needsBuild'))
         )}
         <Button
           icon="navigate"

@@ -39,10 +39,10 @@ export const bandShades = [
 export const baseMapColors = {
   land: '#F1EFE8',
   water: '#D0DCDB',
-  roadEdge: '#CFCDC3',
+  roadEdge: '#B8B3A4',
   road: '#FFFFFF',
-  majorRoad: '#FFFDF2',
-  motorway: '#BDB9AC',
+  majorRoad: '#FFF8DE',
+  motorway: '#A39E8F',
   label: '#3F4652',
   passLabel: '#6B5A45',
 };

@@ -10,6 +10,7 @@ const segmentSchema = z.looseObject({
   geometry: lineSchema,
   lengthM: z.number(),
   score: z.number(),
+  roadSegmentIds: z.array(z.string()),
 });
 
 /** A draft or a saved route, as the device stores it. */

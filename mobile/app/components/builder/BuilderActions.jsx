@@ -18,15 +18,18 @@ export function BuilderActions({ route, build, isBuilding, problem, onLayout }) 
       style={[styles.bar, { paddingBottom: bottom + spacing.md }, isWide && styles.wide]}
     >
       {problem && <BuildProblem problem={problem} />}
-      {route.status !== 'built' && (
-        <Button
-          icon="trail-sign"
-          label={t(isBuilding ? 'builder.building' : 'builder.build')}
-          busy={isBuilding}
-          onPress={isBuilding ? undefined : build}
-        />
-      )}
-      <RideButtons route={route} />
+      <RideButtons
+        route={route}
+        buildButton={
+          <Button
+            icon="trail-sign"
+            label={t(isBuilding ? 'builder.building' : 'builder.build')}
+            busy={isBuilding}
+            onPress={isBuilding ? undefined : build}
+            style={styles.build}
+          />
+        }
+      />
     </View>
   );
 }
@@ -43,5 +46,6 @@ const styles = StyleSheet.create({
     borderTopColor: palette.line,
     backgroundColor: palette.white,
   },
+  build: { flex: 1.6 },
   wide: { width: sizes.panel },
 });

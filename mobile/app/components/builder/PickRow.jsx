@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { palette, shadows, sizes, spacing } from '../../constants/theme';
-import { useDistanceText } from '../../hooks/useDistanceText';
+import { useSegmentText } from '../../hooks/useSegmentText';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { Icon } from '../Icon';
@@ -15,8 +15,8 @@ export function PickRow(props) {
   const { startDrag, onOpen, onMove, onRemove } = props;
   const { t } = useTranslation();
   const { name, score } = segment;
-  const length = useDistanceText()(segment.lengthM);
-  const summary = t('builder.describePick', { position: index + 1, name, score, length });
+  const { facts, description } = useSegmentText(segment);
+  const summary = `${index + 1}. ${description}`;
 
   const mover = (direction, icon, step, disabled) => (
     <Chip
@@ -56,7 +56,7 @@ export function PickRow(props) {
               {index + 1}. {name}
             </AppText>
             <AppText variant="caption" color={isBlamed ? 'errorText' : 'muted'}>
-              {isBlamed ? t('builder.blamed') : length}
+              {isBlamed ? t('builder.blamed') : facts}
             </AppText>
           </View>
         </Touchable>

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, spacing } from '../../constants/theme';
-import { useDistanceText } from '../../hooks/useDistanceText';
+import { useSegmentText } from '../../hooks/useSegmentText';
 import { AppText } from '../AppText';
 import { RoundButton } from '../RoundButton';
 import { ScoreBadge } from '../ScoreBadge';
@@ -11,22 +11,17 @@ import { Touchable } from '../Touchable';
 export const ResultRow = memo(function ResultRow({ segment, isPicked, onOpen, onToggle }) {
   const { t } = useTranslation();
   const { name, score } = segment;
-  const length = useDistanceText()(segment.lengthM);
-  const curves = t('segment.curves', { count: segment.curveCount });
+  const { facts, description } = useSegmentText(segment);
   return (
     <View testID={`result-${segment.id}`} style={styles.row}>
-      <Touchable
-        aria-label={t('segment.describe', { name, score, length, curves })}
-        onPress={() => onOpen(segment)}
-        style={styles.road}
-      >
+      <Touchable aria-label={description} onPress={() => onOpen(segment)} style={styles.road}>
         <ScoreBadge score={score} />
         <View style={styles.names}>
           <AppText variant="strong" numberOfLines={2}>
             {name}
           </AppText>
           <AppText variant="caption" color="muted">
-            {t('segment.facts', { length, curves })}
+            {facts}
           </AppText>
         </View>
       </Touchable>

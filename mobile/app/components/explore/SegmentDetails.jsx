@@ -9,7 +9,7 @@ import { useMessages } from '../../context/MessagesContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useDistanceText } from '../../hooks/useDistanceText';
+import { useSegmentText } from '../../hooks/useSegmentText';
 import { describeFailure } from '../../utils/format';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -52,16 +52,15 @@ export function SegmentDetails({ segment, onToggle, onClose }) {
   const { segmentIds } = useDraft().draft;
   const { name, score, seasonal, roadSegmentIds } = segment;
   const isPicked = segmentIds.includes(segment.id);
-  const length = useDistanceText()(segment.lengthM);
-  const curves = t('segment.curves', { count: segment.curveCount });
-  useAnnouncement(t('segment.describe', { name, score, length, curves }));
+  const { facts, description } = useSegmentText(segment);
+  useAnnouncement(description);
 
   const degrees = (score * DEGREES_PER_KM_PER_POINT * metresPer(units)) / 1000;
   const meaning = t(score === MAX_SCORE ? 'segment.meaningTop' : 'segment.meaning', {
     score,
     band: t(`bands.${bandOf(score)}`),
     degrees: Math.round(degrees / 10) * 10,
-    unit: t(`segment.per.${units}`),
+    stretch: t(`segment.per.${units}`),
   });
   const remarks = ['oneWay', 'surfaceUnknown', 'sample'].filter((flag) => segment[flag]);
   const lacksParts = roadSegmentIds.some((id) => id !== segment.id && !segmentIds.includes(id));
@@ -74,8 +73,8 @@ export function SegmentDetails({ segment, onToggle, onClose }) {
           <AppText role="heading" variant="heading">
             {name}
           </AppText>
-          <AppText variant="strong" color="muted">
-            {t('segment.facts', { length, curves })}
+          <AppText variant="label" color="muted">
+            {facts}
           </AppText>
         </View>
         <RoundButton

@@ -20,8 +20,8 @@ const roadWidth = (extra) => [
   'interpolate',
   ['exponential', 1.5],
   ['zoom'],
-  ...[6, ['+', extra / 2, byClass(0.8, 0.5, 0.2, 0)]],
-  ...[11, ['+', extra, byClass(2.2, 2, 1.2, 0.3)]],
+  ...[6, ['+', extra / 2, byClass(1, 0.6, 0.2, 0)]],
+  ...[11, ['+', extra, byClass(2.6, 2.6, 1.4, 0.2)]],
   ...[17, ['+', extra, byClass(16, 14, 11, 8)]],
 ];
 
@@ -114,7 +114,7 @@ export const webMapStyle = (serverUrl) => ({
   },
   layers: [
     ...groundLayers,
-    roadLayer('road-edges', colors.roadEdge, 1.4),
+    roadLayer('road-edges', colors.roadEdge, 1.8),
     roadLayer('roads', byClass(colors.motorway, colors.majorRoad, colors.road, colors.road), 0),
     ...STROKE_LAYERS.map(strokeLayer),
     placeLabels,
