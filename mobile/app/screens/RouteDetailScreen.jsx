@@ -77,7 +77,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: palette.line,
+    backgroundColor: palette.white,
   },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: '40%' },
+  action: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -13,7 +13,7 @@ const NONE = [];
 /**
  * The map of every screen. It fills its parent.
  *
- * - `segments`, `picks` (numbered), `selected`, `failedId`: the roads.
+ * - `segments`, `picks` (`numbered` by default), `selected`, `failedId`: the roads.
  * - `routeLine`, `isStale`: the route, as coordinates. `turnLine`: its next turn.
  * - `markers`: `{ kind, lat, lng, heading }`, of kind origin, destination, position or rider.
  * - `focus`: `{ bounds }`, or `{ centre, heading, zoom }`. The map holds it until the rider moves
@@ -22,7 +22,15 @@ const NONE = [];
  * - `onSelect(segment or null)`, `onViewChange({ bounds, centre, byRider })`, `onRiderMove()`.
  */
 export function RoadMap(props) {
-  const { segments = NONE, picks = NONE, selected, failedId, routeLine, isStale } = props;
+  const {
+    segments = NONE,
+    picks = NONE,
+    selected,
+    failedId,
+    routeLine,
+    isStale,
+    numbered = true,
+  } = props;
   const { markers = NONE, focus, cover, interactive = true, onSelect, onViewChange } = props;
   const { mapStyle } = useSettings().settings;
   const [releasedFocus, setReleasedFocus] = useState(null);
@@ -81,7 +89,7 @@ export function RoadMap(props) {
     <View style={styles.map}>
       <MapCanvas
         layers={{ found, route, marked: topmost }}
-        markers={[...orderMarkers, ...markers]}
+        markers={numbered ? [...orderMarkers, ...markers] : markers}
         satellite={mapStyle === 'satellite'}
         focus={focus === releasedFocus ? null : focus}
         padding={padding}

@@ -12,6 +12,9 @@ import { RouteFigures } from '../RouteFigures';
 import { Row } from '../Row';
 import { ScoreBadge } from '../ScoreBadge';
 
+/** More numbers than this would hide the route on a small map. */
+const MAX_NUMBERED_PICKS = 6;
+
 /** A still map of a route, over its figures. */
 export function RoutePreview({ route }) {
   const { t } = useTranslation();
@@ -24,6 +27,8 @@ export function RoutePreview({ route }) {
         <RoadMap
           interactive={false}
           picks={route.segments}
+          numbered={route.segments.length <= MAX_NUMBERED_PICKS}
+          cover={{ top: spacing.md }}
           routeLine={line}
           markers={endMarkersOf(route)}
           focus={focus}
