@@ -9,9 +9,9 @@ export const MAX_PICKS = 25;
 export const MAX_WAYPOINTS = 2 * MAX_PICKS + 2;
 export const MIN_ONE_WAY_GAP_M = 200;
 export const MAX_DISTANCE_TO_ROAD_M = 2000;
-/** From a build's request to its reply, waiting included. */
-export const MAX_BUILD_S = 25;
 export const MAX_WAITING_BUILDS = 100;
+export const MAX_BUILD_WAIT_S = 20;
+export const MAX_BUILD_S = 20;
 
 export const MAX_ROUTE_NAME_LENGTH = 60;
 export const MAX_SEGMENT_ID_LENGTH = 64;

@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { UserError } from '../errors.js';
@@ -20,6 +20,7 @@ const MILESTONES = [
   ['Creating shortcuts', 0.9],
   ['Validating, finishing', 0.95],
 ];
+const NO_ROADS = /with 0 routable ways|Filtered (\d+) directededges out of \1$/;
 
 async function runProgram(name, config, extractPath, onLine = () => {}) {
   const args = [valhallaProgram(name), '-i', JSON.stringify(config), resolve(extractPath)];
@@ -51,15 +52,17 @@ export async function buildTiles(extractPath, tileFolder, { onProgress = () => {
   await mkdir(tileFolder, { recursive: true });
   await runProgram('valhalla_build_admins', config, extractPath);
   let done = 0;
-  await runProgram('valhalla_build_tiles', config, extractPath, (line) => {
+  let hasRoads = true;
+  function follow(line) {
     const share = MILESTONES.find(([text]) => line.includes(text))?.[1];
     if (share > done) onProgress((done = share));
-  });
-  await rm(borders, { force: true });
-
-  const files = await readdir(tileFolder, { recursive: true });
-  if (!files.some((file) => file.endsWith('.gph'))) {
-    throw new UserError('The extract holds no roads that a motorcycle may use.');
+    if (NO_ROADS.test(line)) hasRoads = false;
   }
+  // With no roads, the builder crashes in one of several ways that say nothing of the cause.
+  await runProgram('valhalla_build_tiles', config, extractPath, follow).catch((error) => {
+    if (hasRoads) throw error;
+  });
+  if (!hasRoads) throw new UserError('The map holds no roads that a motor vehicle may use.');
+  await rm(borders, { force: true });
   onProgress(1);
 }

@@ -1,6 +1,6 @@
 // Whether a road can be got to, and away from, on roads that a rider may use.
-import { costingFor } from './costing.js';
 import { orNull, pinAt } from './leg.js';
+import { roadsNear } from './roadsNear.js';
 import { MAX_REACH } from './valhallaConfig.js';
 
 /** A small network is an island, unless a larger one lies this close: then it is cut off. */
@@ -10,30 +10,21 @@ const POCKET_EDGES = 60;
 const POCKET_KM = 15;
 const BARRED_S = 40_000;
 
-/** The roads at a location, each with how many junctions it can both reach and be reached from. */
-async function roadsAt(engine, location, limit) {
-  const locations = [{ ...location, minimum_reachability: limit }];
-  const reply = await engine.locate({ ...costingFor(), verbose: true, locations }).catch(orNull);
-  return (reply?.[0].edges ?? []).map((edge) => ({
-    edgeId: edge.edge_id.value,
-    reach: Math.min(edge.inbound_reach, edge.outbound_reach),
-  }));
-}
-
 /**
  * Where a coordinate joins the router's network, as `{ coordinate, edgeIds, reach }`; or null if
  * it is cut off from the roads around it by gaps, barriers or one-way streets.
  */
 export async function findFoothold(engine, coordinate) {
-  const pin = pinAt(coordinate);
-  const here = await roadsAt(engine, { ...pin, search_cutoff: 1 }, MAX_REACH);
+  const roadsWithin = (metres, reach) =>
+    roadsNear(engine, { ...pinAt(coordinate), search_cutoff: metres, minimum_reachability: reach });
+  const here = await roadsWithin(1, MAX_REACH);
   const reach = Math.max(0, ...here.map((road) => road.reach));
   if (reach < MAX_REACH) {
     const larger = Math.min(MAX_REACH, Math.floor(1.5 * reach) + 1);
-    const around = await roadsAt(engine, { ...pin, search_cutoff: NEIGHBOURHOOD_M }, larger);
+    const around = await roadsWithin(NEIGHBOURHOOD_M, larger);
     if (around.some((road) => road.reach >= larger)) return null;
   }
-  return { coordinate, edgeIds: here.map((road) => road.edgeId), reach };
+  return { coordinate, edgeIds: here.map((road) => road.edge_id.value), reach };
 }
 
 /**

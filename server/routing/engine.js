@@ -2,15 +2,17 @@
 import { valhallaConfig } from './valhallaConfig.js';
 import { loadValhalla } from './valhallaPackage.js';
 
-/** The name of each call in Valhalla's Node.js package, and its path over HTTP. */
+/** Each call by its name in Valhalla's Node.js package. */
 const ACTIONS = {
-  route: 'route',
-  matrix: 'sources_to_targets',
-  locate: 'locate',
-  traceAttributes: 'trace_attributes',
-  expansion: 'expansion',
-  tile: 'tile',
+  route: { path: 'route', isReply: (body) => body.trip },
+  matrix: { path: 'sources_to_targets', isReply: (body) => body.sources_to_targets?.durations },
+  locate: { path: 'locate', isReply: Array.isArray },
+  traceAttributes: { path: 'trace_attributes', isReply: (body) => body.edges },
+  expansion: { path: 'expansion', isReply: (body) => body.features },
 };
+
+/** Too many locations, too many shape points, too far: faults of the server's config, not a road's. */
+const SERVER_LIMITS = new Set([150, 153, 154]);
 
 /** Valhalla understood the request and has no answer to it. `code` is its own error number. */
 export class EngineRefusal extends Error {
@@ -39,23 +41,28 @@ function inProcess(tileFolder) {
     });
 }
 
+/** A parser's message quotes the body, which may hold positions. */
+const causeOf = (error) =>
+  error instanceof SyntaxError ? 'not JSON' : (error.cause?.code ?? error.message);
+
 function overHttp(baseUrl) {
   async function post(action, request) {
-    const response = await fetch(`${baseUrl.replace(/\/+$/, '')}/${ACTIONS[action]}`, {
+    const response = await fetch(`${baseUrl}/${ACTIONS[action].path}`, {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
       body: JSON.stringify(request),
     });
-    const isTile = response.ok && action === 'tile';
-    const body = isTile ? Buffer.from(await response.arrayBuffer()) : await response.json();
-    if (response.ok) return body;
-    if (body.error_code) throw new EngineRefusal(body.error, body.error_code);
-    throw new Error(`status ${response.status}`);
+    const body = await response.json();
+    if (response.ok && ACTIONS[action].isReply(body)) return body;
+    if (response.status === 400 && body.error_code && !SERVER_LIMITS.has(body.error_code)) {
+      throw new EngineRefusal(body.error, body.error_code);
+    }
+    throw new Error(`status ${response.status}, error ${body.error_code ?? 'unknown'}`);
   }
   return (action, request) =>
     post(action, request).catch((error) => {
       if (error instanceof EngineRefusal) throw error;
-      throw new EngineUnavailable(error.cause?.code ?? error.message);
+      throw new EngineUnavailable(`VALHALLA_URL gave no answer to ${action}: ${causeOf(error)}`);
     });
 }
 

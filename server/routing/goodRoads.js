@@ -6,8 +6,13 @@ import { penaltyOn, stretchesWhere, stretchLengthM } from './stretches.js';
 /** The detour that is worth taking to avoid one unwanted stretch. */
 const DETOUR_S = 2 * 3600;
 const TYPICAL_SPEED_MPS = 12;
+const STUB_M = 20;
 const MAX_RETRIES = 6;
 const EDGE_FIELDS = ['unpaved', 'toll', 'road_class', 'begin_shape_index', 'end_shape_index'];
+
+/** A link begins and ends a few metres inside a pick, and there is no way round those. */
+const isStub = ({ marks, lengthM }, [from, to]) =>
+  marks[to] < STUB_M || lengthM - marks[from] < STUB_M;
 
 /** A step only says that some part of it is unwanted, so the router is asked which part. */
 async function unwantedStretches(engine, leg, { avoidHighways, avoidTolls }) {
@@ -57,8 +62,7 @@ export function createLegFinder(engine, options) {
       const stretches = await unwantedStretches(engine, leg, options);
       const unwantedM = stretchLengthM(leg, stretches);
       if (!best || unwantedM < best.unwantedM) best = { ...leg, unwantedM };
-      // There is no way round the road that a leg starts or ends on.
-      const avoidable = stretches.filter(([from, to]) => from > 0 && to < leg.line.length - 1);
+      const avoidable = stretches.filter((stretch) => !isStub(leg, stretch));
       if (avoidable.length === 0) break;
       for (const stretch of avoidable) {
         const stretchS = Math.max(1, stretchLengthM(leg, [stretch]) / TYPICAL_SPEED_MPS);

@@ -7,13 +7,14 @@ export const VALHALLA_PRECISION = 6;
 const ON_ROAD_M = 30;
 const HEADING_SPAN_M = 10;
 const REVERSAL_SPAN_M = 3;
+const U_TURN = { type: 13, instruction: 'Turn around.' };
 
 /** A location that is known to lie on a road, so that the router must not look for a better one. */
 export const pinAt = ([lon, lat], { heading, type } = {}) => ({
   lat,
   lon,
   type,
-  ...(heading !== undefined && { heading: Math.round(heading) % 360, heading_tolerance: 80 }),
+  ...(heading !== undefined && { heading: Math.round(heading) % 360, heading_tolerance: 89 }),
   node_snap_tolerance: 0,
   minimum_reachability: 0,
   search_cutoff: ON_ROAD_M,
@@ -32,15 +33,31 @@ export async function requestLeg(engine, request) {
   const [{ shape, summary, maneuvers }] = reply.trip.legs;
   const line = decodeLine(shape, VALHALLA_PRECISION);
   const marks = measureLine(line);
-  return { shape, line, marks, lengthM: marks.at(-1), durationS: summary.time, steps: maneuvers };
+  const steps = maneuvers.flatMap((step) => splitAtReversals(step, { line, marks }));
+  return { shape, line, marks, lengthM: marks.at(-1), durationS: summary.time, steps };
+}
+
+/** Valhalla sometimes turns round with no step for it, mostly just after a start. */
+function splitAtReversals(step, { line, marks }) {
+  const { begin_shape_index: begin, end_shape_index: end } = step;
+  for (let at = begin + 1; at < end; at++) {
+    const [[fromX, fromY], [x, y], [toX, toY]] = [line[at - 1], line[at], line[at + 1]];
+    const bendsBack = (x - fromX) * (toX - x) + (y - fromY) * (toY - y) < 0;
+    if (!bendsBack || !reversesAt({ line, marks }, marks[at])) continue;
+    const time = (step.time * (marks[at] - marks[begin])) / (marks[end] - marks[begin]);
+    const rest = { ...step, ...U_TURN, begin_shape_index: at, time: step.time - time };
+    return [{ ...step, end_shape_index: at, time }, ...splitAtReversals(rest, { line, marks })];
+  }
+  return [step];
 }
 
 /** The direction of travel at a distance along a measured line. */
 export const headingAt = ({ line, marks }, alongM, spanM = HEADING_SPAN_M) =>
   headingDeg(coordinateAt(line, alongM - spanM, marks), coordinateAt(line, alongM + spanM, marks));
 
-export const startHeading = (leg) => headingAt(leg, 0, REVERSAL_SPAN_M);
-export const endHeading = (leg) => headingAt(leg, leg.lengthM, REVERSAL_SPAN_M);
+export const localHeading = (leg, alongM) => headingAt(leg, alongM, REVERSAL_SPAN_M);
+export const startHeading = (leg) => localHeading(leg, 0);
+export const endHeading = (leg) => localHeading(leg, leg.lengthM);
 
 /** Whether a line goes back the way it came at a distance along it. A hairpin does not. */
 export function reversesAt({ line, marks }, alongM) {

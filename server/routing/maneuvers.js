@@ -23,6 +23,9 @@ const TYPES = new Map(
   Object.entries(NUMBERS).flatMap(([type, numbers]) => numbers.map((number) => [number, type])),
 );
 
+/** A shorter street is not announced between a leg's start and its first turn. */
+const MIN_STREET_KM = 0.1;
+
 const typeOf = (step) => TYPES.get(step.type) ?? 'continue';
 const streetOf = (step) => (step.begin_street_names ?? step.street_names)?.[0] ?? '';
 
@@ -49,7 +52,7 @@ function describe(step, previous, next) {
     return { type: 'turn-around', instruction, street };
   }
   if (previous && type === 'depart') {
-    const isNewStreet = street && !previous.names.includes(street);
+    const isNewStreet = street && !previous.names.includes(street) && step.length > MIN_STREET_KM;
     return isNewStreet ? { type: 'continue', instruction: `Continue on ${street}`, street } : null;
   }
   return { type, instruction: instructionOf(step, onto), street };

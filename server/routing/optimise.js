@@ -9,6 +9,8 @@ const MAX_EXACT_PICKS = 7;
 const MAX_PLANNED_ORDERS = 400;
 /** A planned leg is taken to need at least this share of its estimate. */
 const OPTIMISM = 0.9;
+/** The way home depends on all the roads before it, and another one can be slightly quicker. */
+const HOME_OPTIMISM = 0.97;
 const TOP_SPEED_MPS = 35;
 /** What two places count for when the matrix finds no way between them: a toll bridge, say. */
 const UNKNOWN_WAY_S = 3600;
@@ -21,8 +23,9 @@ function bothWays(pick) {
 }
 
 /**
- * The table of `orders.js`, where state `2 * pick` rides a pick forwards and the next backwards.
- * `estimate` gives the cost of a link from its seconds by road (or null) and its straight metres.
+ * Returns a function that makes tables for orders.js, where state `2 * pick` rides a pick forwards
+ * and the next state backwards. It takes `estimate(roadS, straightS)`, the cost of a link from its
+ * seconds by road (or null) and in a straight line.
  */
 async function loadTables(engine, ways, { start: startPoint, origin, finish, options }) {
   const size = ways.length / 2;
@@ -32,8 +35,8 @@ async function loadTables(engine, ways, { start: startPoint, origin, finish, opt
     const known = places.findIndex((place) => distanceM(place, coordinate) < 3 * INSET_M);
     return known >= 0 ? known : places.push(coordinate) - 1;
   };
-  const exits = ways.map(({ line }) => placeOf(coordinateAt(line.slice(-20).reverse(), INSET_M)));
-  const entries = ways.map(({ line }) => placeOf(coordinateAt(line.slice(0, 20), INSET_M)));
+  const exits = ways.map(({ line }) => placeOf(coordinateAt(line.toReversed(), INSET_M)));
+  const entries = ways.map(({ line }) => placeOf(coordinateAt(line, INSET_M)));
   exits.push(placeOf(origin.coordinate));
   entries.push(placeOf(finish.coordinate));
   const seconds = await travelTimes(engine, places, options);
@@ -82,9 +85,8 @@ export async function optimiseTour(engine, planTour, picks, trip) {
     const tour = await planTour(states.slice(1, -1).map((state) => ways[state]));
     if (tour.failed) return;
     if (!best || tour.durationS < best.durationS) best = tour;
-    [...order, floors.size].forEach((pick, i) => {
-      floors.cost[states[i]][pick] = tour.links[i].durationS;
-    });
+    order.forEach((pick, i) => (floors.cost[states[i]][pick] = tour.links[i].durationS));
+    floors.cost[states.at(-2)][floors.size] = tour.links.at(-1).durationS * HOME_OPTIMISM;
     tour.rides.forEach(({ durationS }, i) => {
       ridingS[states[i + 1]] = durationS;
       ridingS[states[i + 1] ^ 1] ||= durationS * OPTIMISM;

@@ -3,9 +3,13 @@
 // A table has `size` picks and a row for each state that a rider can be in: having ridden a pick
 // one way or the other, or being at the origin (`start`). From a state, `next[state][pick]` is the
 // state after that pick and `cost[state][pick]` what it takes. Column `size` is the finish.
+import { randomLcg } from 'd3-random';
 
-const ANNEALING_STEPS_PER_PAIR = 120;
-const RUNS = 3;
+const STEPS_PER_PAIR = 100;
+const MIN_STEPS = 30_000;
+/** The loss that a step may still accept, first and last, as a share of an average link. */
+const START_HEAT = 0.5;
+const END_HEAT = 0.04;
 
 export function costOf({ size, start, next, cost }, order) {
   let state = start;
@@ -24,9 +28,14 @@ export function allOrders(size) {
   );
 }
 
-/** Park and Miller's generator: numbers from 0 up to 1, the same on every run. */
-function seededRandom(seed) {
-  return () => (seed = (seed * 48271) % 2147483647) / 2147483647;
+/** Always on to the pick that is quickest to reach. */
+function nearestFirst({ size, start, next, cost }) {
+  const left = Array.from({ length: size }, (_, pick) => pick);
+  const order = [];
+  for (let state = start; left.length > 0; state = next[state][order.at(-1)]) {
+    order.push(left.sort((a, b) => cost[state][a] - cost[state][b]).shift());
+  }
+  return order;
 }
 
 /** Copies an order with one change: a run of picks is reversed, moved, or both. */
@@ -51,25 +60,23 @@ function change(order, changed, random) {
 /** A cheap order, by simulated annealing. Each pick's entry depends on the pick before it. */
 export function annealOrder(table) {
   const { size } = table;
-  const random = seededRandom(12345);
-  const steps = Math.ceil((ANNEALING_STEPS_PER_PAIR * size * size) / RUNS);
-  let best = Array.from({ length: size }, (_, i) => i);
+  let best = nearestFirst(table);
   let bestCost = costOf(table, best);
   if (size < 2) return best;
 
-  for (let run = 0; run < RUNS; run++) {
-    let order = [...best];
-    let changed = [...best];
-    let cost = bestCost;
-    let heat = (0.3 * bestCost) / size;
-    const cooling = 0.02 ** (1 / steps);
-    for (let step = 0; step < steps; step++, heat *= cooling) {
-      change(order, changed, random);
-      const changedCost = costOf(table, changed);
-      if (changedCost - cost > -heat * Math.log(random())) continue;
-      [order, changed, cost] = [changed, order, changedCost];
-      if (cost < bestCost) [best, bestCost] = [[...order], cost];
-    }
+  const random = randomLcg(0.5);
+  const steps = Math.max(MIN_STEPS, STEPS_PER_PAIR * size * size);
+  const cooling = (END_HEAT / START_HEAT) ** (1 / steps);
+  let heat = (START_HEAT * bestCost) / size;
+  let order = [...best];
+  let changed = [...best];
+  let cost = bestCost;
+  for (let step = 0; step < steps; step++, heat *= cooling) {
+    change(order, changed, random);
+    const changedCost = costOf(table, changed);
+    if (changedCost - cost > -heat * Math.log(random())) continue;
+    [order, changed, cost] = [changed, order, changedCost];
+    if (cost < bestCost) [best, bestCost] = [[...order], cost];
   }
   return best;
 }

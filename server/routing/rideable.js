@@ -12,10 +12,8 @@ async function rideAndLeave(engine, { geometry, oneWay }) {
   const ride = await rideRoad(engine, geometry);
   const hasTwoWays = !oneWay && !isRing(geometry);
   if (!ride || (hasTwoWays && !(await rideRoad(engine, geometry.toReversed())))) return null;
-  const atStart = await findFoothold(engine, ride.line[0]);
-  const atEnd = () => findFoothold(engine, ride.line.at(-1));
-  // One end is enough for a two-way road, and the router can miscount at the top of a dead end.
-  return oneWay ? atStart && atEnd() : (atStart ?? atEnd());
+  if (oneWay && !(await findFoothold(engine, ride.line.at(-1)))) return null;
+  return findFoothold(engine, ride.line[0]);
 }
 
 /**

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { toPoint } from '../../core/geometry.js';
 import { keepRideable } from './rideable.js';
-import { scene, sceneTiles, segmentOn } from './testing/scenes.js';
+import { gapM, lineOf } from './testing/checkRoute.js';
+import { build, scene, sceneTiles, segmentOn } from './testing/scenes.js';
 
 /** A main road with one side street, and a twisty road that `join` may connect to it. */
 const beyond = (join, tags) =>
@@ -45,13 +47,19 @@ const dropped = {
   'not on the map': scene((map) => segmentOn(map.wave([0, 0], [2000, 0]))),
 };
 
-const gated = scene((map) => {
-  map.road(map.line([-2000, 0], [0, 0], [2000, 0]));
-  const line = map.wave([0, 0], [0, 6000], { bends: 30 });
-  map.road(line);
-  map.addNode(line[60], { barrier: 'gate', access: 'private' });
-  return { before: segmentOn(line.slice(0, 60)), behind: segmentOn(line.slice(61)) };
-});
+// The router's counts beside a barrier depend on which way the road was drawn.
+const gated = ['private', 'no'].flatMap((access) =>
+  [false, true].map((isDrawnDownhill) =>
+    scene((map) => {
+      map.road(map.line([-2000, 0], [0, 0], [2000, 0]));
+      map.road(map.line([-2000, 500], [-2000, 0], [-2000, -500]));
+      const line = map.wave([0, 0], [0, 6000], { bends: 30 });
+      map.road(isDrawnDownhill ? line.toReversed() : line);
+      map.addNode(line[15], { barrier: 'gate', access });
+      return { before: segmentOn(line.slice(0, 15)), behind: segmentOn(line.slice(16)), line };
+    }),
+  ),
+);
 
 const survivors = async (segments, options) =>
   keepRideable(segments, { tileFolder: await sceneTiles(), ...options });
@@ -65,8 +73,12 @@ for (const [name, segment] of Object.entries(dropped)) {
   test(`drops a road: ${name}`, async () => assert.equal((await survivors([segment])).length, 0));
 }
 
-test('keeps the road up to a private gate, and drops the rest', async () => {
-  assert.deepEqual(await survivors([gated.behind, gated.before]), [gated.before]);
+test('keeps the road up to a gate, where a ride may also start, and drops the rest', async () => {
+  for (const { before, behind, line } of gated) {
+    assert.deepEqual(await survivors([behind, before]), [before]);
+    const route = await build({ origin: toPoint(line[13]), picks: [before] });
+    assert.ok(gapM(lineOf(route)[0], line[13]) < 2);
+  }
 });
 
 test('keeps the order, and reports progress up to 1', async () => {

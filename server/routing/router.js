@@ -4,10 +4,20 @@ import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import PQueue from 'p-queue';
 import workerpool from 'workerpool';
-import { MAX_BUILD_S, MAX_WAITING_BUILDS } from '../../core/limits.js';
+import { MAX_BUILD_S, MAX_BUILD_WAIT_S, MAX_WAITING_BUILDS } from '../../core/limits.js';
 import { ApiError } from '../errors.js';
 
 const WORKER = fileURLToPath(new URL('./buildWorker.js', import.meta.url));
+
+const busy = () => new ApiError(503, 'busy', 'Too many routes are being built. Try again shortly.');
+
+function explainStop(error) {
+  if (error instanceof workerpool.Promise.TimeoutError) {
+    throw new ApiError(503, 'timeout', 'Building this route took too long.');
+  }
+  if (!(error instanceof workerpool.TerminateError)) throw error;
+  return { unavailable: 'A route worker stopped in the middle of a build.' };
+}
 
 /** `tileFolder()` names the current tiles, which an import can change while the server runs. */
 export function createRouter({
@@ -16,6 +26,7 @@ export function createRouter({
   valhallaUrl,
   workers = Math.min(8, Math.max(2, Math.floor(availableParallelism() / 2))),
   maxWaiting = MAX_WAITING_BUILDS,
+  waitMs = MAX_BUILD_WAIT_S * 1000,
   timeoutMs = MAX_BUILD_S * 1000,
 }) {
   const queue = new PQueue({ concurrency: workers });
@@ -32,40 +43,32 @@ export function createRouter({
 
   const currentFolder = async () => (valhallaUrl ? null : tileFolder());
 
-  async function run(request, segments, signal) {
+  async function run(request, segments) {
     const folder = await currentFolder();
     if (!folder && !valhallaUrl) {
       throw new ApiError(422, 'no_route', 'This server has no map data yet.');
     }
-    signal.throwIfAborted();
-    const task = poolFor(folder).exec('build', [
-      { tileFolder: folder, valhallaUrl },
-      request,
-      segments,
-    ]);
-    signal.addEventListener('abort', () => task.cancel());
-    const result = await task;
+    const result = await poolFor(folder)
+      .exec('build', [{ tileFolder: folder, valhallaUrl }, request, segments])
+      .timeout(timeoutMs)
+      .catch(explainStop);
     // An import may have removed the tiles under this build.
-    const isOutdated = result.refusal && folder !== (await currentFolder());
-    return isOutdated ? run(request, segments, signal) : result;
+    const isOutdated = !result.route && folder !== (await currentFolder());
+    return isOutdated ? run(request, segments) : result;
   }
 
-  async function enqueue(request, segments) {
-    if (queue.size >= maxWaiting) {
-      throw new ApiError(503, 'busy', 'Too many routes are being built. Try again shortly.');
-    }
-    const deadline = new AbortController();
-    const { signal } = deadline;
-    const timer = setTimeout(() => {
-      deadline.abort(new ApiError(503, 'timeout', 'Building this route took too long.'));
-    }, timeoutMs);
+  /** Waiting has its own limit, so that a long queue never cuts short a build that has begun. */
+  function enqueue(request, segments) {
+    if (queue.size >= maxWaiting) throw busy();
+    const patience = new AbortController();
+    const timer = setTimeout(() => patience.abort(busy()), waitMs);
     // A rider who is on the move goes before those who are planning.
     const priority = request.waypoints[0].heading === undefined ? 0 : 1;
-    try {
-      return await queue.add(() => run(request, segments, signal), { signal, priority });
-    } finally {
+    function start() {
       clearTimeout(timer);
+      return run(request, segments);
     }
+    return queue.add(start, { signal: patience.signal, priority });
   }
 
   return {
@@ -81,7 +84,7 @@ export function createRouter({
       const { route, refusal, unavailable } = await enqueue(request, segments);
       if (refusal) throw new ApiError(422, refusal.code, refusal.message, refusal.details);
       if (!unavailable) return route;
-      console.error(`The Valhalla server at VALHALLA_URL did not answer: ${unavailable}`);
+      console.error(unavailable);
       throw new ApiError(503, 'unavailable', 'The router is unavailable. Try again shortly.');
     },
     close: () => current?.pool.terminate(true),

@@ -1,11 +1,13 @@
 // Where a start or a destination meets the road.
-import { toCoordinate, turnDeg } from '../../core/geometry.js';
+import { measureLine, projectOnLine, toCoordinate, turnDeg } from '../../core/geometry.js';
 import { MAX_DISTANCE_TO_ROAD_M } from '../../core/limits.js';
-import { costingFor } from './costing.js';
-import { orNull } from './leg.js';
+import { decodeLine } from '../../core/polyline.js';
+import { localHeading, VALHALLA_PRECISION } from './leg.js';
+import { roadsNear } from './roadsNear.js';
 
 const SEARCH_RADIUS_M = 200;
 const MOVING_RADIUS_M = 60;
+const SAME_WAY_DEG = 70;
 const PAVED = new Set(['paved_smooth', 'paved', 'paved_rough']);
 
 /** How many metres further off a road counts as, for being a poor place to begin or end. */
@@ -16,10 +18,19 @@ function handicapM({ edge }) {
   return 0;
 }
 
+/** The way that a road runs right at the rider. Valhalla's own figure is blurred in a hairpin. */
+function withLocalHeading(road) {
+  const line = decodeLine(road.edge_info.shape, VALHALLA_PRECISION);
+  if (!road.edge.forward) line.reverse();
+  const marks = measureLine(line);
+  const { alongM } = projectOnLine([road.correlated_lon, road.correlated_lat], line, marks);
+  return { ...road, heading: localHeading({ line, marks }, alongM) };
+}
+
 /** A moving rider is on whatever road runs their way, even if the other carriageway is nearer. */
 function movingHandicapM(candidate, heading) {
   const turn = Math.abs(turnDeg(heading, candidate.heading));
-  return (turn > 60 ? 30 : turn / 10) + Math.min(10, handicapM(candidate));
+  return (turn > SAME_WAY_DEG ? 30 : turn / 10) + Math.min(10, handicapM(candidate));
 }
 
 /**
@@ -36,27 +47,23 @@ export async function snapToRoad(engine, waypoint) {
     search_cutoff: MAX_DISTANCE_TO_ROAD_M,
     node_snap_tolerance: 0,
   };
-  const locate = async (extra) => {
-    const request = { ...costingFor(), verbose: true, locations: [{ ...location, ...extra }] };
-    return (await engine.locate(request).catch(orNull))?.[0].edges ?? [];
-  };
   // Beyond the radius only the nearest road is returned, which may be a track beside a street.
-  const candidates = (
-    await Promise.all([locate(), locate({ search_filter: { min_road_class: 'residential' } })])
-  ).flat();
+  const streetsOnly = { ...location, search_filter: { min_road_class: 'residential' } };
+  const searches = [location, streetsOnly].map((search) => roadsNear(engine, search));
+  const roads = (await Promise.all(searches)).flat();
+  const candidates = isMoving ? roads.map(withLocalHeading) : roads;
 
   // A scrap of road that leads nowhere is no place to start, however near it is.
-  const reachOf = (candidate) => Math.min(candidate.inbound_reach, candidate.outbound_reach);
-  const bestReach = Math.max(...candidates.map(reachOf));
+  const bestReach = Math.max(...candidates.map(({ reach }) => reach));
   const costM = (candidate) =>
     candidate.distance +
     (isMoving ? movingHandicapM(candidate, waypoint.heading) : handicapM(candidate));
   const [best] = candidates
-    .filter((candidate) => reachOf(candidate) * 2 >= bestReach)
+    .filter(({ reach }) => reach * 2 >= bestReach)
     .sort((a, b) => costM(a) - costM(b));
   if (!best) return null;
 
-  const runsAlong = isMoving && Math.abs(turnDeg(waypoint.heading, best.heading)) <= 60;
+  const runsAlong = isMoving && Math.abs(turnDeg(waypoint.heading, best.heading)) <= SAME_WAY_DEG;
   return {
     coordinate: [best.correlated_lon, best.correlated_lat],
     heading: runsAlong ? best.heading : undefined,

@@ -1,25 +1,47 @@
+import { boundsOf, widthDeg } from '../../core/bounds.js';
 import { costingsFor } from './costing.js';
 import { orNull, pinAt } from './leg.js';
 
-/** Above this many places, the matrix is cut into four, and the router's threads share them. */
-const SPLIT_ABOVE = 12;
+/** Seven picks and both ends of the trip. */
+const MAX_WHOLE_MATRIX = 16;
 
-/** Seconds by road from each coordinate to each other, or null where the router found no way. */
+/** The indexes of some coordinates, in two halves that lie side by side. */
+function halvesOf(coordinates) {
+  const box = boundsOf(coordinates);
+  const axis = widthDeg(box) > box[3] - box[1] ? 0 : 1;
+  const sorted = [...coordinates.keys()].sort(
+    (a, b) => coordinates[a][axis] - coordinates[b][axis],
+  );
+  return [sorted.splice(0, sorted.length >> 1), sorted];
+}
+
+/**
+ * Seconds by road from each coordinate to each other, or null where the router found no way.
+ * A large matrix is asked for in three parts at once: within each half, and from one half to the
+ * other. The way back between the halves is taken to be as long as the way there.
+ */
 export async function travelTimes(engine, coordinates, options) {
   const [costing] = costingsFor(options);
-  const pins = coordinates.map((coordinate) => pinAt(coordinate));
-  const half = Math.ceil(pins.length / 2);
-  const groups = pins.length > SPLIT_ABOVE ? [pins.slice(0, half), pins.slice(half)] : [pins];
+  const seconds = coordinates.map(() => coordinates.map(() => null));
+  const pins = (indexes) => indexes.map((index) => pinAt(coordinates[index]));
 
-  async function block(sources, targets) {
-    const request = { ...costing, sources, targets, verbose: false };
+  async function fill(sources, targets) {
+    const request = { ...costing, sources: pins(sources), targets: pins(targets), verbose: false };
     const reply = await engine.matrix(request).catch(orNull);
-    return reply?.sources_to_targets.durations ?? sources.map(() => targets.map(() => null));
+    reply?.sources_to_targets.durations.forEach((row, i) =>
+      row.forEach((durationS, j) => {
+        seconds[sources[i]][targets[j]] = durationS;
+        if (sources !== targets) seconds[targets[j]][sources[i]] = durationS;
+      }),
+    );
   }
 
-  const bands = groups.map(async (sources) => {
-    const blocks = await Promise.all(groups.map((targets) => block(sources, targets)));
-    return sources.map((_, row) => blocks.flatMap((rows) => rows[row]));
-  });
-  return (await Promise.all(bands)).flat();
+  if (coordinates.length <= MAX_WHOLE_MATRIX) {
+    const all = [...coordinates.keys()];
+    await fill(all, all);
+  } else {
+    const [near, far] = halvesOf(coordinates);
+    await Promise.all([fill(near, far), fill(near, near), fill(far, far)]);
+  }
+  return seconds;
 }

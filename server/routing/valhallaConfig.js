@@ -64,7 +64,7 @@ export const valhallaConfig = (tileFolder) => ({
     include_pedestrian: false,
   },
   loki: {
-    actions: ['locate', 'route', 'sources_to_targets', 'trace_attributes', 'expansion', 'tile'],
+    actions: ['locate', 'route', 'sources_to_targets', 'trace_attributes', 'expansion'],
     use_connectivity: true,
     service_defaults: {
       radius: 0,

@@ -78,6 +78,17 @@ function assertOneRide({ maneuvers, distanceM, durationS }) {
   assert.ok(Math.abs(totalS - durationS) < 5, `${totalS} s of maneuvers in ${durationS} s`);
 }
 
+/** Wherever the line goes back to the coordinate before, the rider is told to turn around. */
+function assertTurnsAreSaid(route) {
+  const line = lineOf(route);
+  const turns = route.maneuvers.filter(({ type }) => type === 'turn-around');
+  line.slice(1, -1).forEach((spot, i) => {
+    if (gapM(line[i], line[i + 2]) > 0 || gapM(line[i], spot) < 3) return;
+    const isSaid = turns.some(({ location }) => gapM([location.lng, location.lat], spot) < NEAR_M);
+    assert.ok(isSaid, `the line turns round at ${spot} with no maneuver`);
+  });
+}
+
 /** Asserts the guarantee: each segment is ridden once in its span, with no loop, one after another. */
 export function assertRides(route, segments) {
   const ids = (list) => list.map(({ id }) => id).sort();
@@ -97,4 +108,5 @@ export function assertRides(route, segments) {
   }
   assert.ok(route.twistyShare >= 0 && route.twistyShare <= 1);
   assertOneRide(route);
+  assertTurnsAreSaid(route);
 }

@@ -1,0 +1,217 @@
+import assert from 'node:assert/strict';
+import { after, describe, test } from 'node:test';
+import fc from 'fast-check';
+import { toPoint } from '../../core/geometry.js';
+import { testApp } from '../testing/app.js';
+import { madeUpMap } from '../testing/madeUpMap.js';
+import { routingEndpoints } from './endpoints.js';
+import { createRouter } from './router.js';
+import { assertRides } from './testing/checkRoute.js';
+import { eventually, listProcesses } from './testing/processes.js';
+import { requestFor, scene, sceneCatalogue, sceneTiles, tilesOf } from './testing/scenes.js';
+import { startValhallaServer } from './testing/valhallaServer.js';
+
+const { origin, picks, cutOff, at } = scene((map) => {
+  map.road(map.line([-1000, 0], [0, 0], [0, -3000], [1000, -3000], [1000, 0]));
+  map.road(map.line([0, 0], [1000, 0]), { surface: 'compacted' });
+  return {
+    at: map.at,
+    origin: map.point(-1000, 0),
+    picks: [
+      map.pick(map.wave([1000, 0], [3000, 0])),
+      map.pick(map.wave([0, 0], [0, 2000])),
+      map.pick(map.ring([-1300, 0], 300)),
+    ],
+    cutOff: map.pick(map.wave([0, 9000], [2000, 9000])),
+  };
+});
+const trip = requestFor({ origin, picks, optimise: true });
+const SLOW = { timeout: 120_000 };
+
+const closers = [];
+after(() => Promise.all(closers.map((close) => close())));
+
+/** `post(body)` → `{ status, body }`, through the real endpoint, queue and worker processes. */
+async function serve(options) {
+  const router = createRouter({ catalogue: sceneCatalogue, tileFolder: sceneTiles, ...options });
+  closers.push(router.close);
+  await sceneTiles();
+  const app = await testApp(routingEndpoints, { router });
+  return async (payload) => {
+    const reply = await app.inject({ method: 'POST', url: '/route', payload });
+    return { status: reply.statusCode, body: reply.json() };
+  };
+}
+
+let shared;
+const post = async (body) => (await (shared ??= serve()))(body);
+const codeOf = ({ status, body }) => `${status} ${body.error?.code}`;
+
+async function serveRemotely(options) {
+  const valhalla = await startValhallaServer(await sceneTiles());
+  closers.push(valhalla.close);
+  const tileFolder = () => assert.fail('The local tiles must not be used.');
+  return { valhalla, post: await serve({ valhallaUrl: valhalla.url, tileFolder, ...options }) };
+}
+
+describe('POST /route', () => {
+  test('builds a route, with the options off by default', async () => {
+    const { status, body } = await post({ waypoints: trip.waypoints });
+    assert.equal(status, 200);
+    assertRides(body, picks);
+    assert.deepEqual(
+      body.segments.map(({ id }) => id),
+      picks.map(({ id }) => id),
+    );
+  });
+
+  test('names a segment that is unknown or cannot be reached', async () => {
+    const unknown = await post(requestFor({ origin, picks: [{ ...picks[0], id: 'gone' }] }));
+    assert.deepEqual(
+      [codeOf(unknown), unknown.body.error.segmentId],
+      ['422 unknown_segment', 'gone'],
+    );
+    const apart = await post(requestFor({ origin, picks: [picks[0], cutOff] }));
+    assert.deepEqual([codeOf(apart), apart.body.error.segmentId], ['422 no_route', cutOff.id]);
+  });
+
+  test('names the field of a bad request', async () => {
+    const [, entry, exit, other] = trip.waypoints;
+    const bad = [
+      [[origin], 'waypoints'],
+      [[origin, entry, origin], 'waypoints'],
+      [[origin, ...Array(26).fill([entry, exit]).flat(), origin], 'waypoints'],
+      [[origin, origin, origin, origin], 'waypoints.1.segmentId'],
+      [[origin, entry, other, origin], 'waypoints.2.segmentId'],
+      [[entry, exit], 'waypoints.0.segmentId'],
+      [[origin, { lat: 91, lng: 0 }], 'waypoints.1.lat'],
+      [[{ ...origin, heading: -1 }, origin], 'waypoints.0.heading'],
+    ];
+    for (const [waypoints, field] of bad) {
+      const { status, body } = await post({ waypoints });
+      assert.deepEqual([status, body.error.field], [400, field]);
+    }
+  });
+
+  test('answers any valid request with a route or a clear refusal', SLOW, async () => {
+    const between = (min, max) => fc.double({ min, max, noNaN: true });
+    const spotOn = ({ geometry }) => fc.constantFrom(...geometry).map(toPoint);
+    const point = fc.oneof(
+      { weight: 4, arbitrary: fc.oneof(...picks.map(spotOn)) },
+      {
+        weight: 4,
+        arbitrary: fc
+          .tuple(between(-2000, 3000), between(-3000, 2000))
+          .map((spot) => toPoint(at(...spot))),
+      },
+      { weight: 1, arbitrary: fc.record({ lat: between(-90, 90), lng: between(-180, 180) }) },
+    );
+    const pair = fc
+      .tuple(fc.constantFrom(...picks), point, point)
+      .map(([{ id }, ...ends]) => ends.map((end) => ({ ...end, segmentId: id })));
+    const heading = fc.option(between(0, 360), { nil: undefined, freq: 2 });
+    const options = fc.record({ optimise: fc.boolean(), avoidTolls: fc.boolean() });
+    const answers = async (start, facing, pairs, end, chosen) => {
+      const waypoints = [{ ...start, heading: facing }, ...pairs.flat(), end];
+      const reply = await post({ waypoints, ...chosen });
+      if (reply.status === 200) assert.equal(reply.body.segments.length, pairs.length);
+      else assert.match(codeOf(reply), /^422 \w+_off_road$/);
+    };
+    const pairs = fc.array(pair, { maxLength: 4 });
+    await fc.assert(fc.asyncProperty(point, heading, pairs, point, options, answers), {
+      seed: 4,
+      numRuns: 80,
+    });
+  });
+});
+
+describe('the map data', () => {
+  test('may be missing, and may change while the server runs', async () => {
+    let folder = null;
+    const ask = await serve({ tileFolder: async () => folder });
+    const { waypoints } = requestFor({ origin, destination: toPoint(at(1000, 0)) });
+    assert.equal(codeOf(await ask({ waypoints })), '422 no_route');
+    folder = await sceneTiles();
+    assert.equal(Math.round((await ask({ waypoints })).body.distanceM / 1000), 8);
+    const paved = madeUpMap();
+    paved.road([at(-1000, 0), at(1000, 0)]);
+    folder = await tilesOf(paved);
+    assert.equal(Math.round((await ask({ waypoints })).body.distanceM / 1000), 2);
+  });
+});
+
+describe('with VALHALLA_URL', () => {
+  test('the same route and the same refusals come from the server', async () => {
+    const remote = await serveRemotely();
+    for (const request of [trip, requestFor({ origin, picks: [cutOff] })]) {
+      assert.deepEqual(await remote.post(request), await post(request));
+    }
+    assert.equal(remote.valhalla.paths.size, 4);
+  });
+
+  test('a server that is down or broken is unavailable, and no road is blamed', async (t) => {
+    const logged = t.mock.method(console, 'error', () => {});
+    const remote = await serveRemotely();
+    const faults = [
+      (request) => request.socket.destroy(),
+      (_, response) => response.writeHead(502).end('<h1>Bad Gateway</h1>'),
+      (_, response) => response.end('{"hello":"world"}'),
+      (_, response) => response.writeHead(404).end('{"error_code":106,"error":"Try any of"}'),
+    ];
+    for (const fault of faults) {
+      remote.valhalla.intercept = fault;
+      assert.equal(codeOf(await remote.post(trip)), '503 unavailable');
+    }
+    assert.equal(logged.mock.callCount(), faults.length);
+    remote.valhalla.intercept = null;
+    assert.equal((await remote.post(trip)).status, 200);
+  });
+});
+
+describe('the queue', () => {
+  test('refuses builds past its bound or its wait, and ends one that hangs', SLOW, async () => {
+    const remote = await serveRemotely({ workers: 1, maxWaiting: 1, waitMs: 500, timeoutMs: 3000 });
+    remote.valhalla.intercept = () => {};
+    const settled = [];
+    const ask = async (i) => {
+      const reply = await remote.post(trip);
+      settled.push(`${i}: ${codeOf(reply)}`);
+    };
+    await Promise.all(['running', 'waiting', 'surplus'].map(ask));
+    assert.deepEqual(settled, ['surplus: 503 busy', 'waiting: 503 busy', 'running: 503 timeout']);
+
+    remote.valhalla.intercept = null;
+    let reply;
+    do reply = await remote.post(trip);
+    while (codeOf(reply) === '503 timeout');
+    assert.equal(reply.status, 200);
+  });
+
+  test('lets a moving rider go before those who are planning', async () => {
+    const ask = await serve({ workers: 1 });
+    const rerouting = requestFor({ origin: { ...origin, heading: 90 }, picks });
+    const settled = [];
+    await Promise.all(
+      [trip, trip, rerouting].map((body, i) => ask(body).then(() => settled.push(i))),
+    );
+    assert.deepEqual(settled, [0, 2, 1]);
+  });
+
+  test('outlives a worker that crashes in the middle of a build', SLOW, async (t) => {
+    t.mock.method(console, 'error', () => {});
+    const workers = () =>
+      listProcesses().filter(
+        ({ parent, command }) => parent === process.pid && /buildWorker/.test(command),
+      );
+    const others = workers().map(({ pid }) => pid);
+    const remote = await serveRemotely({ workers: 1 });
+    let isBuilding = false;
+    remote.valhalla.intercept = () => (isBuilding = true);
+    const doomed = remote.post(trip);
+    await eventually(() => isBuilding);
+    process.kill(workers().find(({ pid }) => !others.includes(pid)).pid, 'SIGKILL');
+    assert.equal(codeOf(await doomed), '503 unavailable');
+    remote.valhalla.intercept = null;
+    assert.equal((await remote.post(trip)).status, 200);
+  });
+});
