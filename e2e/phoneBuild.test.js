@@ -82,7 +82,7 @@ test('the app bundles for both phones, with the background task in it', async ()
   const platforms = ['--platform', 'android', '--platform', 'ios'];
   // The bytecode compiler has no build for Linux on Arm.
   await expo(
-    ['export', ...platforms, '--no-bytecode', '--output-dir', output],
+    ['export', ...platforms, '--no-bytecode', '--no-minify', '--output-dir', output],
     path.join(ROOT, 'mobile'),
   );
   const read = (file) => readFileSync(path.join(output, file), 'utf8');

@@ -2,12 +2,15 @@
 // `endM`, which covers the road from the share `from` on), the share `reached` so far, and the
 // share `missed` before that. Its status is 'open', 'visited' or 'skipped'.
 import { coordinateAt, distanceM, lineLengthM, measureLine, sliceLine } from '../geometry.js';
+import { passesAnywhere } from './course.js';
 
 const VISITED_SHARE = 0.8;
 const ROUNDING = 1e-9;
 /** A road is rejoined a little past where it was left, or the router would turn round to get there. */
 const REJOIN_LEAD_M = 80;
 const MAX_LEAD_SHARE = 0.1;
+const LINK_SAMPLES = 40;
+const SAME_ROAD_M = 4;
 
 export const isOpen = ({ status }) => status === 'open';
 
@@ -58,6 +61,25 @@ export function creditPicks(picks, fromM, toM) {
   const credited = [...picks];
   credited[index] = { ...pick, missed, reached, status };
   return toM > pick.endM ? creditPicks(credited, pick.endM, toM) : credited;
+}
+
+/**
+ * A route may use a picked road as a link before its own turn comes. This counts the open picks
+ * that were ridden so, either way, between two distances along the course.
+ */
+export function creditLinks(picks, segments, course, fromM, toM) {
+  return picks.map((pick, i) => {
+    if (!isOpen(pick)) return pick;
+    const { geometry } = segments[i];
+    const marks = measureLine(geometry);
+    const wasPassed = ({ alongM }) => alongM >= fromM && alongM <= Math.min(toM, pick.startM);
+    let passed = 0;
+    for (let sample = 0.5; sample < LINK_SAMPLES; sample++) {
+      const at = coordinateAt(geometry, (sample / LINK_SAMPLES) * marks.at(-1), marks);
+      if (passesAnywhere(course, at, SAME_ROAD_M).some(wasPassed)) passed++;
+    }
+    return passed > VISITED_SHARE * LINK_SAMPLES ? { ...pick, status: 'visited' } : pick;
+  });
 }
 
 export const skipPick = (picks, id) =>

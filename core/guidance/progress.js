@@ -1,7 +1,7 @@
 // What a fix does to a session: the rider is followed, found again, or seen to have left the line.
 import { projectOnEdge, toCoordinate } from '../geometry.js';
 import { errorOf, isAccurate, metresBetween } from './fixes.js';
-import { creditPicks } from './picks.js';
+import { creditLinks, creditPicks } from './picks.js';
 import { cuesFrom } from './prompts.js';
 import { FIXES_TO_REJOIN, sightingOf } from './rejoin.js';
 import { OFF_ROUTE_M, follow, trackAt } from './tracker.js';
@@ -18,6 +18,7 @@ export const placeRider = (session, alongM, fix) => ({
   ...ON_LINE,
   ...cuesFrom(session.course, alongM),
   track: trackAt(alongM, fix),
+  joinedM: alongM,
   countedTo: fix,
 });
 
@@ -53,7 +54,15 @@ function countStride(session, fix) {
   return { ...session, riddenM: session.riddenM + strideM, countedTo: fix };
 }
 
-function stray(session, fix) {
+/** On the line, the rider keeps to the plan. Off it, nobody is sent back to a road just ridden. */
+function leaveLine(session) {
+  const { picks, route, course, joinedM, track } = session;
+  return { ...session, picks: creditLinks(picks, route.segments, course, joinedM, track.alongM) };
+}
+
+function stray(before, fix) {
+  const isLeaving = !before.offRoute && before.strayCount + 1 === FIXES_TO_LEAVE;
+  const session = isLeaving ? leaveLine(before) : before;
   const sighting = sightingOf(session, fix);
   if (sighting?.count >= FIXES_TO_REJOIN) {
     const { firstM, alongM } = sighting;

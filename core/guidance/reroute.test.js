@@ -81,6 +81,23 @@ test('a half-ridden road is rejoined just past where it was left, whichever way 
   }
 });
 
+test('a road already ridden as a link is ridden again on the plan, but not after a wrong turn', () => {
+  // prettier-ignore
+  const spots = [[0, 0], [500, 0], [2500, 0], [500, 0], [500, -2000]];
+  const upAndDown = madeUpRoute(spots, { picks: { down: [2, 3] } });
+  const planned = handRide(upAndDown);
+  planned.through([2500, 0], [500, 0], [500, -2000]);
+  assert.deepEqual(planned.states, ['guiding', 'arrived']);
+
+  const overTheTop = handRide(upAndDown);
+  overTheTop.goTo([2700, 0]);
+  assert.deepEqual([overTheTop.statuses(), overTheTop.askedFor()], [['visited'], []]);
+
+  const halfway = handRide(upAndDown);
+  halfway.through([1500, 0], [1500, 200]);
+  assert.deepEqual(halfway.askedFor(), ['down']);
+});
+
 test('with no road left, a re-route goes to the destination', () => {
   const { waypoints } = astray(6400).effectsOf('reroute')[0].request;
   assert.equal(waypoints.length, 2);

@@ -17,18 +17,14 @@ export const IDLE = { state: 'idle' };
 export const isUnderWay = ({ state }) => ['guiding', 'offroute', 'rerouting'].includes(state);
 
 /** What a session needs, beside its route and its course's plan, to go on after a restart. */
-export const progressOf = ({ picks, track, startedAt, heardAt, riddenM, rerouteCount }) => ({
-  picks,
-  alongM: track.alongM,
-  fix: track.fix,
-  startedAt,
-  heardAt,
-  riddenM,
-  rerouteCount,
-});
+export function progressOf(session) {
+  const { picks, track, joinedM, startedAt, heardAt, riddenM, rerouteCount } = session;
+  const { alongM, fix } = track;
+  return { picks, alongM, fix, joinedM, startedAt, heardAt, riddenM, rerouteCount };
+}
 
 function resume({ route, course, progress, online, now }) {
-  const { alongM, fix, ...totals } = progress;
+  const { alongM, fix, joinedM = alongM, ...totals } = progress;
   const session = {
     ...totals,
     state: 'guiding',
@@ -45,7 +41,7 @@ function resume({ route, course, progress, online, now }) {
     pending: null,
     failure: null,
   };
-  return placeRider(session, alongM, fix);
+  return { ...placeRider(session, alongM, fix), joinedM };
 }
 
 function start({ route, online, now }) {

@@ -42,7 +42,7 @@ export function RideButtons({ route, buildButton }) {
   }
 
   const reason = (key) => (
-    <AppText variant="caption" color="muted" style={styles.half}>
+    <AppText variant="caption" color="muted" style={styles.reason}>
       {t(key)}
     </AppText>
   );
@@ -52,7 +52,12 @@ export function RideButtons({ route, buildButton }) {
       {isBuilt && isDenied && (
         <View style={styles.row}>
           {reason('ride.needsLocation')}
-          <Chip role="link" label={t('ride.openSettings')} onPress={allowLocation} />
+          <Chip
+            role="link"
+            label={t('ride.openSettings')}
+            onPress={allowLocation}
+            style={styles.link}
+          />
         </View>
       )}
       <View style={styles.row}>
@@ -83,6 +88,8 @@ export function RideButtons({ route, buildButton }) {
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  reason: { flex: 1, alignSelf: 'center' },
+  link: { alignSelf: 'center' },
   half: { flex: 1 },
 });

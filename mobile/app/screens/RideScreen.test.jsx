@@ -204,7 +204,7 @@ test('a ride that the app was killed in resumes where it was, and still saves on
 
   await openApp();
   await press('Resume');
-  expect(screen.getByLabelText('Roads ridden: 1 of 1')).toBeTruthy();
+  expect(screen.getByLabelText('Roads: 1 of 1')).toBeTruthy();
   await rideFrom([1000, 900], [1000, 1500]);
   const [log, ...others] = await savedLogs();
   expect(others).toEqual([]);
@@ -232,7 +232,7 @@ test('a preview needs no location, recovers from a wrong turn, and stores nothin
     await act(() => jest.advanceTimersByTimeAsync(1000));
   }
   expect(reroute).toHaveBeenCalled();
-  expect(screen.getByLabelText('Roads ridden: 1 of 1')).toBeTruthy();
+  expect(screen.getByLabelText('Roads: 1 of 1')).toBeTruthy();
   await press('Done');
   expect([await savedLogs(), await readUnfinishedRide()]).toEqual([[], null]);
   expect([phone.runningTask, phone.watcher]).toEqual([null, null]);

@@ -66,7 +66,11 @@ export function ManeuverCard({ session, summary }) {
           {title}
         </AppText>
         {detail && (
-          <AppText variant={isManeuver ? 'heading' : 'strong'} numberOfLines={3}>
+          <AppText
+            variant={isManeuver ? 'heading' : 'strong'}
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.3}
+          >
             {detail}
           </AppText>
         )}
