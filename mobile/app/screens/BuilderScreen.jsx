@@ -65,7 +65,7 @@ export function BuilderScreen({ navigation }) {
             isStale={!isBuilt}
             markers={endMarkersOf(plan)}
             focus={focus}
-            cover={{ ...cover, top: top + spacing.lg }}
+            cover={{ ...cover, top: top + sizes.touch }}
             onSelect={(segment) => setOpenId(segment?.id)}
           />
           <View style={[styles.buttons, { top, left: (cover.left ?? 0) + spacing.gutter }]}>

@@ -7,6 +7,9 @@ import { RouteFigures } from '../RouteFigures';
 import { SaveAction } from './SaveAction';
 import { WeatherAction } from './WeatherAction';
 
+// The header never scrolls, so it must leave room for the list below it.
+const MAX_TEXT_GROWTH = 1.2;
+
 const STATUS_GROUNDS = { draft: palette.fill, built: palette.successTint, stale: palette.tint };
 
 /** The route's name and state and, once it has been built, its figures. */
@@ -15,13 +18,20 @@ export function BuilderHeader({ route }) {
   return (
     <View style={styles.header}>
       <View style={styles.title}>
-        <AppText role="heading" variant="heading" numberOfLines={1} style={styles.name}>
+        <AppText
+          maxScale={MAX_TEXT_GROWTH}
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          style={styles.name}
+        >
           {route.name || t('builder.title')}
         </AppText>
-        <AppText variant="label" color="muted">
+        <AppText maxScale={MAX_TEXT_GROWTH} variant="label" color="muted">
           {t('builder.roads', { count: route.segments.length, max: MAX_PICKS })}
         </AppText>
         <AppText
+          maxScale={MAX_TEXT_GROWTH}
           role="status"
           testID="route-status"
           variant="label"
@@ -43,7 +53,7 @@ export function BuilderHeader({ route }) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
   name: { flexGrow: 1, flexShrink: 1 },

@@ -87,7 +87,13 @@ const styles = StyleSheet.create({
     backgroundColor: palette.white,
     ...shadows.card,
   },
-  end: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  end: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   rule: { height: 1, marginLeft: 32, backgroundColor: palette.line },
   fill: { flex: 1 },
 });

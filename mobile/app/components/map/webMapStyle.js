@@ -34,6 +34,8 @@ const roadLayer = (id, color, extra) => ({
   paint: { 'line-color': color, 'line-width': roadWidth(extra) },
 });
 
+const widthAt = (zoom, scale) => [zoom, ['*', scale, ['get', 'width']]];
+
 const strokeLayer = (id) => ({
   id,
   type: 'line',
@@ -41,15 +43,15 @@ const strokeLayer = (id) => ({
   layout: { ...ROUND, 'line-sort-key': ['get', 'z'] },
   paint: {
     'line-color': ['get', 'color'],
-    // From far away, full-width lines would run together.
+    // Far away, full-width lines would run together. Close up, the road beneath would outgrow them.
     'line-width': [
       'interpolate',
       ['linear'],
       ['zoom'],
-      8,
-      ['*', 0.7, ['get', 'width']],
-      12,
-      ['get', 'width'],
+      ...widthAt(8, 0.7),
+      ...widthAt(12, 1),
+      ...widthAt(14, 1),
+      ...widthAt(17, 2),
     ],
   },
 });

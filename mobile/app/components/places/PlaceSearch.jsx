@@ -46,7 +46,7 @@ export function PlaceSearch({ getNear, onChoose, style }) {
         <TextInput
           role="searchbox"
           aria-label={t('places.search')}
-          placeholder={t('places.search')}
+          placeholder={t('places.placeholder')}
           placeholderTextColor={palette.muted}
           selectionColor={palette.orange}
           maxLength={MAX_PLACE_TEXT_LENGTH}
