@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { statSync } from 'node:fs';
 import path from 'node:path';
+import { getHeapStatistics } from 'node:v8';
 import { boundsOf } from '../../core/bounds.js';
 import { drawBasemap } from '../basemap/drawBasemap.js';
 import { saveBasemap } from '../basemap/store.js';
@@ -12,6 +14,16 @@ import { savePlaces } from '../places/store.js';
 import { buildTiles } from '../routing/buildTiles.js';
 import { keepRideable } from '../routing/rideable.js';
 import { currentTileSet, saveRegions } from './regions.js';
+
+const HEAP_BYTES_PER_MAP_BYTE = 4;
+
+/** Node cannot raise its own limit, and would fail hours into the work. */
+function warnOfSmallHeap(files, note) {
+  const bytes = files.reduce((sum, file) => sum + statSync(file).size, 0) * HEAP_BYTES_PER_MAP_BYTE;
+  if (bytes <= getHeapStatistics().heap_size_limit) return;
+  const setting = `NODE_OPTIONS=--max-old-space-size=${Math.ceil(bytes / 2 ** 20)}`;
+  note(`A map this large may outgrow Node's heap. It is safer to start again with ${setting}`);
+}
 
 function withSegmentTotals(region, segments) {
   const own = segments.filter(({ geometry }) => region.footprint.covers(geometry[0]));
@@ -37,6 +49,7 @@ export async function rebuild(regions, { db, paths, progress, tileSet: previousT
   const sample = regions.some((region) => region.sample);
 
   const files = regions.map(({ id }) => paths.extract(id));
+  warnOfSmallHeap(files, note);
   await step('Merging the map', () => mergeExtracts(files, map));
   await step('Building routing tiles', (options) => buildTiles(map, tileFolder, options));
   const found = await step('Finding twisty roads', (options) => findSegments(map, options));

@@ -1,7 +1,5 @@
 CREATE EXTENSION IF NOT EXISTS postgis;
 CREATE EXTENSION IF NOT EXISTS btree_gist;
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-CREATE EXTENSION IF NOT EXISTS unaccent;
 
 -- One row per imported extract. The id is the start of the file's SHA-256.
 CREATE TABLE regions (
