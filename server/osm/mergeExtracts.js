@@ -4,6 +4,9 @@ import { isSorted, mergeRuns, splitIntoRuns } from './sortedRuns.js';
 import { restoreClippedRefs } from './restoreClippedRefs.js';
 import { KINDS, writeBatches } from './writeExtract.js';
 
+/** Each holds a few blocks in memory. */
+const MAX_OPEN_RUNS = 16;
+
 /** The nodes that one copy of a way has and its winning copy lacks, each with an empty set. */
 async function findDisputedNodes(runs) {
   const disputed = new Map();
@@ -50,6 +53,21 @@ async function* mergedBatches(runs, sourcesOfDisputed) {
   }
 }
 
+/** Sorts a file into no more runs than can be read at once. */
+async function fewRuns(path, prefix, runSize) {
+  const paths = await splitIntoRuns(path, prefix, runSize);
+  // Only neighbours merge, and in place, so that the later of two copies still wins.
+  for (let at = 0; paths.length > MAX_OPEN_RUNS; at = at + 2 < paths.length ? at + 1 : 0) {
+    const parts = paths.slice(at, at + Math.min(MAX_OPEN_RUNS, paths.length - MAX_OPEN_RUNS + 1));
+    const merged = `${prefix}-of-${paths.length}.osm.pbf`;
+    const runs = parts.map((part) => ({ source: 0, path: part }));
+    await writeBatches(merged, mergedBatches(runs, new Map()));
+    await Promise.all(parts.map((part) => rm(part)));
+    paths.splice(at, parts.length, merged);
+  }
+  return paths;
+}
+
 /**
  * Writes the extracts as one file, sorted by kind and id, with each object once. Where they
  * overlap, the later path wins, but a way that it clipped at its border is made whole again.
@@ -67,9 +85,7 @@ export async function mergeExtracts(paths, outputPath, { runSize } = {}) {
   try {
     const runs = [];
     for (const [source, path] of paths.entries()) {
-      const parts = sorted[source]
-        ? [path]
-        : await splitIntoRuns(path, `${folder}/${source}`, runSize);
+      const parts = sorted[source] ? [path] : await fewRuns(path, `${folder}/${source}`, runSize);
       runs.push(...parts.map((part) => ({ source, path: part })));
     }
     const disputed = paths.length > 1 ? await findDisputedNodes(runs) : new Map();

@@ -90,6 +90,16 @@ test('any files, in any order and run size, give each id once, from the last tha
   return fc.assert(property, { seed: 1, numRuns: 25 });
 });
 
+test('sorts a file of far more runs than are open at once', async () => {
+  const path = scratchExtractPath();
+  const nodes = Array.from({ length: 300 }, (_, i) => node(100 - (i % 100), { copy: `${i}` }));
+  await writeBatches(
+    path,
+    nodes.map((one) => ({ kind: 'nodes', objects: [one] })),
+  );
+  assert.deepEqual((await merge([path], { runSize: 1 })).nodes, nodes.slice(200).reverse());
+});
+
 test('a way that an extract clipped is whole again, with the later tags', async () => {
   const whole = [1, 2, 3, 4, 5, 6];
   const { ways } = await merge([save(road(whole)), save(road([3, 4], { name: 'New' }))]);

@@ -44,7 +44,7 @@ for (let i = 0; i < 700; i++) {
   map.place(map.at(east, north), `Zz${i.toString(26).replace(/\d/g, (d) => 'qrstuvwxyz'[d])}x`);
   map.road(map.line([east, north + 10], [east + 50, north + 10]), { name: 'Allerweltsweg' });
 }
-const places = await findPlaces(await map.save());
+const places = [...(await findPlaces(await map.save()))];
 
 const HOME = 'Großmühlau, Austria';
 const TYPED_FORMS = {

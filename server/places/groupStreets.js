@@ -55,12 +55,13 @@ function toStreet({ where, parts }) {
 
 function* streetsOfOneName(parts, whereIs) {
   const statedTownOf = statedTowns(parts);
-  const byTown = new Map();
+  const [byTown, townKeys] = [new Map(), new Map()];
   for (const part of parts) {
     const stated = statedTownOf(part);
     const guess = stated ? null : whereIs(part);
     const town = stated || guess.town;
-    const townKey = keyOf(wordsOf(town ?? ''));
+    if (!townKeys.has(town)) townKeys.set(town, keyOf(wordsOf(town ?? '')));
+    const townKey = townKeys.get(town);
     if (!byTown.has(townKey)) byTown.set(townKey, []);
     const groups = byTown.get(townKey);
     const group = groups.findLast((one) => metresBetween(one.parts[0], part) < MAX_STREET_SPREAD_M);
@@ -71,16 +72,11 @@ function* streetsOfOneName(parts, whereIs) {
 }
 
 /** Gathers pieces of road and single addresses into one street for each name and town. */
-export function groupStreets(parts, whereIs) {
+export function* groupStreets(parts, whereIs) {
   const byKey = new Map();
-  const byName = new Map();
   for (const part of parts) {
-    if (!byName.has(part.name)) {
-      const key = keyOf(wordsOf(part.name));
-      if (!byKey.has(key)) byKey.set(key, []);
-      byName.set(part.name, byKey.get(key));
-    }
-    byName.get(part.name).push(part);
+    if (!byKey.has(part.key)) byKey.set(part.key, []);
+    byKey.get(part.key).push(part);
   }
-  return [...byKey.values()].flatMap((sameName) => [...streetsOfOneName(sameName, whereIs)]);
+  for (const sameName of byKey.values()) yield* streetsOfOneName(sameName, whereIs);
 }

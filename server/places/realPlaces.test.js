@@ -61,7 +61,7 @@ describe('place search on real extracts', { skip: skipWithoutExtracts() }, () =>
   });
 
   test('a result, typed back as it is shown, is among the first three', async () => {
-    const shown = places
+    const shown = [...places]
       .flatMap((place) =>
         [undefined, ...Object.values(place.numbers ?? {})].map((house) =>
           describePlace(place, house),

@@ -49,12 +49,17 @@ const insert = (tx, table, rows) =>
 /** Replaces all places with those from findPlaces. */
 export async function savePlaces(tx, places) {
   await tx.query('DELETE FROM place_keys; DELETE FROM places');
-  for (let start = 0; start < places.length; start += PLACES_PER_INSERT) {
-    const batch = places.slice(start, start + PLACES_PER_INSERT);
-    const rowsOf = (toRows) => batch.flatMap((place, i) => toRows(place, start + i));
-    await insert(tx, 'places', rowsOf(placeRowOf));
-    await insert(tx, 'place_keys', rowsOf(keyRowsOf));
+  let [placeRows, keyRows, id] = [[], [], 0];
+  async function flush() {
+    await insert(tx, 'places', placeRows);
+    await insert(tx, 'place_keys', keyRows);
+    [placeRows, keyRows] = [[], []];
   }
+  for (const place of places) {
+    keyRows.push(...keyRowsOf(place, ++id));
+    if (placeRows.push(placeRowOf(place, id)) === PLACES_PER_INSERT) await flush();
+  }
+  await flush();
   await tx.query('ANALYZE places, place_keys');
 }
 

@@ -92,7 +92,7 @@ test('every road is on land, and joined to the rest', () => {
 });
 
 test('every town has streets with house numbers', async () => {
-  const places = await findPlaces(path);
+  const places = [...(await findPlaces(path))];
   for (const town of Object.keys(TOWNS)) {
     assert.equal(places.find(({ name }) => name === town).region, 'Sample Island');
     const street = places.find((place) => place.name === 'Market Street' && place.town === town);
