@@ -28,6 +28,12 @@ const hairpinsWithShortcuts = scene((map) => {
   return { origin: map.point(-1000, 0), hairpins: map.pick(line, { name: 'Hairpins' }) };
 });
 
+const shallowFork = scene((map) => {
+  map.road(map.line([-1000, 0], [0, 0], [200, 0], [1000, -500]));
+  const line = [map.at(0, 0), ...map.wave([200, 0.4], [3000, 3000], { bends: 20 })];
+  return { origin: map.point(-1000, 0), branch: map.pick(line) };
+});
+
 const rings = scene((map) => {
   map.road(map.line([500, 0], [2000, 0], [3500, 0]), { name: 'Stem' });
   const ring = map.pick(map.ring([0, 0], 500), { name: 'Ring' });
@@ -129,6 +135,11 @@ describe('a pick that the router would bypass is ridden', () => {
   test('hairpins that have a shortcut across every bend', async () => {
     const { origin, hairpins } = hairpinsWithShortcuts;
     assertRides(await build({ origin, picks: [hairpins] }), [hairpins]);
+  });
+
+  test('a road that leaves another at a very shallow angle', async () => {
+    const { origin, branch } = shallowFork;
+    assertRides(await build({ origin, picks: [branch] }), [branch]);
   });
 
   test('a ring, once round', async () => {

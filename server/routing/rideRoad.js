@@ -10,6 +10,7 @@ const MIN_PINS = 3;
 const MIN_PIN_GAP_M = 20;
 /** A leg starts and ends just inside the road, so that it cannot snap to a side road there. */
 export const INSET_M = 4;
+const FORK_M = 200;
 const MAX_ATTEMPTS = 6;
 
 /** Evenly spread distances along a road. Each `shift` gives a different set. */
@@ -57,8 +58,9 @@ export async function rideRoad(engine, line) {
     if (check?.faults.length === 0) break;
 
     pins = check ? mendPins(pins, check.faults, tried) : spreadPins(lengthM, attempt);
-    const failsAtEnd = check?.faults.some(([fromM, toM]) => fromM === 0 || toM === lengthM) ?? true;
-    if (failsAtEnd) insetM = Math.min(insetM + 2, lengthM / 4);
+    // At a shallow fork, an end pin can land on the other branch.
+    const isNearEnd = ([fromM, toM]) => fromM < FORK_M || toM > lengthM - FORK_M;
+    if (check?.faults.some(isNearEnd) ?? true) insetM = Math.min(2 * insetM, lengthM / 4);
   }
   return best?.leg ?? null;
 }
