@@ -55,7 +55,14 @@ export function madeUpRoute(spots, { turns, picks, corner, ...changes }) {
   const isLoop = String(spots[0]) === String(spots.at(-1));
   const segments = Object.entries(picks).map(([id, [first, last]]) => {
     const geometry = line.slice(first, last + 1);
-    return { id, name: `Road ${id}`, geometry, lengthM: lineLengthM(geometry), score: 30 };
+    return {
+      id,
+      name: `Road ${id}`,
+      geometry,
+      lengthM: lineLengthM(geometry),
+      score: 30,
+      roadSegmentIds: [id],
+    };
   });
   const draft = {
     ...createDraft({ id: 'route-1', now: '2027-05-01T08:00:00.000Z' }),
