@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 import { distanceM, midpointOf, moveBy, toCoordinate } from '../core/geometry.js';
 import { shareRidden } from '../server/routing/testing/checkRoute.js';
 import { ANDORRA, skipWithoutExtracts } from '../server/testing/extracts.js';
-import { ANDORRA_LA_VELLA, eventually, skipWithoutChromium, useApp } from './support/app.js';
+import { ANDORRA_LA_VELLA, skipWithoutChromium, useApp } from './support/app.js';
 import { moveMap, shadesIn, strokesIn, tapMap } from './support/map.js';
 import {
   build,
@@ -141,13 +141,30 @@ describe(
 
     test('a search for a place moves the map there and finds its roads', async (t) => {
       const app = await openApp(t, { at });
+      await findTwisties(app);
+      await expandSheet(app);
+      const searched = app.page.waitForRequest(/\/segments\?/);
       await app.page.getByRole('searchbox').fill('pas de la casa');
       await app.page.keyboard.press('Enter');
-      await eventually(async () => {
-        const { bounds } = await app.stored('view');
-        assert.ok(Math.abs((bounds[0] + bounds[2]) / 2 - 1.733) < 0.02);
-        assert.ok((await shadesIn(app, 'found')).size > 0);
-      });
+      const [west, , east] = new URL((await searched).url()).searchParams.get('bbox').split(',');
+      assert.ok(Math.abs((Number(west) + Number(east)) / 2 - 1.733) < 0.02);
+      await app
+        .text(/Envalira|CG-2/)
+        .first()
+        .waitFor({ state: 'attached' });
+    });
+
+    test('a browser with no WebGL still plans through the list', async (t) => {
+      const app = await openApp(t, { at });
+      await app.page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+      await app.page.reload();
+      await app.text(/^This browser can't draw the map/).waitFor();
+      await app.button('Go to my location').click();
+      await app.button(/twisty roads, best first/).click();
+      await app.button(/^Add /).first().click();
+      await openBuilder(app);
+      await app.button('Build').click();
+      await statusIs(app, 'Built');
     });
   },
 );

@@ -64,6 +64,17 @@ test('selecting and adding a road redraws only that road', async () => {
   expect(starts).toEqual(Array(6).fill(CORKSCREW.geometry[0][0]));
 });
 
+test('new lines and pins only ever join the end of the map, as Android needs', async () => {
+  const drawn = () => screen.getAllByTestId(/^(polyline|marker)$/);
+  await search();
+  await press(/^Wild/, 'radio');
+  await press('Add Corkscrew to the route');
+  const before = drawn();
+  await press(/^Flowing/, 'radio');
+  expect(drawn()).toHaveLength(before.length + 8);
+  expect(before.every((node, index) => drawn()[index] === node)).toBe(true);
+});
+
 test('the sheet tells of a closure and of an unrecorded surface, and adds a whole road', async () => {
   await search();
   await tapMap(SEGMENTS[1].geometry[0]);

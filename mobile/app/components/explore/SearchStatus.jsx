@@ -11,16 +11,17 @@ export function SearchStatus({ result: { segments, total, error }, isListOpen, o
   if (total === 0) return <Notice text={t('explore.none')} />;
 
   const isCapped = total > segments.length;
+  const text = isCapped ? t('explore.capped') : t('explore.found', { count: total });
   const notice = (
     <Notice
       tone={isCapped ? 'info' : 'quiet'}
-      text={isCapped ? t('explore.capped') : t('explore.found', { count: total })}
+      text={text}
       endIcon={onToggleList && (isListOpen ? 'chevron-down' : 'chevron-up')}
     />
   );
   if (!onToggleList) return notice;
   return (
-    <Touchable aria-expanded={isListOpen} onPress={onToggleList}>
+    <Touchable aria-label={text} aria-expanded={isListOpen} onPress={onToggleList}>
       {notice}
     </Touchable>
   );

@@ -5,12 +5,15 @@ import { centreOf, normaliseBounds, widthDeg } from '../../../../core/bounds.js'
 import { METRES_PER_DEGREE } from '../../../../core/geometry.js';
 import { baseMapColors } from '../../constants/theme';
 import { marginOf, MOVE_MS } from './framing';
-import { hasTip, MapMarker } from './MapMarker';
+import { hasTip, keyOf, MapMarker } from './MapMarker';
 import { isSameStroke } from './strokes';
+import { useMountOrder } from './useMountOrder';
 
 const TIP = { x: 0.5, y: 1 };
 const MIDDLE = { x: 0.5, y: 0.5 };
 const SNAPSHOT_MS = 500;
+// React Native sorts positioned children by zIndex, which would undo useMountOrder.
+const UNSORTED = { position: 'static' };
 
 // Google's water is close to the lightest score shade, and its highways to the route.
 const QUIET_STYLE = [
@@ -31,7 +34,15 @@ const regionOf = (bounds) => ({
 // Lines are not `tappable`: every tap reaches the map, which gives it to the nearest road.
 const Stroke = memo(function Stroke({ line, color, width, z }) {
   const coordinates = useMemo(() => line.map(toLatLng), [line]);
-  return <Polyline coordinates={coordinates} strokeColor={color} strokeWidth={width} zIndex={z} />;
+  return (
+    <Polyline
+      coordinates={coordinates}
+      strokeColor={color}
+      strokeWidth={width}
+      zIndex={z}
+      style={UNSORTED}
+    />
+  );
 }, isSameStroke);
 
 function PlacedMarker({ kind, text, lat, lng, heading, onPress }) {
@@ -48,7 +59,6 @@ function PlacedMarker({ kind, text, lat, lng, heading, onPress }) {
       anchor={hasTip(kind) ? TIP : MIDDLE}
       flat={kind === 'rider'}
       rotation={heading ?? 0}
-      zIndex={kind === 'order' ? 100 : 101}
       tracksViewChanges={!isDrawn}
       onPress={onPress}
     >
@@ -66,7 +76,7 @@ export function MapCanvas(props) {
   const [isReady, setIsReady] = useState(false);
   const [width, setWidth] = useState(0);
   const [initialRegion] = useState(() => focus?.bounds && regionOf(focus.bounds));
-  // Android throws if the camera or the padding is set before the map has a size.
+  // The camera cannot frame anything before the map has a size.
   const canMove = isReady && width > 0;
 
   useEffect(() => {
@@ -111,6 +121,13 @@ export function MapCanvas(props) {
     onTap([coordinate.longitude, coordinate.latitude], acrossM / (width - padding.left));
   }
 
+  const drawn = useMountOrder([
+    ...Object.values(layers)
+      .flat()
+      .map(({ key, ...stroke }) => <Stroke key={key} {...stroke} />),
+    ...markers.map((marker) => <PlacedMarker key={keyOf(marker)} {...marker} onPress={tap} />),
+  ]);
+
   return (
     <MapView
       ref={map}
@@ -135,12 +152,7 @@ export function MapCanvas(props) {
       onRegionChangeStart={(region, details) => details?.isGesture && onRiderMove()}
       onRegionChangeComplete={settleIfMounted}
     >
-      {Object.values(layers).flatMap((strokes) =>
-        strokes.map(({ key, ...stroke }) => <Stroke key={key} {...stroke} />),
-      )}
-      {markers.map((marker) => (
-        <PlacedMarker key={`${marker.kind} ${marker.text}`} {...marker} onPress={tap} />
-      ))}
+      {drawn}
     </MapView>
   );
 }

@@ -1,106 +1,29 @@
-import { Map as LibreMap, Marker, setWorkerUrl } from 'maplibre-gl';
-import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
-import { normaliseBounds, widthDeg } from '../../../../core/bounds.js';
-import { distanceM, wrapDegrees } from '../../../../core/geometry.js';
-import { serverUrl } from '../../api/serverUrl';
+import { centreOf } from '../../../../core/bounds.js';
+import { distanceM } from '../../../../core/geometry.js';
 import { useCoverage } from '../../context/CoverageContext';
-import { marginOf, MOVE_MS } from './framing';
-import { hasTip, MapMarker } from './MapMarker';
-import { isSameStroke } from './strokes';
-import { BASE_ROAD_LAYERS, STROKE_LAYERS, webMapStyle } from './webMapStyle';
-
-setWorkerUrl('/maplibre-gl-worker.mjs');
+import { Notice } from '../Notice';
+import { MOVE_MS } from './framing';
+import { createMap, goTo, viewOf } from './libreMap';
+import { Imagery, PlacedMarker, Strokes } from './libreOverlays';
+import { keyOf } from './MapMarker';
+import { STROKE_LAYERS } from './webMapStyle';
 
 const FILL = { position: 'absolute', inset: 0 };
 
-const toFeature = ({ line, ...properties }) => ({
-  type: 'Feature',
-  properties,
-  geometry: { type: 'LineString', coordinates: line },
-});
-
-/** Sends the map only the strokes that differ from those it has. */
-function Strokes({ map, name, strokes }) {
-  const drawn = useRef(new Map());
+/** Without a map, each focus counts as seen, so that searching and the list still work. */
+function NoMap({ focus, padding, onSettle }) {
+  const { t } = useTranslation();
+  const settle = useEffectEvent((bounds) => onSettle({ bounds, centre: centreOf(bounds) }));
   useEffect(() => {
-    const before = drawn.current;
-    const after = new Map(strokes.map((stroke) => [stroke.key, stroke]));
-    const differsFrom = (others) => (stroke) =>
-      !others.has(stroke.key) || !isSameStroke(others.get(stroke.key), stroke);
-    const remove = [...before.values()].filter(differsFrom(after)).map(({ key }) => key);
-    const add = strokes.filter(differsFrom(before)).map(toFeature);
-    if (remove.length + add.length > 0) map.getSource(name).updateData({ remove, add });
-    drawn.current = after;
-  }, [map, name, strokes]);
-  return null;
-}
-
-function PlacedMarker({ map, kind, text, lat, lng, heading }) {
-  const [marker] = useState(() => {
-    const element = document.createElement('div');
-    element.style.pointerEvents = 'none';
-    element.inert = true;
-    element.dataset.marker = kind;
-    const rotationAlignment = kind === 'rider' ? 'map' : 'viewport';
-    return new Marker({ element, rotationAlignment, anchor: hasTip(kind) ? 'bottom' : 'center' });
-  });
-  useEffect(() => {
-    marker.setLngLat([lng, lat]).setRotation(heading ?? 0);
-  }, [marker, lat, lng, heading]);
-  useEffect(() => {
-    marker.addTo(map);
-    return () => marker.remove();
-  }, [marker, map]);
-  return createPortal(<MapMarker kind={kind} text={text} />, marker.getElement());
-}
-
-function Imagery({ map, tileUrl }) {
-  useEffect(() => {
-    const showRoads = (visibility) =>
-      BASE_ROAD_LAYERS.forEach((id) => map.setLayoutProperty(id, 'visibility', visibility));
-    map.addSource('imagery', { type: 'raster', tiles: [tileUrl], tileSize: 256 });
-    map.addLayer({ id: 'imagery', type: 'raster', source: 'imagery' }, STROKE_LAYERS[0]);
-    showRoads('none');
-    return () => {
-      // The style is gone if the whole map is being removed.
-      if (!map.style) return;
-      map.removeLayer('imagery').removeSource('imagery');
-      showRoads('visible');
-    };
-  }, [map, tileUrl]);
-  return null;
-}
-
-function goTo(map, focus, padding, duration) {
-  const { top, bottom, left } = padding;
-  if (!focus.bounds) {
-    const { centre, heading = 0, zoom } = focus;
-    // MapLibre's tiles are twice the size of Google's, so its zoom levels are one lower.
-    const camera = { center: centre, bearing: heading, zoom: zoom - 1 };
-    map.easeTo({ ...camera, offset: [left / 2, (top - bottom) / 2], duration });
-    return;
-  }
-  const [west, south, , north] = focus.bounds;
-  const margin = Object.entries(padding).map(([side, size]) => [side, size + marginOf(focus)]);
-  map.fitBounds([west, south, west + widthDeg(focus.bounds), north], {
-    padding: Object.fromEntries(margin),
-    linear: true,
-    duration,
-  });
-}
-
-function viewOf(map, { top, bottom, left }) {
-  const { clientWidth: width, clientHeight: height } = map.getContainer();
-  const southWest = map.unproject([left, height - bottom]);
-  const northEast = map.unproject([width, top]);
-  const { lat, lng } = map.unproject([(left + width) / 2, (top + height - bottom) / 2]);
-  return {
-    bounds: normaliseBounds([southWest.lng, southWest.lat, northEast.lng, northEast.lat]),
-    centre: { lat, lng: wrapDegrees(lng) },
-  };
+    if (focus?.bounds) settle(focus.bounds);
+  }, [focus]);
+  return (
+    <div style={{ position: 'absolute', ...padding, display: 'grid', placeContent: 'center' }}>
+      <Notice text={t('map.noWebGl')} />
+    </div>
+  );
 }
 
 /** The web's map: MapLibre over this server's tiles. It takes the same props as the phone's. */
@@ -112,11 +35,12 @@ export function MapCanvas(props) {
   const container = useRef(null);
   const hasMoved = useRef(false);
   const [map, setMap] = useState(null);
+  const [lacksWebGl, setLacksWebGl] = useState(false);
   const [size, setSize] = useState(null);
 
   const settle = useEffectEvent((target) => {
     // A screen that lies under another has no size.
-    if (container.current.clientHeight > 0) onSettle(viewOf(target, padding));
+    if (container.current?.clientHeight && !target.isMoving()) onSettle(viewOf(target, padding));
   });
   const startMove = useEffectEvent(({ originalEvent }) => originalEvent && onRiderMove());
   const tap = useEffectEvent(({ target, point, lngLat }) => {
@@ -125,22 +49,16 @@ export function MapCanvas(props) {
   });
 
   useEffect(() => {
-    const created = new LibreMap({
-      container: container.current,
-      style: webMapStyle(serverUrl),
-      locale: { 'Map.Title': t('map.label') },
-      attributionControl: false,
-      dragRotate: false,
-      touchPitch: false,
-      maxZoom: 18,
-      interactive,
-    });
-    created.touchZoomRotate.disableRotation();
-    created.keyboard.disableRotation();
+    const created = createMap(container.current, interactive, t('map.label'));
+    if (!created) {
+      setLacksWebGl(true);
+      return undefined;
+    }
     created.once('style.load', () => setMap(created));
     created.on('movestart', (event) => startMove(event));
     created.on('wheel', (event) => startMove(event));
-    created.on('moveend', () => settle(created));
+    // A move that is cut short ends just before the next one starts, and has not settled.
+    created.on('moveend', () => queueMicrotask(() => settle(created)));
     created.on('click', (event) => tap(event));
     created.on('resize', () => setSize(created.getContainer().clientHeight));
     // A tile that fails leaves the map blank there, and everything else works on.
@@ -153,9 +71,11 @@ export function MapCanvas(props) {
   useEffect(() => {
     if (!map || container.current.clientHeight === 0) return;
     if (focus) goTo(map, focus, padding, hasMoved.current ? MOVE_MS : 0);
-    else if (!map.isMoving()) settle(map);
+    else settle(map);
     hasMoved.current ||= Boolean(focus);
   }, [map, focus, padding, size]);
+
+  if (lacksWebGl) return <NoMap focus={focus} padding={padding} onSettle={onSettle} />;
 
   return (
     <div ref={container} data-testid="map" style={FILL}>
@@ -164,10 +84,7 @@ export function MapCanvas(props) {
         STROKE_LAYERS.map((name) => (
           <Strokes key={name} map={map} name={name} strokes={layers[name]} />
         ))}
-      {map &&
-        markers.map((marker) => (
-          <PlacedMarker key={`${marker.kind} ${marker.text}`} map={map} {...marker} />
-        ))}
+      {map && markers.map((marker) => <PlacedMarker key={keyOf(marker)} map={map} {...marker} />)}
     </div>
   );
 }

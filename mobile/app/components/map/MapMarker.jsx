@@ -13,6 +13,8 @@ const PINS = {
 /** A pin points with its tip. Every other marker is centred on its spot. */
 export const hasTip = (kind) => kind in PINS;
 
+export const keyOf = ({ kind, text }) => `${kind} ${text}`;
+
 export function MapMarker({ kind, text }) {
   if (kind === 'position') return <View style={[styles.disc, styles.dot]} />;
   if (kind === 'rider') {

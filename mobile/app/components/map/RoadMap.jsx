@@ -22,16 +22,9 @@ const NONE = [];
  * - `onSelect(segment or null)`, `onViewChange({ bounds, centre, byRider })`, `onRiderMove()`.
  */
 export function RoadMap(props) {
-  const {
-    segments = NONE,
-    picks = NONE,
-    selected,
-    failedId,
-    routeLine,
-    isStale,
-    numbered = true,
-  } = props;
-  const { markers = NONE, focus, cover, interactive = true, onSelect, onViewChange } = props;
+  const { segments = NONE, picks = NONE, numbered = true, selected, failedId } = props;
+  const { routeLine, isStale, turnLine, markers = NONE, focus, cover, interactive = true } = props;
+  const { onSelect, onViewChange, onRiderMove } = props;
   const { mapStyle } = useSettings().settings;
   const [releasedFocus, setReleasedFocus] = useState(null);
   const isRiderMoving = useRef(false);
@@ -49,7 +42,6 @@ export function RoadMap(props) {
     return selected ? [...strokes, ...roadStrokes(selected, 'selected')] : strokes;
   }, [picks, failedId, selected]);
 
-  const { turnLine } = props;
   const topmost = useMemo(
     () => (turnLine ? [...marked, ...turnStrokes(turnLine)] : marked),
     [marked, turnLine],
@@ -77,7 +69,7 @@ export function RoadMap(props) {
   function riderMoves() {
     isRiderMoving.current = true;
     setReleasedFocus(focus);
-    props.onRiderMove?.();
+    onRiderMove?.();
   }
 
   function settle(view) {
