@@ -31,6 +31,13 @@ async function upload(app, name, buffer) {
   await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer });
 }
 
+async function quitThenReconnect({ page, context }) {
+  // Chromium ends its offline mode for a page as it is left, which would give it a last chance to send.
+  await page.evaluate(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.goto('about:blank');
+  await context.setOffline(false);
+}
+
 describe('saved routes', { skip: skipWithoutChromium() || skipWithoutExtracts() }, () => {
   const openApp = useApp({ extracts: [ANDORRA] });
 
@@ -138,8 +145,7 @@ describe('saved routes', { skip: skipWithoutChromium() || skipWithoutExtracts() 
     await app.context.setOffline(true);
     await app.page.goto(shareLinkFor(theirs, `${app.server.url}/`));
     await app.text(/^You're offline. “Theirs” opens/).waitFor();
-    await app.page.goto('about:blank');
-    await app.context.setOffline(false);
+    await quitThenReconnect(app);
     await app.page.goto(app.server.url);
 
     await inDialog(app, 'Keep mine').click();
@@ -168,8 +174,7 @@ describe('saved routes', { skip: skipWithoutChromium() || skipWithoutExtracts() 
     await app.button('Send').click();
     await app.text('1 message is waiting to be sent').waitFor();
 
-    await app.page.goto('about:blank');
-    await app.context.setOffline(false);
+    await quitThenReconnect(app);
     const answered = app.page.waitForResponse(/\/feedback$/);
     await app.page.goto(app.server.url);
     const reply = await answered;
