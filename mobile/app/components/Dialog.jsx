@@ -7,8 +7,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { TextField } from './TextField';
 
-/** Answers with the field's text ('' if there is no field), or with null when dismissed. */
-export function Dialog(props) {
+function Card(props) {
   const { title, message, field, confirmLabel, cancelLabel, tone = 'info', icon, onAnswer } = props;
   const { t } = useTranslation();
   const [text, setText] = useState(field?.initial ?? '');
@@ -19,49 +18,60 @@ export function Dialog(props) {
   const accept = () => (problem ? setHasTried(true) : onAnswer(text));
 
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" onRequestClose={dismiss}>
+    <View style={styles.card}>
+      <View style={[styles.badge, { backgroundColor: tones[tone].ground }]}>
+        <Icon name={icon ?? tones[tone].icon} size={36} color={tones[tone].color} />
+      </View>
+      <AppText role="heading" variant="title" centred>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="muted" centred>
+          {message}
+        </AppText>
+      ) : null}
+      {field && (
+        <TextField
+          autoFocus
+          selectTextOnFocus
+          returnKeyType="done"
+          label={field.label}
+          value={text}
+          error={hasTried && problem}
+          onChangeText={setText}
+          onSubmitEditing={accept}
+        />
+      )}
+      <View style={styles.buttons}>
+        {cancelLabel !== null && (
+          <Button
+            kind="plain"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={dismiss}
+            style={styles.button}
+          />
+        )}
+        <Button label={confirmLabel ?? t('common.ok')} onPress={accept} style={styles.button} />
+      </View>
+    </View>
+  );
+}
+
+/**
+ * Answers with the field's text ('' if there is no field), or with null when dismissed. A new `id`
+ * swaps the card inside the same modal, since iOS cannot present one modal while another is leaving.
+ */
+export function Dialog({ id, ...card }) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      onRequestClose={() => card.onAnswer(null)}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
-          <View style={styles.card}>
-            <View style={[styles.badge, { backgroundColor: tones[tone].ground }]}>
-              <Icon name={icon ?? tones[tone].icon} size={36} color={tones[tone].color} />
-            </View>
-            <AppText role="heading" variant="title" centred>
-              {title}
-            </AppText>
-            {message ? (
-              <AppText color="muted" centred>
-                {message}
-              </AppText>
-            ) : null}
-            {field && (
-              <TextField
-                autoFocus
-                selectTextOnFocus
-                returnKeyType="done"
-                label={field.label}
-                value={text}
-                error={hasTried && problem}
-                onChangeText={setText}
-                onSubmitEditing={accept}
-              />
-            )}
-            <View style={styles.buttons}>
-              {cancelLabel !== null && (
-                <Button
-                  kind="plain"
-                  label={cancelLabel ?? t('common.cancel')}
-                  onPress={dismiss}
-                  style={styles.button}
-                />
-              )}
-              <Button
-                label={confirmLabel ?? t('common.ok')}
-                onPress={accept}
-                style={styles.button}
-              />
-            </View>
-          </View>
+          <Card key={id} {...card} />
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>

@@ -14,16 +14,16 @@ const MessagesContext = createContext(null);
 export function MessagesProvider({ children }) {
   const [shownToast, setShownToast] = useState(null);
   const [dialogs, setDialogs] = useState([]);
-  const nextKey = useRef(0);
+  const nextId = useRef(0);
 
   const value = useMemo(() => {
     const ask = (options) =>
       new Promise((resolve) => {
-        const dialog = { options, resolve, key: nextKey.current++ };
+        const dialog = { options, resolve, id: nextId.current++ };
         setDialogs((waiting) => [...waiting, dialog]);
       });
     return {
-      toast: (text, options) => setShownToast({ text, ...options, id: nextKey.current++ }),
+      toast: (text, options) => setShownToast({ text, ...options, id: nextId.current++ }),
       confirm: async (options) => (await ask(options)) !== null,
       prompt: ask,
     };
@@ -33,14 +33,15 @@ export function MessagesProvider({ children }) {
   const [dialog] = dialogs;
 
   function answer(result) {
-    setDialogs((waiting) => waiting.filter((other) => other !== dialog));
     dialog.resolve(result);
+    // A dialog that follows from this answer joins the queue first, and so keeps the modal open.
+    setTimeout(() => setDialogs((waiting) => waiting.filter((other) => other !== dialog)));
   }
 
   return (
     <MessagesContext value={value}>
       {children}
-      {dialog && <Dialog key={dialog.key} {...dialog.options} onAnswer={answer} />}
+      {dialog && <Dialog id={dialog.id} {...dialog.options} onAnswer={answer} />}
       {shownToast && <Toast key={shownToast.id} {...shownToast} onDone={hideToast} />}
     </MessagesContext>
   );
