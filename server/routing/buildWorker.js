@@ -1,14 +1,8 @@
 // A process that builds one route at a time, for the pool in router.js.
-import { getPriority, setPriority } from 'node:os';
 import workerpool from 'workerpool';
 import { buildRoute } from './buildRoute.js';
 import { EngineUnavailable, openEngine } from './engine.js';
 
-const NICER_BY = 5;
-const LOWEST_PRIORITY = 19;
-
-// When processors are short, searches come first.
-setPriority(Math.min(LOWEST_PRIORITY, getPriority() + NICER_BY));
 // Ctrl-C reaches the whole process group. The server ends this process once it has drained.
 process.on('SIGINT', () => {});
 

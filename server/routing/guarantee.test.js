@@ -28,6 +28,13 @@ const hairpinsWithShortcuts = scene((map) => {
   return { origin: map.point(-1000, 0), hairpins: map.pick(line, { name: 'Hairpins' }) };
 });
 
+const hairpinsAlone = scene((map) => {
+  const tags = { highway: 'primary', maxspeed: '80' };
+  map.road(map.line([-3000, 0], [0, 0]), tags);
+  const line = map.hairpins([0, 0], { legs: 20, legM: 150, radiusM: 15 });
+  return { origin: map.point(-3000, 0), hairpins: map.pick(line, tags) };
+});
+
 const shallowFork = scene((map) => {
   map.road(map.line([-1000, 0], [0, 0], [200, 0], [1000, -500]));
   const line = [map.at(0, 0), ...map.wave([200, 0.4], [3000, 3000], { bends: 20 })];
@@ -271,6 +278,14 @@ describe('a road is never skipped silently', () => {
     assert.equal(await codeOf({ origin, destination: wilderness }), 'destination_off_road');
     assert.equal(await codeOf({ origin: lane }), undefined);
   });
+});
+
+test('hairpins are timed by their bends, and a straight road by its class', async () => {
+  const { origin, hairpins } = hairpinsAlone;
+  const [foot, top] = [hairpins.geometry[0], hairpins.geometry.at(-1)].map(toPoint);
+  const kphOf = ({ distanceM, durationS }) => (3.6 * distanceM) / durationS;
+  assertNear(kphOf(await build({ origin, destination: foot })), 80, 1);
+  assertNear(kphOf(await build({ origin: foot, destination: top, picks: [hairpins] })), 35, 4);
 });
 
 test('a seasonal pass is built all year, with a notice', async () => {

@@ -1,5 +1,6 @@
 // A leg is one answer from the router: a line, the time that it takes and its steps.
 import { coordinateAt, distanceM, headingDeg, measureLine } from '../../core/geometry.js';
+import { bendDelayS } from '../../core/pace.js';
 import { decodeLine } from '../../core/polyline.js';
 import { EngineRefusal } from './engine.js';
 
@@ -30,11 +31,22 @@ export function orNull(error) {
 export async function requestLeg(engine, request) {
   const reply = await engine.route(request).catch(orNull);
   if (!reply) return null;
-  const [{ shape, summary, maneuvers }] = reply.trip.legs;
+  const [{ shape, maneuvers }] = reply.trip.legs;
   const line = decodeLine(shape, VALHALLA_PRECISION);
   const marks = measureLine(line);
-  const steps = maneuvers.flatMap((step) => splitAtReversals(step, { line, marks }));
-  return { shape, line, marks, lengthM: marks.at(-1), durationS: summary.time, steps };
+  const steps = maneuvers
+    .flatMap((step) => splitAtReversals(step, { line, marks }))
+    .map((step) => slowedByBends(step, { line, marks }));
+  const durationS = steps.reduce((sum, step) => sum + step.time, 0);
+  return { shape, line, marks, lengthM: marks.at(-1), durationS, steps };
+}
+
+/** Valhalla times a road by its class or its speed limit, hairpins and all. */
+function slowedByBends(step, { line, marks }) {
+  const { begin_shape_index: begin, end_shape_index: end, time } = step;
+  const lengthM = marks[end] - marks[begin];
+  if (!lengthM || !time || step.ferry) return step;
+  return { ...step, time: time + bendDelayS(line.slice(begin, end + 1), lengthM / time) };
 }
 
 /** Valhalla sometimes turns round with no step for it, mostly just after a start. */

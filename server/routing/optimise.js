@@ -6,7 +6,8 @@ import { INSET_M } from './rideRoad.js';
 import { travelTimes } from './travelTimes.js';
 
 const MAX_EXACT_PICKS = 7;
-const MAX_PLANNED_ORDERS = 400;
+const ORDERS_PER_ROUND = 4;
+const MAX_ROUNDS = 150;
 /** A planned leg is taken to need at least this share of its estimate. */
 const OPTIMISM = 0.9;
 /** The way home depends on all the roads before it, and another one can be slightly quicker. */
@@ -79,12 +80,20 @@ export async function optimiseTour(engine, planTour, picks, trip) {
   const ownOrder = picks.map((pick) => sorted.indexOf(pick));
   const ridingS = new Float64Array(ways.length);
 
+  const picksOf = (order) =>
+    statesOf(floors, order)
+      .slice(1, -1)
+      .map((state) => ways[state]);
+  const floorS = (order) =>
+    statesOf(floors, order)
+      .slice(1, -1)
+      .reduce((sum, state) => sum + ridingS[state], costOf(floors, order));
+
   let best = null;
-  async function plan(order) {
-    const states = statesOf(floors, order);
-    const tour = await planTour(states.slice(1, -1).map((state) => ways[state]));
+  function learn(order, tour) {
     if (tour.failed) return;
     if (!best || tour.durationS < best.durationS) best = tour;
+    const states = statesOf(floors, order);
     order.forEach((pick, i) => (floors.cost[states[i]][pick] = tour.links[i].durationS));
     floors.cost[states.at(-2)][floors.size] = tour.links.at(-1).durationS * HOME_OPTIMISM;
     tour.rides.forEach(({ durationS }, i) => {
@@ -92,26 +101,23 @@ export async function optimiseTour(engine, planTour, picks, trip) {
       ridingS[states[i + 1] ^ 1] ||= durationS * OPTIMISM;
     });
   }
-  const floorS = (order) =>
-    statesOf(floors, order)
-      .slice(1, -1)
-      .reduce((sum, state) => sum + ridingS[state], costOf(floors, order));
 
   const likely = tableWith((roadS, straightS) => roadS ?? 2 * straightS + UNKNOWN_WAY_S);
   let open = picks.length <= MAX_EXACT_PICKS ? allOrders(picks.length) : [annealOrder(likely)];
-  for (let planned = 0; open.length > 0 && planned < MAX_PLANNED_ORDERS; planned++) {
-    const floorsS = open.map(floorS);
-    const first = floorsS.indexOf(Math.min(...floorsS));
-    if (floorsS[first] >= best?.durationS) break;
-    await plan(open[first]);
+  for (let round = 0; open.length > 0 && round < MAX_ROUNDS; round++) {
+    open = open
+      .map((order) => ({ order, leastS: floorS(order) }))
+      .filter(({ leastS }) => !best || leastS < best.durationS)
+      .sort((a, b) => a.leastS - b.leastS)
+      .map(({ order }) => order);
+    const batch = open.splice(0, ORDERS_PER_ROUND);
+    const tours = await Promise.all(batch.map((order) => planTour(picksOf(order))));
+    tours.forEach((tour, i) => learn(batch[i], tour));
     if (!best) break;
-    open = open.filter((_, i) => i !== first && floorsS[i] < best.durationS);
   }
 
   // The rider's own order is planned as it was sent. If nothing works, it also names the cause.
-  const followsRule = statesOf(floors, ownOrder).every(
-    (state, i) => !picks[i - 1] || ways[state] === picks[i - 1],
-  );
+  const followsRule = picksOf(ownOrder).every((pick, i) => pick === picks[i]);
   if (best && followsRule && floorS(ownOrder) >= best.durationS) return best;
   const own = await planTour(picks);
   return best && (own.failed || best.durationS <= own.durationS) ? best : own;

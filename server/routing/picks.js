@@ -78,6 +78,7 @@ function headStartM(line, { coordinate, heading }, slackM) {
  * would turn round twice to ride them.
  */
 export function trimToEnds(line, { origin, finish, resumed }) {
+  if (!origin && !finish) return line;
   const lengthM = lineLengthM(line);
   const slackM = Math.min(50, Math.max(10, 0.008 * lengthM), lengthM / 4);
   const startSlackM = resumed ? Math.min(RESUME_SLACK_M, lengthM / 2) : slackM;

@@ -7,7 +7,7 @@ import workerpool from 'workerpool';
 import { MAX_BUILD_S, MAX_BUILD_WAIT_S, MAX_WAITING_BUILDS } from '../../core/limits.js';
 import { ApiError } from '../errors.js';
 
-const WORKER = fileURLToPath(new URL('./buildWorker.js', import.meta.url));
+const beside = (name) => fileURLToPath(new URL(name, import.meta.url));
 
 const busy = () => new ApiError(503, 'busy', 'Too many routes are being built. Try again shortly.');
 
@@ -36,8 +36,9 @@ export function createRouter({
   function poolFor(folder) {
     if (current && current.folder === folder) return current.pool;
     current?.pool.terminate();
-    const options = { workerType: 'process', maxWorkers: workers, forkOpts: { execArgv: [] } };
-    current = { folder, pool: workerpool.pool(WORKER, options) };
+    const forkOpts = { execArgv: ['--require', beside('lowerPriority.cjs')] };
+    const options = { workerType: 'process', maxWorkers: workers, forkOpts };
+    current = { folder, pool: workerpool.pool(beside('buildWorker.js'), options) };
     return current.pool;
   }
 

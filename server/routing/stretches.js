@@ -24,36 +24,47 @@ export const penaltyOn = ({ line }, [from, to], factor) => ({
   factor,
 });
 
-const keyOf = ([lng, lat]) => Math.round(lng * 1e5) * 2e7 + Math.round(lat * 1e5);
-const visitsByLeg = new WeakMap();
-
-/** For each coordinate of a leg, the distances along it at which it is passed. */
-function visitsOf(leg) {
-  if (!visitsByLeg.has(leg)) {
-    const visits = new Map();
-    leg.line.forEach((coordinate, i) => {
-      const key = keyOf(coordinate);
-      if (!visits.get(key)?.push(leg.marks[i])) visits.set(key, [leg.marks[i]]);
-    });
-    visitsByLeg.set(leg, visits);
-  }
-  return visitsByLeg.get(leg);
+/** Works something out once for each leg: the optimiser compares the same legs many times. */
+function perLeg(compute) {
+  const known = new WeakMap();
+  return (leg) => known.get(leg) ?? known.set(leg, compute(leg)).get(leg);
 }
 
-/**
- * The stretches of a leg that other legs also ride, in either direction. All come from one road
- * graph, so a shared edge has the same two coordinates, the same distance apart.
- */
-export function sharedStretches(leg, others) {
-  const keys = leg.line.map(keyOf);
-  const allVisits = others.map(visitsOf);
-  return stretchesWhere(leg, (edge) => {
-    const edgeM = leg.marks[edge + 1] - leg.marks[edge];
-    const isEdge = (fromM, toM) => Math.abs(Math.abs(toM - fromM) - edgeM) < SAME_LENGTH_M;
-    return allVisits.some((visits) =>
-      visits
-        .get(keys[edge])
-        ?.some((fromM) => visits.get(keys[edge + 1])?.some((toM) => isEdge(fromM, toM))),
-    );
+const keyOf = ([lng, lat]) => Math.round(lng * 1e5) * 2e7 + Math.round(lat * 1e5);
+
+/** For each coordinate of a leg, the distances along it at which it is passed. */
+const visitsOf = perLeg((leg) => {
+  const visits = new Map();
+  leg.line.forEach((coordinate, i) => {
+    const key = keyOf(coordinate);
+    if (!visits.get(key)?.push(leg.marks[i])) visits.set(key, [leg.marks[i]]);
   });
+  return visits;
+});
+
+/**
+ * The edges of a leg that another rides too, in either direction. Both come from one road graph,
+ * so a shared edge has the same two coordinates, the same distance apart.
+ */
+const edgesShared = perLeg((leg) =>
+  perLeg((other) => {
+    const visits = visitsOf(other);
+    const edges = [];
+    for (let edge = 0; edge < leg.line.length - 1; edge++) {
+      const starts = visits.get(keyOf(leg.line[edge]));
+      const ends = starts && visits.get(keyOf(leg.line[edge + 1]));
+      if (!ends) continue;
+      const edgeM = leg.marks[edge + 1] - leg.marks[edge];
+      const isEdge = (fromM, toM) => Math.abs(Math.abs(toM - fromM) - edgeM) < SAME_LENGTH_M;
+      if (starts.some((fromM) => ends.some((toM) => isEdge(fromM, toM)))) edges.push(edge);
+    }
+    return edges;
+  }),
+);
+
+/** The stretches of a leg that any of some other legs rides too. */
+export function sharedStretches(leg, others) {
+  const isShared = new Uint8Array(leg.line.length);
+  for (const other of others) for (const edge of edgesShared(leg)(other)) isShared[edge] = 1;
+  return stretchesWhere(leg, (edge) => isShared[edge]);
 }
