@@ -11,6 +11,8 @@ import { fromKm, toLngLat } from './site.js';
 /** Chosen by eye. Another may leave a road no room, or knot a shore: the tests tell. */
 const SEED = 9;
 const MAX_DRAWINGS = 20;
+/** A tunnel starts so many points out of town. */
+const PORTAL = 4;
 
 const SPOTS = new Map(
   Object.entries({ ...TOWNS, ...PASSES, ...BENDS }).map(([name, at]) => [name, fromKm(at)]),
@@ -54,7 +56,13 @@ export function drawIsland() {
   for (const river of rivers) addWay(river, { waterway: 'river' });
 
   const roads = drawRoutes(drawing);
-  for (const { line, tags } of roads) addRoad(line, tags);
+  for (const { line, tags } of roads) {
+    addRoad(tags.tunnel ? line.slice(PORTAL, -PORTAL) : line, tags);
+    if (!tags.tunnel) continue;
+    for (const approach of [line.slice(0, PORTAL + 1), line.slice(-PORTAL - 1)]) {
+      addRoad(approach, { highway: tags.highway, name: 'Tunnel Approach' });
+    }
+  }
   for (const pass in PASSES) addPlace(SPOTS.get(pass), pass, { mountain_pass: 'yes' });
 
   for (const [town, [, , population]] of Object.entries(TOWNS)) {
