@@ -10,7 +10,7 @@ async function importWhatIsMissing(sources, context) {
   const isDownloaded = (url) => isUrl(url) && regions.some(({ source }) => source === url);
   const missing = sources.filter((source) => !isDownloaded(source));
   if (missing.length > 0) return importExtracts(missing, context);
-  if (regions.every(({ sample }) => sample)) return importSample(context);
+  if (regions.length === 0) return importSample(context);
 }
 
 export const startCommand = (settings, sources) =>
