@@ -6,12 +6,14 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { serverServices } from './app/api';
 import { Providers } from './app/context/Providers';
 import './app/locales/i18n';
 import { RootNavigator } from './app/navigation/RootNavigator';
+import { CrashScreen } from './app/screens/CrashScreen';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -31,9 +33,11 @@ export default function App() {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="dark" />
-        <Providers services={serverServices}>
-          <RootNavigator onReady={SplashScreen.hide} />
-        </Providers>
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          <Providers services={serverServices}>
+            <RootNavigator onReady={SplashScreen.hide} />
+          </Providers>
+        </ErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,8 +1,12 @@
+import { createContext, useContext } from 'react';
 import { Text } from 'react-native';
 import { palette, typography } from '../constants/theme';
 import { textScale } from '../utils/textScale';
 
 const CENTRED = { textAlign: 'center' };
+
+/** The most that the text inside it grows with the reader's text size. */
+export const TextLimit = createContext(2);
 
 /** Holds the browser's text size at a limit, as `maxFontSizeMultiplier` holds a phone's. */
 function limited(face, maxScale) {
@@ -16,15 +20,16 @@ export function AppText({
   variant = 'body',
   color = 'text',
   centred,
-  maxScale = 2,
+  maxScale = Infinity,
   style,
   ...props
 }) {
+  const limit = Math.min(maxScale, useContext(TextLimit));
   return (
     <Text
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={limit}
       style={[
-        limited(typography[variant], maxScale),
+        limited(typography[variant], limit),
         { color: palette[color] },
         centred && CENTRED,
         style,

@@ -31,7 +31,7 @@ export function Button({ label, icon, kind = 'primary', busy, style, ...props })
       )}
       {busy && <ActivityIndicator color={palette[ink]} />}
       {!busy && icon && <Icon name={icon} color={palette[ink]} />}
-      <AppText variant="button" color={ink} centred style={styles.label}>
+      <AppText variant="button" maxScale={1.5} color={ink} centred style={styles.label}>
         {label}
       </AppText>
     </Touchable>

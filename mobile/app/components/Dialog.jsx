@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { palette, radii, sizes, spacing, tones } from '../constants/theme';
+import { BackStep } from '../navigation/BackStep';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -62,18 +63,21 @@ function Card(props) {
  * swaps the card inside the same modal, since iOS cannot present one modal while another is leaving.
  */
 export function Dialog({ id, ...card }) {
+  const dismiss = () => card.onAnswer(null);
   return (
     <Modal
       transparent
       statusBarTranslucent
       animationType="fade"
-      onRequestClose={() => card.onAnswer(null)}
+      onRequestClose={dismiss}
+      aria-label={card.title}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
           <Card key={id} {...card} />
         </ScrollView>
       </KeyboardAvoidingView>
+      <BackStep onBack={dismiss} />
     </Modal>
   );
 }

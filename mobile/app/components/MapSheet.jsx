@@ -72,6 +72,8 @@ export function MapSheet(props) {
   }
 
   const isFull = level === SHEET.full;
+  // A keyboard can reach what the lowest sheet hides.
+  const reveal = () => level === SHEET.low && onLevel(SHEET.half);
   const handle = (
     <View
       {...handleProps}
@@ -99,7 +101,7 @@ export function MapSheet(props) {
         enableContentPanningGesture={false}
         handleComponent={Handle}
       >
-        <View aria-hidden={hidden} inert={hidden} style={styles.body}>
+        <View aria-hidden={hidden} inert={hidden} onFocus={reveal} style={styles.body}>
           {children(areaHeight - heights[level] + footerHeight)}
         </View>
       </BottomSheet>

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radii, sizes, spacing } from '../constants/theme';
+import { ToastOutlet } from '../context/MessagesContext';
+import { BackStep } from '../navigation/BackStep';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
+import { Touchable } from './Touchable';
 
 /** A sheet that blocks the screen until closed. A `tall` one keeps its height as content loads. */
 export function ModalSheet({ title, tall, onClose, children }) {
@@ -19,7 +22,7 @@ export function ModalSheet({ title, tall, onClose, children }) {
       onRequestClose={onClose}
     >
       <View style={[styles.scrim, { paddingTop: top + spacing.xl }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Touchable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
           <View style={styles.titleRow}>
             <AppText role="heading" variant="title" style={styles.title}>
@@ -36,6 +39,8 @@ export function ModalSheet({ title, tall, onClose, children }) {
           <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
         </View>
       </View>
+      <ToastOutlet />
+      <BackStep onBack={onClose} />
     </Modal>
   );
 }

@@ -24,7 +24,13 @@ export function Page({ title, back, action, children }) {
               style={styles.back}
             />
           )}
-          <AppText role="heading" variant="title" numberOfLines={2} style={styles.fill}>
+          <AppText
+            role="heading"
+            variant="title"
+            maxScale={1.5}
+            numberOfLines={2}
+            style={styles.fill}
+          >
             {title}
           </AppText>
           {action}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
 import { useMessages } from '../context/MessagesContext';
 import { usePosition } from '../context/PositionContext';
-import { useRide } from '../context/RideContext';
+import { useGuidance } from '../context/GuidanceContext';
 import { openLocationSettings } from '../ride/openLocationSettings';
 import { feelTap } from '../utils/haptics';
 import { AppText } from './AppText';
@@ -18,7 +18,7 @@ export function RideButtons({ route, buildButton }) {
   const navigation = useNavigation();
   const messages = useMessages();
   const { permission, locate } = usePosition();
-  const { start, preview } = useRide();
+  const { start, preview } = useGuidance();
   const [isStarting, setIsStarting] = useState(false);
   const isBuilt = route.status === 'built';
   const isDenied = permission === 'denied';

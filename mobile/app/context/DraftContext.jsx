@@ -10,7 +10,7 @@ import { newId } from '../utils/newId';
 import { useMessages } from './MessagesContext';
 import { useSettings } from './SettingsContext';
 
-const draftRecord = defineRecord('draft', routeSchema);
+export const draftRecord = defineRecord('draft', routeSchema);
 
 const DraftContext = createContext(null);
 

@@ -1,11 +1,25 @@
-import { createContext, useCallback, useContext, useMemo, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useId, useMemo, useRef, useState } from 'react';
 import { Dialog } from '../components/Dialog';
 import { Toast } from '../components/Toast';
 
 const MessagesContext = createContext(null);
+const ToastContext = createContext(null);
+
+/** Where the toast shows. A modal covers the app's own outlet, so the newest outlet has it. */
+export function ToastOutlet() {
+  const id = useId();
+  const { hideToast } = useMessages();
+  const { shownToast, outlets, setOutlets } = useContext(ToastContext);
+  useEffect(() => {
+    setOutlets((ids) => [...ids, id]);
+    return () => setOutlets((ids) => ids.filter((other) => other !== id));
+  }, [id, setOutlets]);
+  if (!shownToast || outlets.at(-1) !== id) return null;
+  return <Toast key={shownToast.id} {...shownToast} onDone={hideToast} />;
+}
 
 /**
- * - `toast(text, { tone, action: { label, onPress } })`
+ * - `toast(text, { tone, action: { label, onPress } })`, and `hideToast()`
  * - `confirm({ title, message, confirmLabel, cancelLabel, tone, icon })` resolves to a boolean.
  *   With `cancelLabel: null` it only informs.
  * - `prompt({ title, confirmLabel, field: { label, initial, validate } })` resolves to the text,
@@ -13,6 +27,7 @@ const MessagesContext = createContext(null);
  */
 export function MessagesProvider({ children }) {
   const [shownToast, setShownToast] = useState(null);
+  const [outlets, setOutlets] = useState([]);
   const [dialogs, setDialogs] = useState([]);
   const nextId = useRef(0);
 
@@ -24,12 +39,12 @@ export function MessagesProvider({ children }) {
       });
     return {
       toast: (text, options) => setShownToast({ text, ...options, id: nextId.current++ }),
+      hideToast: () => setShownToast(null),
       confirm: async (options) => (await ask(options)) !== null,
       prompt: ask,
     };
   }, []);
 
-  const hideToast = useCallback(() => setShownToast(null), []);
   const [dialog] = dialogs;
 
   function answer(result) {
@@ -40,9 +55,11 @@ export function MessagesProvider({ children }) {
 
   return (
     <MessagesContext value={value}>
-      {children}
+      <ToastContext value={{ shownToast, outlets, setOutlets }}>
+        {children}
+        <ToastOutlet />
+      </ToastContext>
       {dialog && <Dialog id={dialog.id} {...dialog.options} onAnswer={answer} />}
-      {shownToast && <Toast key={shownToast.id} {...shownToast} onDone={hideToast} />}
     </MessagesContext>
   );
 }

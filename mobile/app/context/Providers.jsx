@@ -5,7 +5,7 @@ import { FeedbackProvider } from './FeedbackContext';
 import { ImportsProvider } from './ImportsContext';
 import { MessagesProvider } from './MessagesContext';
 import { PositionProvider } from './PositionContext';
-import { RideProvider } from './RideContext';
+import { GuidanceProvider } from './GuidanceContext';
 import { RoutesProvider } from './RoutesContext';
 import { ServicesContext } from './ServicesContext';
 import { SettingsProvider } from './SettingsContext';
@@ -21,7 +21,7 @@ const PROVIDERS = [
   RoutesProvider,
   ImportsProvider,
   FeedbackProvider,
-  RideProvider,
+  GuidanceProvider,
 ];
 
 export function Providers({ services, children }) {

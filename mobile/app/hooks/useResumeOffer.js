@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { rideLogOf } from '../../../core/guidance/summary.js';
 import { useMessages } from '../context/MessagesContext';
-import { useRide } from '../context/RideContext';
+import { useGuidance } from '../context/GuidanceContext';
 import { closeRide, forgetRide, readUnfinishedRide } from '../storage/rides';
 
 /** At start-up, offers to go on with a ride that the app was killed in. */
@@ -11,7 +11,7 @@ export function useResumeOffer() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm, toast } = useMessages();
-  const { resume } = useRide();
+  const { resume } = useGuidance();
 
   const offer = useEffectEvent(async () => {
     const stored = await readUnfinishedRide().catch(async () => {
@@ -27,7 +27,8 @@ export function useResumeOffer() {
       confirmLabel: t('ride.resume.confirm'),
       cancelLabel: t('ride.endRide'),
     });
-    if (isWanted && (await resume(stored))) return navigation.navigate('Ride');
+    // A ride that cannot go on now, with location off, is offered again at the next start.
+    if (isWanted) return (await resume(stored)) && navigation.navigate('Ride');
     await closeRide(rideLogOf({ ...progress, routeId: route.id, endedAt: progress.heardAt }, id));
   });
 

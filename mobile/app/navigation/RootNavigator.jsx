@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { palette } from '../constants/theme';
+import { useMessages } from '../context/MessagesContext';
 import { AboutScreen } from '../screens/AboutScreen';
 import { BuilderScreen } from '../screens/BuilderScreen';
 import { FeedbackScreen } from '../screens/FeedbackScreen';
@@ -10,6 +11,7 @@ import { PlacePickerScreen } from '../screens/PlacePickerScreen';
 import { RideScreen } from '../screens/RideScreen';
 import { RouteDetailScreen } from '../screens/RouteDetailScreen';
 import { ShareScreen } from '../screens/ShareScreen';
+import { BackStep } from './BackStep';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -19,24 +21,40 @@ const THEME = {
   colors: { ...DefaultTheme.colors, primary: palette.orange, background: palette.page },
 };
 
+const withBackSteps = ({ state, navigation, children }) => (
+  <>
+    {children}
+    {state.routes.slice(1).map(({ key }) => (
+      <BackStep key={key} onBack={() => navigation.goBack()} />
+    ))}
+  </>
+);
+
 export function RootNavigator({ onReady }) {
   const { t } = useTranslation();
+  // An earlier screen's toast would cover the search bar, or the first maneuver.
+  const clearsToast = { focus: useMessages().hideToast };
   return (
     <NavigationContainer
       theme={THEME}
       onReady={onReady}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator layout={withBackSteps} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Builder" component={BuilderScreen} />
-        <Stack.Screen name="PlacePicker" component={PlacePickerScreen} />
+        <Stack.Screen name="PlacePicker" component={PlacePickerScreen} listeners={clearsToast} />
         <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Feedback" component={FeedbackScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="Ride" component={RideScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen
+          name="Ride"
+          component={RideScreen}
+          listeners={clearsToast}
+          options={{ gestureEnabled: false }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -8,6 +8,7 @@ import { ExploreScreen } from '../screens/ExploreScreen';
 import { RoutesScreen } from '../screens/RoutesScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { useSharedRoutes } from '../sharing/useSharedRoutes';
+import { BackStep } from './BackStep';
 
 const Tabs = createBottomTabNavigator();
 
@@ -19,6 +20,13 @@ const TABS = [
 
 const ICON_ROW_HEIGHT = 42;
 
+const withBackStep = ({ state, navigation, children }) => (
+  <>
+    {children}
+    {state.index > 0 && <BackStep onBack={() => navigation.navigate('Explore')} />}
+  </>
+);
+
 export function TabNavigator() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
@@ -26,6 +34,7 @@ export function TabNavigator() {
   useSharedRoutes();
   return (
     <Tabs.Navigator
+      layout={withBackStep}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: palette.orangeText,

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isUnderWay } from '../../../core/guidance/session.js';
 import { summarise } from '../../../core/guidance/summary.js';
+import { TextLimit } from '../components/AppText';
 import { ManeuverCard } from '../components/ride/ManeuverCard';
 import { PreviewControls } from '../components/ride/PreviewControls';
 import { RideMap } from '../components/ride/RideMap';
@@ -13,8 +14,11 @@ import { RideNotice } from '../components/ride/RideNotice';
 import { ArrivalPanel, RidePanel } from '../components/ride/RidePanel';
 import { sizes, spacing } from '../constants/theme';
 import { useMessages } from '../context/MessagesContext';
-import { useRide } from '../context/RideContext';
+import { useGuidance } from '../context/GuidanceContext';
 import { useIsWide } from '../hooks/useIsWide';
+
+// The type here is large already, and any larger would leave no map on a small phone.
+const MAX_TEXT_GROWTH = 1.25;
 
 function Ride({ ride, feed, isPreview, navigation }) {
   const { t } = useTranslation();
@@ -41,6 +45,7 @@ function Ride({ ride, feed, isPreview, navigation }) {
       title: t('ride.skipTitle', { name }),
       message: t('ride.skipMessage'),
       confirmLabel: t('ride.skipConfirm'),
+      cancelLabel: t('ride.keepRoad'),
     });
     if (isSure) ride.send({ type: 'skip', segmentId: id });
   }
@@ -93,9 +98,15 @@ function Ride({ ride, feed, isPreview, navigation }) {
 }
 
 export function RideScreen({ navigation }) {
-  const { active, leave } = useRide();
+  const { active, leave } = useGuidance();
   useEffect(() => () => leave(active), [leave, active]);
-  return active && <Ride {...active} navigation={navigation} />;
+  return (
+    active && (
+      <TextLimit value={MAX_TEXT_GROWTH}>
+        <Ride {...active} navigation={navigation} />
+      </TextLimit>
+    )
+  );
 }
 
 const styles = StyleSheet.create({

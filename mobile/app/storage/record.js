@@ -35,6 +35,12 @@ export function defineRecord(name, schema, upgrades = [], store = AsyncStorage) 
     },
     write: (value) => store.setItem(key, JSON.stringify({ version, value })),
     remove: () => store.removeItem(key),
+    /** Removes the value, but keeps a copy as of an unreadable one. */
+    async setAside() {
+      const text = await store.getItem(key);
+      if (text !== null) await store.setItem(asideKey, text);
+      await store.removeItem(key);
+    },
     /** Removes the value, and any unreadable copy of it. */
     erase: () => Promise.all([store.removeItem(key), store.removeItem(asideKey)]),
   };

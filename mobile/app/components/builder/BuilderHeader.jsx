@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flex: 1 },
   status: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: radii.md, overflow: 'hidden' },
 });

@@ -1,14 +1,27 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 /**
  * The only user of the draggable list, so that it is simple to replace. `renderRow` gets
- * `{ item, index, startDrag, isDragged }`.
+ * `{ item, index, startDrag, isDragged }`. The row of `shownId` is scrolled into view.
  */
-export function ReorderList({ items, renderRow, onMove, header, footer, style }) {
+export function ReorderList({ items, shownId, renderRow, onMove, header, footer, style }) {
+  const list = useRef(null);
+  const shownIndex = items.findIndex(({ id }) => id === shownId);
+  useEffect(() => {
+    if (shownIndex >= 0) list.current?.scrollToIndex({ index: shownIndex, animated: false });
+  }, [shownIndex]);
+
+  // Rows are measured only once the list has had some height.
+  const scrollNear = ({ index, averageItemLength }) =>
+    list.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
+
   return (
     <DraggableFlatList
+      ref={list}
       data={items}
+      onScrollToIndexFailed={scrollNear}
       keyExtractor={({ id }) => id}
       initialNumToRender={items.length}
       renderItem={({ item, getIndex, drag, isActive }) =>

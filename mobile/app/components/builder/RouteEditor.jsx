@@ -106,6 +106,7 @@ export function RouteEditor({ plan, blamedId, openId, onOpen, style }) {
   return (
     <ReorderList
       items={plan.segments}
+      shownId={blamedId}
       header={header}
       footer={footer}
       onMove={move}

@@ -1,18 +1,23 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { palette, radii, shadows, sizes, spacing } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { BackStep } from '../../navigation/BackStep';
+import { TextLimit } from '../AppText';
 import { GRIP_HEIGHT, SHEET_LOOK, SheetGrip } from '../MapSheet';
 import { SegmentDetails } from './SegmentDetails';
 
 const MAX_SHARE_OF_AREA = 0.72;
+// Any larger, and Add to route lies out of sight on a small phone.
+const MAX_TEXT_GROWTH = 1.4;
 
 /** One road, in a sheet just tall enough for it. `onCover` hears that height. */
 export function SegmentSheet({ areaHeight, onCover, ...details }) {
   const { onClose } = details;
   const isWide = useIsWide();
+  const isFocused = useIsFocused();
   const [contentHeight, setContentHeight] = useState(areaHeight / 2);
   const height = Math.min(contentHeight + GRIP_HEIGHT, areaHeight * MAX_SHARE_OF_AREA);
   const snapPoints = useMemo(() => [height], [height]);
@@ -21,22 +26,23 @@ export function SegmentSheet({ areaHeight, onCover, ...details }) {
     onCover(isWide ? 0 : height);
   }, [onCover, isWide, height]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => back.remove();
-    }, [onClose]),
-  );
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused) return undefined;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [isFocused, onClose]);
 
   const content = (
     <View
       onLayout={({ nativeEvent: { layout } }) => layout.height && setContentHeight(layout.height)}
     >
-      <SegmentDetails {...details} />
+      <TextLimit value={MAX_TEXT_GROWTH}>
+        <SegmentDetails {...details} />
+      </TextLimit>
+      {isFocused && <BackStep onBack={onClose} />}
     </View>
   );
 

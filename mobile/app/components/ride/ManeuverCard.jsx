@@ -58,19 +58,11 @@ export function ManeuverCard({ session, summary }) {
         <MaterialIcons aria-hidden name={icon} size={52} color={palette.orangeText} />
       </View>
       <View style={styles.words}>
-        <AppText
-          role="heading"
-          variant={isManeuver ? 'display' : 'title'}
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText role="heading" variant={isManeuver ? 'display' : 'title'}>
           {title}
         </AppText>
         {detail && (
-          <AppText
-            variant={isManeuver ? 'heading' : 'strong'}
-            numberOfLines={3}
-            maxFontSizeMultiplier={1.3}
-          >
+          <AppText variant={isManeuver ? 'heading' : 'strong'} numberOfLines={3}>
             {detail}
           </AppText>
         )}

@@ -19,6 +19,7 @@ export function PreviewControls({ feed }) {
   return (
     <View style={styles.row}>
       <Chip
+        repeats
         icon="play-forward"
         label={t('ride.pace', { pace })}
         onPress={speedUp}

@@ -50,7 +50,7 @@ export function RidePanel({ session, summary, onSkip, onEnd }) {
           style={styles.round}
         />
         {summary.roadToSkip && (
-          <Button kind="plain" label={t('ride.skip')} onPress={onSkip} style={styles.wide} />
+          <Button kind="plain" label={t('ride.skip')} onPress={onSkip} style={styles.button} />
         )}
         <Button kind="danger" label={t('ride.end')} onPress={onEnd} style={styles.button} />
       </View>
@@ -84,6 +84,5 @@ const styles = StyleSheet.create({
   facts: { gap: 2, paddingHorizontal: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   round: { width: sizes.glove, height: sizes.glove },
-  wide: { flex: 3, minHeight: sizes.glove },
-  button: { flex: 2, minHeight: sizes.glove },
+  button: { flexGrow: 1, minHeight: sizes.glove },
 });

@@ -24,7 +24,7 @@ import { useMessages } from './MessagesContext';
 import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';
 
-const RideContext = createContext(null);
+const GuidanceContext = createContext(null);
 
 async function askForLocation() {
   const { status } = await requestForegroundPermissionsAsync();
@@ -35,7 +35,7 @@ async function askForLocation() {
  * `active` is `{ ride, feed, isPreview }`, or null. It stays the same from fix to fix: the ride
  * screen subscribes to `ride` itself. `start` and `resume` resolve to whether guidance began.
  */
-export function RideProvider({ children }) {
+export function GuidanceProvider({ children }) {
   const { t } = useTranslation();
   const { toast, confirm } = useMessages();
   const { route: routeService } = useServices();
@@ -123,7 +123,7 @@ export function RideProvider({ children }) {
 
   const leave = useCallback((left) => setActive((now) => (now === left ? null : now)), []);
   const value = useMemo(() => ({ active, leave, ...actions }), [active, leave, actions]);
-  return <RideContext value={value}>{children}</RideContext>;
+  return <GuidanceContext value={value}>{children}</GuidanceContext>;
 }
 
-export const useRide = () => useContext(RideContext);
+export const useGuidance = () => useContext(GuidanceContext);

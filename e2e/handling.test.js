@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { ANDORRA, skipWithoutExtracts } from '../server/testing/extracts.js';
+import {
+  ANDORRA_LA_VELLA as at,
+  eventually,
+  skipWithoutChromium,
+  SMALL_PHONE,
+  useApp,
+} from './support/app.js';
+import { build, findTwisties, openBuilder, pickBest, planRoundTrip } from './support/planning.js';
+import { field, inDialog } from './support/saving.js';
+
+const entriesAre = (app, count) =>
+  app.page.waitForFunction((wanted) => (history.state?.steps ?? 0) === wanted, count);
+
+/** Presses the browser's Back button, once the page has the given number of steps open. */
+async function goBack(app, openSteps) {
+  await entriesAre(app, openSteps);
+  await app.page.goBack();
+}
+
+/** Whether a tap on the middle of an element would reach it. */
+const isInSight = (locator) =>
+  locator.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  });
+
+const comesInSight = (locator) => eventually(async () => assert.ok(await isInSight(locator)));
+
+describe('Handling', { skip: skipWithoutChromium() || skipWithoutExtracts() }, () => {
+  const openApp = useApp({ extracts: [ANDORRA] });
+
+  test("the browser's Back closes one thing at a time, and asks before ending a ride", async (t) => {
+    const app = await openApp(t, { at });
+    await planRoundTrip(app, 1);
+    await app.button('Weather').click();
+    await goBack(app, 2);
+    await app.text('Leaving').waitFor({ state: 'hidden' });
+
+    await app.button('Start').click();
+    await goBack(app, 2);
+    await app.text('End this ride?').waitFor();
+    await goBack(app, 3);
+    await app.text('End this ride?').waitFor({ state: 'hidden' });
+    await app.button('End').click();
+    await inDialog(app, 'End ride').click();
+    await app.part('route-status').waitFor();
+
+    await goBack(app, 1);
+    await app.tab('Settings').click();
+    await app.button('About').click();
+    await goBack(app, 2);
+    await app.toggle('Voice prompts').waitFor();
+    await goBack(app, 1);
+    await openBuilder(app);
+
+    await entriesAre(app, 1);
+    await app.page.reload();
+    await app.button('Open Route Builder, 1 road picked').waitFor();
+    await entriesAre(app, 0);
+  });
+
+  test('a double tap removes one road, and Undo shows over an open sheet', async (t) => {
+    const app = await openApp(t, { at });
+    const [first, ...rest] = (await pickBest(app, 3)).map(({ id }) => id);
+    await openBuilder(app);
+    await app.part(`pick-${first}`).getByRole('button', { name: /^Remove/ }).dblclick();
+    await app.button('Undo').waitFor();
+    assert.deepEqual((await app.stored('draft')).segmentIds, rest);
+
+    await app.button('Weather').click();
+    await inDialog(app, 'Undo').click();
+    await app.part(`pick-${first}`).waitFor();
+  });
+
+  test('the road that a build blames is scrolled into sight', async (t) => {
+    const app = await openApp(t, { at });
+    const { id: segmentId } = (await pickBest(app, 9)).at(-2);
+    await openBuilder(app);
+    const error = { code: 'no_route', message: 'No route.', segmentId };
+    await app.page.route('**/route', (call) => call.fulfill({ status: 422, json: { error } }));
+    await app.button('Build').click();
+    await comesInSight(app.text("This road can't be routed"));
+  });
+
+  test('a keyboard reaches the list under a low sheet, and Space works a switch', async (t) => {
+    const app = await openApp(t, { at });
+    const [{ id }] = (await findTwisties(app)).segments;
+    const add = app.part(`result-${id}`).getByRole('button', { name: /^Add / });
+    await add.focus();
+    await comesInSight(add);
+
+    await app.tab('Settings').click();
+    await app.toggle('Avoid tolls').press('Space');
+    await app.radio('mi').press('Space');
+    await eventually(async () => {
+      const { avoidTolls, units } = await app.stored('settings');
+      assert.deepEqual({ avoidTolls, units }, { avoidTolls: true, units: 'mi' });
+    });
+  });
+
+  test('on a small phone, double-size text and a long name leave the map and the status whole', async (t) => {
+    const app = await openApp(t, { at, viewport: SMALL_PHONE, textScale: 2 });
+    const [{ id }] = (await findTwisties(app)).segments;
+    await app.part(`result-${id}`).getByRole('button').first().press('Enter');
+    await comesInSight(app.button('Add to route'));
+    await app.button('Add to route').click();
+    await openBuilder(app);
+    await build(app);
+    const { height } = await app.part('route-status').boundingBox();
+    await app.button('Save').click();
+    await field(app, 'Route name').fill('Every pass of Andorra before lunch, and two after');
+    await inDialog(app, 'Save').click();
+    await app.button('Saved').waitFor();
+    assert.equal((await app.part('route-status').boundingBox()).height, height);
+
+    await app.button('Start').click();
+    const notice = await app.text('Guidance runs only while this screen is open.').boundingBox();
+    const street = await app.part('street').boundingBox();
+    assert.ok(street.y - (notice.y + notice.height) > SMALL_PHONE.height / 3);
+    await comesInSight(app.part('maneuver'));
+  });
+
+  test('a stored draft that cannot be drawn leaves a way on, not a blank screen', async (t) => {
+    const app = await openApp(t, { at });
+    await pickBest(app, 1);
+    await app.page.evaluate(() => {
+      const stored = JSON.parse(localStorage.getItem('twisty/draft'));
+      stored.value.segments[0].geometry = [null, null];
+      localStorage.setItem('twisty/draft', JSON.stringify(stored));
+    });
+    await app.page.reload();
+    await app.button('Start with no picks').click();
+    await app.button('Open Route Builder, 0 roads picked').waitFor();
+    assert.ok(await app.page.evaluate(() => localStorage.getItem('twisty-unreadable/draft')));
+  });
+});
