@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { describe, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { importPaths } from '../import/dataFolder.js';
 import { ANDORRA, HARRISBURG, skipWithoutExtracts } from '../testing/extracts.js';
 import { tempFolder } from '../testing/folders.js';
@@ -76,6 +77,7 @@ describe('with real extracts', { skip: skipWithoutExtracts() }, () => {
     for (const moment of [/Building routing tiles/, /Saving/]) {
       const doomed = spawnTwisty(['import', HARRISBURG], env);
       await doomed.printed(moment);
+      await sleep(100); // Into the step's work.
       await doomed.stop('SIGKILL');
     }
     await withServer({ dataFolder }, async (server) => {
