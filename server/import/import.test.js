@@ -87,7 +87,7 @@ describeOnBothDatabases('an import', (db) => {
   });
 
   test('follows a URL and its redirect', async (t) => {
-    const bytes = readFileSync(await saveValleys('any.osm.pbf', [4]));
+    const bytes = readFileSync(await saveValleys('any.osm.pbf', [3]));
     const url = await serveFiles(t, (request, reply) =>
       request.url === '/moved'
         ? reply.end(bytes)
@@ -95,7 +95,7 @@ describeOnBothDatabases('an import', (db) => {
     );
     await run([`${url}/far%20hills-latest.osm.pbf?token=1`]);
     assert.deepEqual(await regionNames(), ['West', 'Far Hills']);
-    assert.deepEqual(await roadNames(), ['Pass 1', 'Pass 2', 'Pass 4']);
+    assert.deepEqual(await roadNames(), ['Pass 1', 'Pass 2', 'Pass 3']);
   });
 
   test('of a bad file or download names the cause, and leaves the old data whole', async (t) => {
