@@ -1,9 +1,11 @@
+import { MAX_BUILD_S, MAX_BUILD_WAIT_S } from '../../core/limits.js';
 import { UserError } from '../errors.js';
 import { buildApp } from '../http/app.js';
 import { listRegions } from '../import/regions.js';
 import { createServices } from '../services.js';
 
-const DRAIN_LIMIT_MS = 25_000;
+/** Long enough for the slowest request: a build that has just joined the queue. */
+const DRAIN_LIMIT_MS = (MAX_BUILD_WAIT_S + MAX_BUILD_S + 5) * 1000;
 const IDLE_SWEEP_MS = 100;
 
 async function listen(app, { host, port }) {
