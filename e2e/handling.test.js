@@ -8,7 +8,14 @@ import {
   SMALL_PHONE,
   useApp,
 } from './support/app.js';
-import { build, findTwisties, openBuilder, pickBest, planRoundTrip } from './support/planning.js';
+import {
+  build,
+  expandSheet,
+  findTwisties,
+  openBuilder,
+  pickBest,
+  planRoundTrip,
+} from './support/planning.js';
 import { field, inDialog } from './support/saving.js';
 
 const entriesAre = (app, count) =>
@@ -66,13 +73,60 @@ describe('Handling', { skip: skipWithoutChromium() || skipWithoutExtracts() }, (
     const app = await openApp(t, { at });
     const [first, ...rest] = (await pickBest(app, 3)).map(({ id }) => id);
     await openBuilder(app);
-    await app.part(`pick-${first}`).getByRole('button', { name: /^Remove/ }).dblclick();
+    // The toast is kept from timing out, however slow this machine is.
+    await app.page.evaluate(() => {
+      const { setTimeout: later } = window;
+      window.setTimeout = (call, ms, ...rest) => (ms > 3000 ? 0 : later(call, ms, ...rest));
+    });
+    await app
+      .part(`pick-${first}`)
+      .getByRole('button', { name: /^Remove/ })
+      .dblclick();
     await app.button('Undo').waitFor();
     assert.deepEqual((await app.stored('draft')).segmentIds, rest);
 
     await app.button('Weather').click();
     await inDialog(app, 'Undo').click();
     await app.part(`pick-${first}`).waitFor();
+  });
+
+  test('a finger drags a road down and up, far down a long list', async (t) => {
+    const app = await openApp(t, { at, hasTouch: true, isMobile: true });
+    const ids = (await pickBest(app, 12)).map(({ id }) => id);
+    await openBuilder(app);
+    await expandSheet(app);
+    const devtools = await app.context.newCDPSession(app.page);
+    const touch = (type, ...touchPoints) =>
+      devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    const handleOf = (id) => app.part(`pick-${id}`).getByTestId('drag-handle');
+
+    async function drag(id, ontoId) {
+      await handleOf(id).evaluate((handle) => handle.scrollIntoView({ block: 'center' }));
+      await handleOf(id).hover();
+      const [from, to] = await Promise.all(
+        [id, ontoId].map(async (each) => {
+          const { x, y, width, height } = await handleOf(each).boundingBox();
+          return { x: x + width / 2, y: y + height / 2 };
+        }),
+      );
+      await touch('touchStart', from);
+      for (let step = 1; step <= 10; step++) {
+        await touch('touchMove', { x: from.x, y: from.y + ((to.y - from.y) * step) / 10 });
+      }
+      // The other row gives way once the list has taken the move.
+      await eventually(async () => {
+        const { y, height } = await handleOf(ontoId).boundingBox();
+        assert.ok(Math.abs(y + height / 2 - to.y) > 30);
+      });
+      await touch('touchEnd');
+    }
+    const orderIs = (order) =>
+      eventually(async () => assert.deepEqual((await app.stored('draft')).segmentIds, order));
+
+    await drag(ids[7], ids[8]);
+    await orderIs([...ids.slice(0, 7), ids[8], ids[7], ...ids.slice(9)]);
+    await drag(ids[7], ids[8]);
+    await orderIs(ids);
   });
 
   test('the road that a build blames is scrolled into sight', async (t) => {

@@ -69,6 +69,7 @@ describe('riding', { skip: skipWithoutChromium() || skipWithoutExtracts() }, () 
 
     await app.part('ride-guiding').waitFor();
     assert.deepEqual(await states(), ['guiding', 'offroute', 'rerouting', 'guiding']);
+    assert.equal(await app.text('Set off').count(), 0);
     const newLine = await eventually(async () => {
       const drawn = await drawnLine(app);
       assert.ok(distanceM(drawn[0], spot) < 200);

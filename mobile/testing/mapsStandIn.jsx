@@ -3,7 +3,7 @@ import { useEffect, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 
 export const PROVIDER_GOOGLE = 'google';
-export const MAP_WIDTH = 390;
+const MAP_WIDTH = 390;
 
 /** Called with a line's props each time that the line is rendered. */
 export const drawLine = jest.fn();

@@ -1,6 +1,6 @@
 // Stand-ins for native modules. A test changes what they report through testing/device.js.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { resetDevice } from './device';
 import { resetPhone } from './rideDevice';
 
@@ -33,6 +33,9 @@ jest.mock('@expo/vector-icons/MaterialIcons', () =>
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The library's own clean-up waits a turn first, in which timers would update the app outside act().
+afterEach(cleanupAsync);
 
 beforeEach(async () => {
   resetDevice();

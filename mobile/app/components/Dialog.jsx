@@ -62,8 +62,8 @@ function Card(props) {
  * Answers with the field's text ('' if there is no field), or with null when dismissed. A new `id`
  * swaps the card inside the same modal, since iOS cannot present one modal while another is leaving.
  */
-export function Dialog({ id, ...card }) {
-  const dismiss = () => card.onAnswer(null);
+export function Dialog({ id, needsAnswer, ...card }) {
+  const dismiss = () => needsAnswer || card.onAnswer(null);
   return (
     <Modal
       transparent

@@ -8,9 +8,12 @@ import { usePosition } from '../context/PositionContext';
 import { useGuidance } from '../context/GuidanceContext';
 import { openLocationSettings } from '../ride/openLocationSettings';
 import { feelTap } from '../utils/haptics';
-import { AppText } from './AppText';
+import { AppText, TextLimit } from './AppText';
 import { Button } from './Button';
 import { Chip } from './Chip';
+
+// These buttons never scroll, so they must leave room for what does.
+const MAX_TEXT_GROWTH = 1.2;
 
 /** Start and Preview ride. Until the route is built, `buildButton` or a reason stands by Start. */
 export function RideButtons({ route, buildButton }) {
@@ -48,41 +51,43 @@ export function RideButtons({ route, buildButton }) {
   );
 
   return (
-    <View style={styles.stack}>
-      {isBuilt && isDenied && (
+    <TextLimit value={MAX_TEXT_GROWTH}>
+      <View style={styles.stack}>
+        {isBuilt && isDenied && (
+          <View style={styles.row}>
+            {reason('ride.needsLocation')}
+            <Chip
+              role="link"
+              label={t('ride.openSettings')}
+              onPress={allowLocation}
+              style={styles.link}
+            />
+          </View>
+        )}
         <View style={styles.row}>
-          {reason('ride.needsLocation')}
-          <Chip
-            role="link"
-            label={t('ride.openSettings')}
-            onPress={allowLocation}
-            style={styles.link}
-          />
-        </View>
-      )}
-      <View style={styles.row}>
-        {isBuilt ? (
+          {isBuilt ? (
+            <Button
+              kind="secondary"
+              label={t('ride.preview')}
+              disabled={isStarting}
+              onPress={previewRide}
+              style={styles.half}
+            />
+          ) : (
+            (buildButton ??
+            reason(route.status === 'stale' ? 'ride.needsRebuild' : 'ride.needsBuild'))
+          )}
           <Button
-            kind="secondary"
-            label={t('ride.preview')}
-            disabled={isStarting}
-            onPress={previewRide}
+            icon="navigate"
+            label={t('ride.start')}
+            disabled={!isBuilt || isDenied}
+            busy={isStarting}
+            onPress={isStarting ? undefined : startRide}
             style={styles.half}
           />
-        ) : (
-          (buildButton ??
-          reason(route.status === 'stale' ? 'ride.needsRebuild' : 'ride.needsBuild'))
-        )}
-        <Button
-          icon="navigate"
-          label={t('ride.start')}
-          disabled={!isBuilt || isDenied}
-          busy={isStarting}
-          onPress={isStarting ? undefined : startRide}
-          style={styles.half}
-        />
+        </View>
       </View>
-    </View>
+    </TextLimit>
   );
 }
 

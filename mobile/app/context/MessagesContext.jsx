@@ -21,7 +21,7 @@ export function ToastOutlet() {
 /**
  * - `toast(text, { tone, action: { label, onPress } })`, and `hideToast()`
  * - `confirm({ title, message, confirmLabel, cancelLabel, tone, icon })` resolves to a boolean.
- *   With `cancelLabel: null` it only informs.
+ *   With `cancelLabel: null` it only informs. With `needsAnswer`, Back does not cancel it.
  * - `prompt({ title, confirmLabel, field: { label, initial, validate } })` resolves to the text,
  *   or to null. `validate` returns what is wrong, if anything.
  */

@@ -22,6 +22,7 @@ export function useResumeOffer() {
     const { id, route, progress } = stored;
     const isWanted = await confirm({
       icon: 'navigate',
+      needsAnswer: true,
       title: t('ride.resume.title'),
       message: t(route.name ? 'ride.resume.named' : 'ride.resume.unnamed', { name: route.name }),
       confirmLabel: t('ride.resume.confirm'),

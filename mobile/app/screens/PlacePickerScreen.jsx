@@ -65,7 +65,7 @@ export function PlacePickerScreen({ navigation, route: { params } }) {
             />
           )}
         </View>
-        <AppText variant="caption" color="muted">
+        <AppText variant="caption" maxScale={1.3} color="muted">
           {t('places.spot', { spot: centre ? placeAt(centre).label : '' })}
         </AppText>
         <Button

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { editRoute } from '../../../core/draft.js';
 import { crossCountryReply, madeUpRoute, spot } from '../../../core/testing/madeUpRoute.js';
@@ -203,12 +203,26 @@ test('a ride that the app was killed in resumes where it was, and still saves on
   expect(phone.runningTask).toBeNull();
 
   await openApp();
+  // Android's Back must not count as End ride.
+  fireEvent(await screen.findByText('Resume your ride?'), 'requestClose');
+  await settle();
   await press('Resume');
   expect(screen.getByLabelText('Roads: 1 of 1')).toBeTruthy();
   await rideFrom([1000, 900], [1000, 1500]);
   const [log, ...others] = await savedLogs();
   expect(others).toEqual([]);
   expect(Math.abs(log.distanceM - 2500)).toBeLessThan(50);
+});
+
+test('a ride that cannot resume without location is kept for the next start', async () => {
+  const { unmount } = await startRide();
+  await rideFrom([0, 0], [200, 0]);
+  unmount();
+  device.position = null;
+  await openApp();
+  await press('Resume');
+  expect(await savedLogs()).toEqual([]);
+  expect(await readUnfinishedRide()).not.toBeNull();
 });
 
 test('declining to resume saves the log of what was ridden, and does not ask again', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SEGMENTS, zigzagSegment } from '../../testing/fixedSegments';
-import { press, renderApp } from '../../testing/renderApp';
+import { press, renderApp, settle } from '../../testing/renderApp';
 import { savedRouteThrough } from '../../testing/savedRoutes';
 import { largeStore } from '../storage/largeStore';
 import { routeStore } from '../storage/routeStore';
@@ -19,6 +19,7 @@ async function saveAs(name) {
   const field = screen.getByLabelText('Route name');
   fireEvent.changeText(field, name);
   fireEvent(field, 'submitEditing');
+  await settle();
 }
 
 test('Save wants 1 to 60 characters, and saving an edited route updates it', async () => {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, sizes, spacing } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { TextLimit } from '../AppText';
 import { Button } from '../Button';
 import { RideButtons } from '../RideButtons';
 import { BuildProblem } from './BuildProblem';
@@ -17,7 +18,7 @@ export function BuilderActions({ route, build, isBuilding, problem, onLayout }) 
       onLayout={onLayout}
       style={[styles.bar, { paddingBottom: bottom + spacing.md }, isWide && styles.wide]}
     >
-      {problem && <BuildProblem problem={problem} />}
+      <TextLimit value={1.3}>{problem && <BuildProblem problem={problem} />}</TextLimit>
       <RideButtons
         route={route}
         buildButton={

@@ -12,7 +12,7 @@ import { Touchable } from '../Touchable';
 /** A picked road. Opening it shows Move up and Move down, for those who cannot drag. */
 export function PickRow(props) {
   const { segment, index, isLast, isOpen, isDragged, isBlamed } = props;
-  const { startDrag, onOpen, onMove, onRemove } = props;
+  const { handleProps, onOpen, onMove, onRemove } = props;
   const { t } = useTranslation();
   const { name, score } = segment;
   const { facts, description } = useSegmentText(segment);
@@ -39,7 +39,7 @@ export function PickRow(props) {
           aria-hidden
           tabIndex={-1}
           testID="drag-handle"
-          onPressIn={startDrag}
+          {...handleProps}
           style={styles.handle}
         >
           <Icon name="reorder-two" size={22} color={palette.muted} />
@@ -90,6 +90,8 @@ const styles = StyleSheet.create({
   handle: {
     width: sizes.touch,
     alignSelf: 'stretch',
+    // A browser would otherwise scroll the list under the finger.
+    touchAction: 'none',
     alignItems: 'center',
     justifyContent: 'center',
   },

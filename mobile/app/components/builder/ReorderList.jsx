@@ -4,7 +4,7 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 
 /**
  * The only user of the draggable list, so that it is simple to replace. `renderRow` gets
- * `{ item, index, startDrag, isDragged }`. The row of `shownId` is scrolled into view.
+ * `{ item, index, handleProps, isDragged }`. The row of `shownId` is scrolled into view.
  */
 export function ReorderList({ items, shownId, renderRow, onMove, header, footer, style }) {
   const list = useRef(null);
@@ -25,7 +25,12 @@ export function ReorderList({ items, shownId, renderRow, onMove, header, footer,
       keyExtractor={({ id }) => id}
       initialNumToRender={items.length}
       renderItem={({ item, getIndex, drag, isActive }) =>
-        renderRow({ item, index: getIndex(), startDrag: drag, isDragged: isActive })
+        renderRow({
+          item,
+          index: getIndex(),
+          handleProps: { onPressIn: drag },
+          isDragged: isActive,
+        })
       }
       onDragEnd={({ from, to }) => onMove(from, to)}
       ListHeaderComponent={header}

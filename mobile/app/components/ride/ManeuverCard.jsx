@@ -29,7 +29,7 @@ const MANEUVER_ICONS = {
 
 const NOW_M = 15;
 
-function useWords({ state, offRoute, online, failure }, { maneuver, maneuverInM }) {
+function useWords({ state, offRoute, online, failure, rerouteCount }, { maneuver, maneuverInM }) {
   const { t } = useTranslation();
   const distanceText = useDistanceText();
   if (state === 'arrived') return { icon: 'sports-score', title: t('ride.arrived') };
@@ -40,7 +40,8 @@ function useWords({ state, offRoute, online, failure }, { maneuver, maneuverInM 
     const reason = !online ? 'ride.waitsForNetwork' : failure ? 'ride.retrying' : 'ride.findingWay';
     return { icon: 'wrong-location', title: t('ride.offRoute'), detail: t(reason) };
   }
-  const now = t(maneuver.type === 'depart' ? 'ride.setOff' : 'ride.now');
+  // A re-route's line has a departure too, but by then the rider is under way.
+  const now = t(maneuver.type === 'depart' && rerouteCount === 0 ? 'ride.setOff' : 'ride.now');
   return {
     icon: MANEUVER_ICONS[maneuver.type],
     title: maneuverInM < NOW_M ? now : distanceText(maneuverInM),
@@ -62,7 +63,7 @@ export function ManeuverCard({ session, summary }) {
           {title}
         </AppText>
         {detail && (
-          <AppText variant={isManeuver ? 'heading' : 'strong'} numberOfLines={3}>
+          <AppText variant={isManeuver ? 'heading' : 'strong'} numberOfLines={4}>
             {detail}
           </AppText>
         )}
