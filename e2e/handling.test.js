@@ -95,6 +95,10 @@ describe('Handling', { skip: skipWithoutChromium() || skipWithoutExtracts() }, (
     const ids = (await pickBest(app, 12)).map(({ id }) => id);
     await openBuilder(app);
     await expandSheet(app);
+    // A sheet that is still rising would carry the rows past the finger.
+    await eventually(async () =>
+      assert.ok((await app.button('Collapse the sheet').boundingBox()).y < 66),
+    );
     const devtools = await app.context.newCDPSession(app.page);
     const touch = (type, ...touchPoints) =>
       devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
