@@ -13,7 +13,14 @@ const MIN_REPEAT_M = 300;
 const TURN_AROUND_S = 60;
 /** How far a moving rider is led on before being told to turn around. */
 const LEAD_IN_M = 80;
+const AT_JUNCTION_M = 1;
 const NOISE_M = 10;
+
+/** A trip that starts or ends at a junction must not first touch some other road of it. */
+const pinOf = ({ coordinate, ride }, heading) => ({
+  ...pinAt(coordinate, { heading }),
+  ...(!ride && { node_snap_tolerance: AT_JUNCTION_M }),
+});
 
 const opposes = (heading, other) =>
   heading !== undefined && Math.abs(turnDeg(heading, other)) > 120;
@@ -47,7 +54,7 @@ const penaltiesOnRepeats = (leg, others, factor) =>
 /** Starts a moving rider's link the way that they face, so that "turn around" lies ahead. */
 async function withLeadIn(findLeg, link) {
   const { from, locations, penalties } = link;
-  const onward = [pinAt(from.coordinate, from), locations[1]];
+  const onward = [pinOf(from, from.heading), locations[1]];
   const ahead = await findLeg(onward, penalties);
   if (!ahead) return link;
   const junctionM = ahead.marks[ahead.steps[0].end_shape_index];
@@ -61,7 +68,7 @@ async function withLeadIn(findLeg, link) {
  * round at either stop. Forcing a heading instead would send the rider to the top of a dead end.
  */
 export async function planLink(findLeg, from, to) {
-  const locations = [pinAt(from.coordinate), pinAt(to.coordinate)];
+  const locations = [pinOf(from), pinOf(to)];
   let link = { from, to, locations, penalties: [], leg: await findLeg(locations) };
   if (!link.leg) return null;
 
@@ -74,10 +81,10 @@ export async function planLink(findLeg, from, to) {
   const penalties = penaltiesOnRepeats(link.leg, ridesOf(from, to), PICK_AGAIN);
   if (penalties.length > 0) await consider({ penalties });
   if (turnsAtStart(link.leg, from)) {
-    await consider({ locations: link.locations.with(0, pinAt(from.coordinate, from)) });
+    await consider({ locations: link.locations.with(0, pinOf(from, from.heading)) });
   }
   if (turnsAtEnd(link.leg, to)) {
-    await consider({ locations: link.locations.with(1, pinAt(to.coordinate, to)) });
+    await consider({ locations: link.locations.with(1, pinOf(to, to.heading)) });
   }
   return !from.ride && turnsAtStart(link.leg, from) ? withLeadIn(findLeg, link) : link;
 }

@@ -86,6 +86,16 @@ const roundaboutBeyond = scene((map) => {
   return { origin: map.point(-500, 0), picks: [pick] };
 });
 
+const crossroads = scene((map) => {
+  const spots = Array.from({ length: 6 }, (_, i) => [i * 1013.7, i * 77.3]);
+  map.road(map.line(...spots), { name: 'Main Road' });
+  for (const [x, y] of spots) {
+    const side = map.line([x - 300, y - 900], [x, y], [x + 100, y + 900]);
+    map.road(side, { name: 'Toll Road', toll: 'yes' });
+  }
+  return spots.map((spot) => map.point(...spot));
+});
+
 const ferry = scene((map) => {
   map.road(map.line([-1000, 0], [0, 0]));
   map.road(map.line([0, 0], [2000, 0]), { highway: '', route: 'ferry', motor_vehicle: 'yes' });
@@ -140,6 +150,16 @@ describe('avoiding tolls and highways', () => {
     const route = await build({ origin, destination, avoidTolls: true, avoidHighways: true });
     assert.deepEqual(streetsOf(route).filter(Boolean), ['Only Bridge', 'Free Road', 'Old Road']);
     assert.deepEqual(route.notices, [{ code: 'toll' }]);
+  });
+
+  test('a trip between two junctions does not touch their other roads', async () => {
+    for (const origin of crossroads) {
+      for (const destination of crossroads.filter((other) => other !== origin)) {
+        const route = await build({ origin, destination, avoidTolls: true });
+        assert.deepEqual([streetsOf(route), route.maneuvers.length], [['Main Road'], 2]);
+        assert.deepEqual(route.notices, []);
+      }
+    }
   });
 
   test('a picked toll road is ridden, and the notice names it', async () => {

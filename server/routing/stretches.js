@@ -1,8 +1,10 @@
 // A stretch is a part of a leg, as the indexes [from, to] of its first and last coordinates.
+import { sliceLine } from '../../core/geometry.js';
 import { encodeLine } from '../../core/polyline.js';
 import { VALHALLA_PRECISION } from './leg.js';
 
 const SAME_LENGTH_M = 1;
+const CLEAR_OF_JUNCTION_M = 7;
 
 /** The stretches made by the runs of a leg's edges that pass a test. */
 export function stretchesWhere(leg, holds) {
@@ -18,11 +20,15 @@ export function stretchesWhere(leg, holds) {
 export const stretchLengthM = ({ marks }, stretches) =>
   stretches.reduce((sum, [from, to]) => sum + marks[to] - marks[from], 0);
 
-/** Tells the router that a stretch costs so many times more, when ridden the same way. */
-export const penaltyOn = ({ line }, [from, to], factor) => ({
-  shape: encodeLine(line.slice(from, to + 1), VALHALLA_PRECISION),
-  factor,
-});
+/**
+ * Tells the router that a stretch costs so many times more, when ridden the same way. The shape
+ * stops short of its ends: Valhalla can lose a penalty that runs exactly from junction to junction.
+ */
+export function penaltyOn({ line, marks }, [from, to], factor) {
+  const shortM = Math.min(CLEAR_OF_JUNCTION_M, (marks[to] - marks[from]) / 4);
+  const part = sliceLine(line, marks[from] + shortM, marks[to] - shortM, marks);
+  return { shape: encodeLine(part, VALHALLA_PRECISION), factor };
+}
 
 /** Works something out once for each leg: the optimiser compares the same legs many times. */
 function perLeg(compute) {
