@@ -22,7 +22,7 @@ program
   .command('import')
   .description('add OpenStreetMap extracts to the map data')
   .argument('[extracts...]', 'paths or URLs of .osm.pbf files')
-  .option('--replace', 'drop the regions of earlier imports')
+  .option('--replace', 'drop the regions of earlier imports, and build the map afresh')
   .option('--sample', 'import the made-up sample region instead')
   .action(run('./commands/import.js', 'importCommand'));
 

@@ -65,6 +65,13 @@ describeOnBothDatabases('an import', (db) => {
     assert.deepEqual(await snapshot(), was);
   });
 
+  test('with replace builds the map again, even from the same bytes', async () => {
+    const tileSet = await currentTileSet(db);
+    await run([west], { replace: true });
+    assert.notEqual(await currentTileSet(db), tileSet);
+    assert.deepEqual(await roadNames(), ['Pass 1', 'Pass 2']);
+  });
+
   test('of a second region adds to the first, with no duplicates where they overlap', async () => {
     await run([await saveValleys('east.osm.pbf', [2, 3])]);
     assert.deepEqual(await roadNames(), ['Pass 1', 'Pass 2', 'Pass 3']);

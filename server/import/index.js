@@ -28,13 +28,15 @@ async function update(extracts, kept, session) {
 }
 
 /**
- * Adds extracts (paths or URLs) to the earlier ones, or with `replace` puts them in their place.
+ * Adds extracts (paths or URLs) to the earlier ones, or with `replace` builds the map afresh from them.
  * The sample region always gives way. `context` is `{ db, settings, progress }`.
  */
 export const importExtracts = (sources, context, { replace = false } = {}) =>
   withImportSession(context, async (session) => {
-    const kept = replace ? [] : session.regions.filter(({ sample }) => !sample);
-    await update(await fetchExtracts(sources, session), kept, session);
+    const extracts = await fetchExtracts(sources, session);
+    if (replace) return rebuild(await gatherRegions([], extracts, session), session);
+    const kept = session.regions.filter(({ sample }) => !sample);
+    return update(extracts, kept, session);
   });
 
 export const importSample = (context) =>
