@@ -3,7 +3,7 @@ import { distanceM, toCoordinate } from './geometry.js';
 import { MAX_PICKS, MIN_ONE_WAY_GAP_M } from './limits.js';
 import { twistyShareOf, waypointsFor } from './waypoints.js';
 
-/** An empty draft: the spec's Route, plus all that is needed to show and ride it offline. */
+/** An empty draft. A route carries all that is needed to show and ride it offline. */
 export const createDraft = ({ id, now, avoidHighways = false, avoidTolls = false }) => ({
   id,
   name: '',

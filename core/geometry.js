@@ -1,6 +1,6 @@
 // A coordinate is [lng, lat], a line is an array of them, and a point is {lat, lng}.
 
-export const EARTH_RADIUS_M = 6371008.8;
+const EARTH_RADIUS_M = 6371008.8;
 const RADIANS = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 

@@ -5,7 +5,7 @@ import { characterCount, clipText } from './text.js';
 const spotOf = (place) => place && [place.lat, place.lng];
 
 /** A number that changes with anything that saving would change, so a list need not hold routes. */
-export const fingerprintOf = (route) =>
+const fingerprintOf = (route) =>
   crc32.str(
     JSON.stringify([
       [route.name, route.tripType, spotOf(route.origin), spotOf(route.destination)],

@@ -2,8 +2,8 @@
 import { z } from 'zod';
 import { MAX_PLACE_TEXT_LENGTH, MAX_ROUTE_NAME_LENGTH, MAX_SEGMENT_ID_LENGTH } from './limits.js';
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+const latitudeSchema = z.number().min(-90).max(90);
+const longitudeSchema = z.number().min(-180).max(180);
 export const pointSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
 
 export const placeSchema = pointSchema.extend({

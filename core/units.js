@@ -1,4 +1,4 @@
-export const METRES_PER_MILE = 1609.344;
+const METRES_PER_MILE = 1609.344;
 const METRES_PER_FOOT = 0.3048;
 
 /** Metres in one of the rider's long units, 'km' or 'mi'. */

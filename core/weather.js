@@ -4,12 +4,12 @@ import { MAX_FORECAST_DAYS_AHEAD, MAX_FORECAST_POINTS } from './limits.js';
 import { pointSchema } from './schemas.js';
 import { finishOf } from './waypoints.js';
 
-export const RAIN_WARNING_PCT = 60;
-export const WIND_WARNING_KPH = 50;
+const RAIN_WARNING_PCT = 60;
+const WIND_WARNING_KPH = 50;
 const HOUR_MS = 3600_000;
 const MAX_OFFSET_S = 14 * 24 * 3600;
 
-export const CONDITIONS = [
+const CONDITIONS = [
   'clear',
   'partly-cloudy',
   'cloudy',
