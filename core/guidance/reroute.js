@@ -17,13 +17,19 @@ export const needsNewLine = ({ offRoute, picks, track }) =>
 function requestFor({ route, picks, motion, position }, entryShares) {
   const origin = pointOf(position);
   if (motion.headingDeg !== null) origin.heading = Math.round(motion.headingDeg) % 360;
-  const roads = picks.flatMap((pick, i) => {
-    if (!isOpen(pick)) return [];
-    const rest = restOfRoad(pick, route.segments[i], entryShares[i]);
-    return [rest[0], rest.at(-1)].map((end) => ({ ...toPoint(end), segmentId: pick.id }));
-  });
+  const restsOf = (status) =>
+    picks.flatMap((pick, i) => {
+      if (pick.status !== status) return [];
+      const rest = restOfRoad(pick, route.segments[i], entryShares[i]);
+      return { segmentId: pick.id, entry: toPoint(rest[0]), exit: toPoint(rest.at(-1)) };
+    });
+  const roads = restsOf('open').flatMap(({ segmentId, entry, exit }) =>
+    [entry, exit].map((end) => ({ ...end, segmentId })),
+  );
   return {
     waypoints: [origin, ...roads, pointOf(finishOf(route))],
+    // A closed pass is often the quickest way on. The part already ridden stays open, as the way back.
+    closed: restsOf('skipped'),
     optimise: false,
     avoidHighways: route.avoidHighways,
     avoidTolls: route.avoidTolls,

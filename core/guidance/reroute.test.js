@@ -46,7 +46,12 @@ test('a re-route runs from the position and heading through the unvisited roads'
   const saved = structuredClone(route);
   const ride = astray(3500);
   const { waypoints, ...options } = ride.effectsOf('reroute')[0].request;
-  assert.deepEqual(options, { optimise: false, avoidHighways: false, avoidTolls: true });
+  assert.deepEqual(options, {
+    closed: [],
+    optimise: false,
+    avoidHighways: false,
+    avoidTolls: true,
+  });
   assert.deepEqual(ride.askedFor(), ['b']);
   assert.equal(waypoints[0].heading, 0);
   isAt(waypoints[0], [3500, 120]);
@@ -162,6 +167,16 @@ test('a skipped road is left out, and Skip offers the road that the router refus
   ride.send({ type: 'skip', segmentId: 'b' });
   ride.wait(10);
   assert.deepEqual(ride.askedFor(), ['a']);
+});
+
+test('skipping a half-ridden road asks to keep off the rest of it', () => {
+  const ride = handRide(route);
+  ride.goTo([2000, 0]);
+  ride.send({ type: 'skip', segmentId: 'a' });
+  const [{ segmentId, entry, exit }, ...others] = ride.effectsOf('reroute')[0].request.closed;
+  assert.deepEqual([segmentId, others], ['a', []]);
+  isAt(entry, [2080, 0]);
+  isAt(exit, [3000, 0]);
 });
 
 test('skipping a road while on the line asks for a line without it', () => {

@@ -3,6 +3,7 @@ import { MAX_DISTANCE_TO_ROAD_M } from '../../core/limits.js';
 import { describeTour } from './describeTour.js';
 import { optimiseTour } from './optimise.js';
 import { pickBetween } from './picks.js';
+import { rideRoad } from './rideRoad.js';
 import { snapToRoad } from './snapToRoad.js';
 import { createTourPlanner } from './tour.js';
 
@@ -17,11 +18,21 @@ function noRoute({ culprit }) {
   return refuse('no_route', `No route could be found that rides ${name}.`, { segmentId: id });
 }
 
+/** The router's own lines along parts of segments, which its other legs can be matched against. */
+async function legsAlong(engine, parts, segments) {
+  const legs = parts.map(({ segmentId, entry, exit }) => {
+    const segment = segments.find(({ id }) => id === segmentId);
+    return segment && rideRoad(engine, pickBetween(segment, entry, exit).line);
+  });
+  return (await Promise.all(legs)).filter(Boolean);
+}
+
 /**
  * Builds a route for a valid request and the records of its segments.
  * Returns `{ route }`, or `{ refusal: { code, message, details } }`.
  */
-export async function buildRoute(engine, { waypoints, optimise, ...options }, segments) {
+export async function buildRoute(engine, request, segments) {
+  const { waypoints, optimise, closed = [], ...wishes } = request;
   const [start, end] = [waypoints[0], waypoints.at(-1)];
   const snaps = [snapToRoad(engine, start)];
   const endsAtStart = start.lat === end.lat && start.lng === end.lng && start.heading === undefined;
@@ -36,6 +47,7 @@ export async function buildRoute(engine, { waypoints, optimise, ...options }, se
     picks.push(pickBetween(segment, waypoints[i], waypoints[i + 1]));
   }
 
+  const options = { ...wishes, closedLegs: await legsAlong(engine, closed, segments) };
   const trip = { start: toCoordinate(start), origin, finish, options };
   const planTour = createTourPlanner(engine, trip);
   const tour = await (optimise && picks.length > 1

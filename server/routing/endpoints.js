@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_WAYPOINTS } from '../../core/limits.js';
+import { MAX_PICKS, MAX_WAYPOINTS } from '../../core/limits.js';
 import { MANEUVER_TYPES } from '../../core/maneuvers.js';
 import { pointSchema, segmentIdSchema } from '../../core/schemas.js';
 
@@ -41,6 +41,11 @@ const requestSchema = z.object({
     .max(MAX_WAYPOINTS)
     .superRefine(checkPairs)
     .describe('The origin, an entry and an exit per segment, then the destination.'),
+  closed: z
+    .array(z.object({ segmentId: segmentIdSchema, entry: pointSchema, exit: pointSchema }))
+    .max(MAX_PICKS)
+    .default([])
+    .describe('Parts of segments to keep off, where there is another way.'),
   optimise: z.boolean().default(false).describe('Reorder the segments for the least riding time.'),
   avoidHighways: z.boolean().default(false),
   avoidTolls: z.boolean().default(false),

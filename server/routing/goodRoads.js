@@ -1,7 +1,7 @@
-// Legs that keep off gravel, and off the highways and tolls that the rider avoids.
+// Legs that keep off gravel and closed roads, and off the highways and tolls that the rider avoids.
 import { costingFor, costingsFor } from './costing.js';
 import { orNull, requestLeg } from './leg.js';
-import { penaltyOn, stretchesWhere, stretchLengthM } from './stretches.js';
+import { penaltyOn, sharedStretches, stretchesWhere, stretchLengthM } from './stretches.js';
 
 /** The detour that is worth taking to avoid one unwanted stretch. */
 const DETOUR_S = 2 * 3600;
@@ -44,7 +44,7 @@ async function unwantedStretches(engine, leg, { avoidHighways, avoidTolls }) {
  * Valhalla can bar highways and tolls, but for a motorcycle it only dislikes gravel. So whatever
  * unwanted stretch a leg holds is made dear, and the router is asked again.
  */
-export function createLegFinder(engine, options) {
+export function createLegFinder(engine, { closedLegs = [], ...options }) {
   const costings = costingsFor(options);
 
   async function findLeg(locations, penalties) {
@@ -59,7 +59,10 @@ export function createLegFinder(engine, options) {
     const seen = new Set();
     while (leg && !seen.has(leg.shape) && seen.size <= MAX_RETRIES) {
       seen.add(leg.shape);
-      const stretches = await unwantedStretches(engine, leg, options);
+      const stretches = [
+        ...(await unwantedStretches(engine, leg, options)),
+        ...sharedStretches(leg, closedLegs),
+      ];
       const unwantedM = stretchLengthM(leg, stretches);
       if (!best || unwantedM < best.unwantedM) best = { ...leg, unwantedM };
       const avoidable = stretches.filter((stretch) => !isStub(leg, stretch));

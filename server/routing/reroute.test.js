@@ -35,6 +35,14 @@ const besideGravel = scene((map) => {
   return map;
 });
 
+const closedPass = scene((map) => {
+  map.road(map.line([-1000, 0], [0, 0]), { name: 'Approach' });
+  const pass = map.pick(map.wave([0, 0], [4000, 0], { bends: 20 }), { name: 'Pass' });
+  map.road(map.line([4000, 0], [5000, 0]), { name: 'Beyond' });
+  map.road(map.line([0, 0], [0, -15_000], [4000, -15_000], [4000, 0]), { name: 'Valley' });
+  return { pass, origin: map.point(-500, 0), destination: map.point(5000, 0) };
+});
+
 const movingOn = (line, alongM) => ({
   ...toPoint(coordinateAt(line, alongM)),
   heading: headingDeg(coordinateAt(line, alongM), coordinateAt(line, alongM + 5)),
@@ -150,4 +158,40 @@ test('with no segment left, the route goes to the destination, even if that is h
   const stay = await build({ origin: destination, destination });
   assertRides(stay, []);
   assert.deepEqual([stay.distanceM, lineOf(stay).length], [0, 2]);
+});
+
+describe('a road that the rider has skipped as closed', () => {
+  const { pass, origin, destination } = closedPass;
+  function closedFrom(segment, fromM) {
+    const [entry, exit] = restOf(segment, fromM).ends;
+    return [{ segmentId: segment.id, entry, exit }];
+  }
+
+  test('is gone round, though it is the quickest way on', async () => {
+    assert.ok(streetsOf(await build({ origin, destination })).includes('Pass'));
+    const route = await build({ origin, destination, closed: closedFrom(pass, 0) });
+    assert.deepEqual(streetsOf(route).filter(Boolean), ['Approach', 'Valley', 'Beyond']);
+  });
+
+  for (const share of [0.2, 0.75]) {
+    test(`is left the way it was entered, from a barrier ${share * 100}% along`, async () => {
+      const barrierM = share * pass.lengthM;
+      const route = await build({
+        origin: movingOn(pass.geometry, barrierM),
+        destination,
+        closed: closedFrom(pass, barrierM + 80),
+      });
+      assert.ok(streetsOf(route).includes('Valley'));
+      assert.ok(turnAroundsOf(route)[0].atM < 100);
+    });
+  }
+
+  test('is still used where there is no other way', async () => {
+    const route = await build({
+      origin: movingOn(twisty.road.geometry, 100),
+      destination: twisty.destination,
+      closed: closedFrom(twisty.road, 180),
+    });
+    assert.ok(streetsOf(route).includes('Twisty'));
+  });
 });

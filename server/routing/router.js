@@ -76,10 +76,13 @@ export function createRouter({
     /** The reply to a valid POST /route. Throws an ApiError where there is no route. */
     async route(request) {
       const ids = request.waypoints.flatMap(({ segmentId }) => segmentId ?? []);
-      const { segments, missing } = await catalogue.byIds(ids);
-      if (missing.length > 0) {
+      const closedIds = (request.closed ?? []).map(({ segmentId }) => segmentId);
+      const { segments, missing } = await catalogue.byIds([...ids, ...closedIds]);
+      // A rider may have skipped a road just because this server does not know it.
+      const segmentId = missing.find((id) => ids.includes(id));
+      if (segmentId) {
         throw new ApiError(422, 'unknown_segment', 'This server does not know one of the roads.', {
-          segmentId: missing[0],
+          segmentId,
         });
       }
       const { route, refusal, unavailable } = await enqueue(request, segments);

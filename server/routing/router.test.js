@@ -75,6 +75,11 @@ describe('POST /route', () => {
     assert.deepEqual([codeOf(apart), apart.body.error.segmentId], ['422 no_route', cutOff.id]);
   });
 
+  test('ignores a closed road that it does not know', async () => {
+    const closed = [{ segmentId: 'gone', entry: origin, exit: origin }];
+    assert.deepEqual((await post({ ...trip, closed })).body, (await post(trip)).body);
+  });
+
   test('names the field of a bad request', async () => {
     const [, entry, exit, other] = trip.waypoints;
     const bad = [
