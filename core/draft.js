@@ -1,5 +1,5 @@
 // Edits to a route. Each returns a new route, or the same one where nothing changes.
-import { distanceM, toCoordinate } from './geometry.js';
+import { metresBetween } from './geometry.js';
 import { MAX_PICKS, MIN_ONE_WAY_GAP_M } from './limits.js';
 import { twistyShareOf, waypointsFor } from './waypoints.js';
 
@@ -58,7 +58,7 @@ export function addRoad(route, parts) {
   const pickedAt = route.segmentIds.findIndex((id) => ids.includes(id));
   const position = pickedAt < 0 ? route.segments.length : pickedAt;
   const previous = route.segments[position - 1]?.centroid ?? route.origin;
-  const awayM = ({ centroid }) => distanceM(toCoordinate(previous), toCoordinate(centroid));
+  const awayM = ({ centroid }) => metresBetween(previous, centroid);
   const isBackwards =
     previous && !parts.some(({ oneWay }) => oneWay) && awayM(parts.at(-1)) < awayM(parts[0]);
   const run = isBackwards ? [...parts].reverse() : parts;
@@ -87,7 +87,7 @@ export function buildBlocker({ segments, origin, destination, tripType }) {
   if (!origin) return 'noOrigin';
   if (tripType === 'roundtrip') return null;
   if (!destination) return 'noDestination';
-  const gapM = distanceM(toCoordinate(origin), toCoordinate(destination));
+  const gapM = metresBetween(origin, destination);
   return gapM > MIN_ONE_WAY_GAP_M ? null : 'destinationTooClose';
 }
 

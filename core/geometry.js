@@ -6,6 +6,8 @@ export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 export const toCoordinate = ({ lat, lng }) => [lng, lat];
 export const toPoint = ([lng, lat]) => ({ lat, lng });
+/** The point of a place, a fix or a waypoint, without its other fields. */
+export const pointOf = ({ lat, lng }) => ({ lat, lng });
 
 /** Brings an angle or a longitude into -180..180. */
 export const wrapDegrees = (degrees) => degrees - 360 * Math.round(degrees / 360);
@@ -18,6 +20,9 @@ export function distanceM(from, to) {
     north * north + Math.cos(from[1] * RADIANS) * Math.cos(to[1] * RADIANS) * east * east;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(chord)));
 }
+
+/** The distance between two points. */
+export const metresBetween = (from, to) => distanceM(toCoordinate(from), toCoordinate(to));
 
 /** Initial great-circle bearing, 0..360 clockwise from north. */
 export function headingDeg(from, to) {

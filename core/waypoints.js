@@ -1,4 +1,4 @@
-import { distanceM, toCoordinate, toPoint } from './geometry.js';
+import { distanceM, pointOf, toCoordinate, toPoint } from './geometry.js';
 
 /**
  * Whether a segment is ridden from its last coordinate to its first. The entry is the end nearer
@@ -13,13 +13,13 @@ export const finishOf = ({ tripType, origin, destination }) =>
 
 /** The origin, an entry and an exit per segment, then the finish. */
 export function waypointsFor(route) {
-  const waypoints = [toPoint(toCoordinate(route.origin))];
+  const waypoints = [pointOf(route.origin)];
   for (const segment of route.segments) {
     const ends = [segment.geometry[0], segment.geometry.at(-1)];
     if (ridesBackwards(segment, toCoordinate(waypoints.at(-1)))) ends.reverse();
     waypoints.push(...ends.map((end) => ({ ...toPoint(end), segmentId: segment.id })));
   }
-  waypoints.push(toPoint(toCoordinate(finishOf(route))));
+  waypoints.push(pointOf(finishOf(route)));
   return waypoints;
 }
 

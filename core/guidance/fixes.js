@@ -1,5 +1,5 @@
 // A fix is {lat, lng, accuracyM, speedMps, headingDeg, ts}. Speed and heading are null if unknown.
-import { distanceM, headingDeg, toCoordinate } from '../geometry.js';
+import { headingDeg, metresBetween, toCoordinate } from '../geometry.js';
 
 const ACCURATE_M = 30;
 const USABLE_M = 100;
@@ -23,8 +23,6 @@ export const isStopped = (fix) => fix.speedMps != null && fix.speedMps < MOVING_
 /** A receiver's heading means nothing at walking pace. */
 export const measuredHeadingOf = (fix) =>
   fix.speedMps >= MOVING_MPS ? (fix.headingDeg ?? null) : null;
-
-export const metresBetween = (from, to) => distanceM(toCoordinate(from), toCoordinate(to));
 
 export const secondsBetween = (from, to) => Math.max(0, to.ts - from.ts) / 1000;
 

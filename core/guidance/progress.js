@@ -1,6 +1,6 @@
 // What a fix does to a session: the rider is followed, found again, or seen to have left the line.
-import { projectOnEdge, toCoordinate } from '../geometry.js';
-import { errorOf, isAccurate, metresBetween } from './fixes.js';
+import { metresBetween, projectOnEdge, toCoordinate } from '../geometry.js';
+import { errorOf, isAccurate } from './fixes.js';
 import { creditLinks, creditPicks } from './picks.js';
 import { cuesFrom } from './prompts.js';
 import { FIXES_TO_REJOIN, sightingOf } from './rejoin.js';

@@ -1,7 +1,7 @@
 // Notices a rider who has left the stretch being followed, but is riding another part of the line.
-import { toCoordinate, turnDeg } from '../geometry.js';
+import { metresBetween, toCoordinate, turnDeg } from '../geometry.js';
 import { passesAnywhere } from './course.js';
-import { errorOf, metresBetween } from './fixes.js';
+import { errorOf } from './fixes.js';
 import { courseFits } from './picks.js';
 import { OFF_ROUTE_M } from './tracker.js';
 

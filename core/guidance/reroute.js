@@ -1,5 +1,5 @@
 // Asking for a new line through the roads that are left, and taking it.
-import { toCoordinate, toPoint } from '../geometry.js';
+import { pointOf, toPoint } from '../geometry.js';
 import { finishOf } from '../waypoints.js';
 import { createCourse } from './course.js';
 import { courseFits, entryShareOf, isOpen, placePicks, restOfRoad } from './picks.js';
@@ -8,8 +8,6 @@ import { locate, placeRider } from './progress.js';
 const REROUTE_GAP_MS = 10_000;
 /** Past this, a reply starts from somewhere that the rider has long left. */
 const GIVE_UP_MS = 30_000;
-
-const pointOf = (place) => toPoint(toCoordinate(place));
 
 export const needsNewLine = ({ offRoute, picks, track }) =>
   offRoute || !courseFits(picks, track.alongM);

@@ -1,14 +1,13 @@
 // Follows the rider along a course. The nearest point of the line is often the wrong one: the next
 // leg of a hairpin, or the way back down a dead end. So a few guesses are kept, each with the cost
 // of explaining the fixes so far (a Viterbi search), and only the line within reach is looked at.
-import { toCoordinate, turnDeg } from '../geometry.js';
+import { metresBetween, toCoordinate, turnDeg } from '../geometry.js';
 import { passesBetween } from './course.js';
 import {
   SPEED_MEMORY_S,
   TOP_SPEED_MPS,
   errorOf,
   measuredHeadingOf,
-  metresBetween,
   secondsBetween,
 } from './fixes.js';
 

@@ -6,9 +6,8 @@ import { launchChromium } from './chromium.js';
 
 export { skipWithoutChromium } from './chromium.js';
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 360, height: 640 };
-export const DESKTOP = { width: 1280, height: 800 };
 export const ANDORRA_LA_VELLA = { lat: 42.5063, lng: 1.5218 };
 
 const PATIENCE_MS = Number(process.env.TWISTY_TEST_PATIENCE_MS ?? 90_000);

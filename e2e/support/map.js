@@ -33,7 +33,7 @@ export async function shadesIn(app, layer) {
 }
 
 /** Where a coordinate is on the page. */
-export const onScreen = (app, coordinate) =>
+const onScreen = (app, coordinate) =>
   app.part('map').evaluate((element, lngLat) => {
     const { x, y } = element.map.project(lngLat);
     const { left, top } = element.getBoundingClientRect();

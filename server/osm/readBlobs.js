@@ -6,7 +6,7 @@ import { constants, inflate } from 'node:zlib';
 import { PbfReader } from 'pbf';
 
 /** The format's own limits, which bound the memory that any file can claim. */
-export const MAX_BLOB_HEADER_BYTES = 64 * 1024;
+const MAX_BLOB_HEADER_BYTES = 64 * 1024;
 export const MAX_BLOB_BYTES = 32 * 1024 * 1024;
 
 const BLOBS_INFLATING_AHEAD = 4;

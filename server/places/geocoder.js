@@ -1,6 +1,7 @@
+import { metresBetween } from '../../core/geometry.js';
 import { placeAtCoordinates } from './coordinates.js';
 import { describePlace, whereWords } from './describePlace.js';
-import { metresBetween, reachM } from './importance.js';
+import { reachM } from './importance.js';
 import { bestOf, HOUSE_IN_OTHER_TOWN, scoreMatch, scoreNearTown } from './rankPlaces.js';
 import { readingsOf } from './readings.js';
 import { areAmong, keyOf, prefixesOf } from './searchText.js';

@@ -1,4 +1,5 @@
-import { metresBetween, STREET_IMPORTANCE } from './importance.js';
+import { metresBetween } from '../../core/geometry.js';
+import { STREET_IMPORTANCE } from './importance.js';
 import { keyOf, numberKeyOf, wordsOf } from './searchText.js';
 
 /** About 200 m. */

@@ -1,11 +1,11 @@
 // A place's importance is the number of digits in its population, or what stands in for that.
 // It orders search results and decides which names a map shows.
-import { distanceM, toCoordinate } from '../../core/geometry.js';
+import { metresBetween } from '../../core/geometry.js';
 import { keyOf, wordsOf } from './searchText.js';
 
 export const PASS_IMPORTANCE = 2.7;
 export const STREET_IMPORTANCE = 1.5;
-export const SETTLEMENT_KINDS = ['city', 'town', 'village'];
+const SETTLEMENT_KINDS = ['city', 'town', 'village'];
 
 export const importanceOf = (population) => Math.min(7.5, Math.log10(Math.max(30, population)));
 
@@ -14,8 +14,6 @@ export const labelZoomOf = (importance) => Math.max(0, Math.round((7 - importanc
 
 /** About how far a settlement spreads from its centre. */
 export const reachM = ({ importance }) => 200 * 10 ** (importance / 3.5);
-
-export const metresBetween = (a, b) => distanceM(toCoordinate(a), toCoordinate(b));
 
 /** Whether a bundled city and an imported place are one settlement, perhaps in two languages. */
 export function isSameSettlement(city, place) {

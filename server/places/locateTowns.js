@@ -1,6 +1,6 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
-import { toCoordinate } from '../../core/geometry.js';
-import { isSameSettlement, metresBetween, reachM } from './importance.js';
+import { metresBetween, toCoordinate } from '../../core/geometry.js';
+import { isSameSettlement, reachM } from './importance.js';
 import { indexPoints } from './pointIndex.js';
 
 const MAX_TOWN_DISTANCE_M = 30_000;

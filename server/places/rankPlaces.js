@@ -1,5 +1,6 @@
 // Scores are in digits of population: a point is worth a town ten times the size.
-import { isSameSettlement, metresBetween } from './importance.js';
+import { metresBetween } from '../../core/geometry.js';
+import { isSameSettlement } from './importance.js';
 import { wordsOf } from './searchText.js';
 
 const POINTS = {

@@ -1,4 +1,4 @@
-import { toCoordinate } from '../../core/geometry.js';
+import { pointOf, toCoordinate } from '../../core/geometry.js';
 import { MAX_DISTANCE_TO_ROAD_M } from '../../core/limits.js';
 import { describeTour } from './describeTour.js';
 import { optimiseTour } from './optimise.js';
@@ -36,7 +36,7 @@ export async function buildRoute(engine, request, segments) {
   const [start, end] = [waypoints[0], waypoints.at(-1)];
   const snaps = [snapToRoad(engine, start)];
   const endsAtStart = start.lat === end.lat && start.lng === end.lng && start.heading === undefined;
-  snaps.push(endsAtStart ? snaps[0] : snapToRoad(engine, { lat: end.lat, lng: end.lng }));
+  snaps.push(endsAtStart ? snaps[0] : snapToRoad(engine, pointOf(end)));
   const [origin, finish] = await Promise.all(snaps);
   if (!origin) return offRoad('origin_off_road', 'start');
   if (!finish) return offRoad('destination_off_road', 'destination');

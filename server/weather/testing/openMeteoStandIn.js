@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 
 const HOUR_S = 3600;
 
-export const FAIR_WEATHER = {
+const FAIR_WEATHER = {
   temperature_2m: 18.4,
   precipitation_probability: 10,
   wind_speed_10m: 12.2,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { distanceM, toCoordinate } from '../../../../core/geometry.js';
+import { metresBetween } from '../../../../core/geometry.js';
 import { palette, radii, shadows, sizes, spacing } from '../../constants/theme';
 import { usePosition } from '../../context/PositionContext';
 import { isUnnamed } from '../../utils/places';
@@ -18,10 +18,7 @@ function End({ field, caption, place }) {
   const { position } = usePosition();
   // The stored label is the coordinates: "Current location" would mislead later, or a friend.
   const isHere =
-    place &&
-    position &&
-    isUnnamed(place) &&
-    distanceM(toCoordinate(place), toCoordinate(position)) < STILL_HERE_M;
+    place && position && isUnnamed(place) && metresBetween(place, position) < STILL_HERE_M;
   const name = isHere ? t('places.current') : (place?.label ?? t(`places.title.${field}`));
 
   return (

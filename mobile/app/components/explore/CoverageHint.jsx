@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { boundsOverlap, centreOf } from '../../../../core/bounds.js';
-import { distanceM, toCoordinate } from '../../../../core/geometry.js';
+import { metresBetween } from '../../../../core/geometry.js';
 import { palette, radii, shadows, spacing } from '../../constants/theme';
 import { useCoverage } from '../../context/CoverageContext';
 import { AppText } from '../AppText';
@@ -14,7 +14,7 @@ export function CoverageHint({ view, onGo }) {
   if (!regions || !view || regions.some(({ bbox }) => boundsOverlap(bbox, view.bounds)))
     return null;
 
-  const awayM = ({ bbox }) => distanceM(toCoordinate(centreOf(bbox)), toCoordinate(view.centre));
+  const awayM = ({ bbox }) => metresBetween(centreOf(bbox), view.centre);
   const [nearest] = [...regions].sort((first, second) => awayM(first) - awayM(second));
 
   return (
