@@ -85,12 +85,24 @@ describe('riding', { skip: skipWithoutChromium() || skipWithoutExtracts() }, () 
     assert.ok(Math.abs(log.distanceM - leftAtM) < 300);
   });
 
+  test('a chime that could not load raises no error', async (t) => {
+    const app = await openApp(t, { at: ANDORRA_LA_VELLA });
+    await app.page.route('**/*.wav', (request) => request.abort());
+    await app.page.reload();
+    const route = await planRoundTrip(app, 1);
+    await app.button('Start').click();
+    await rideAlong(app, decodeLine(route.polyline), { toM: 300 });
+    await endRide(app);
+    assert.deepEqual(app.faults, []);
+  });
+
   test('acceptance 11: offline, a saved route is guided by its stored maneuvers', async (t) => {
     const app = await openApp(t, { at: ANDORRA_LA_VELLA });
     const route = await planRoundTrip(app, 1);
     const line = decodeLine(route.polyline);
     await saveAs(app, 'Sunday');
     await app.page.reload({ waitUntil: 'networkidle' });
+    await app.tab('Routes').waitFor();
     await app.context.setOffline(true);
     await openSaved(app, 'Sunday');
     await app.button('Start').click();

@@ -35,7 +35,7 @@ export async function openProfile(browser, server, options = {}) {
 
   const faults = [];
   const allowed = [server.url, ...otherHosts].map((url) => new URL(url).origin);
-  page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+  page.on('pageerror', (error) => faults.push(error.stack || `${error.name}: ${error.message}`));
   context.on('request', (request) => {
     const { origin, protocol } = new URL(request.url());
     if (protocol !== 'data:' && !allowed.includes(origin)) faults.push(`Contacted ${origin}`);

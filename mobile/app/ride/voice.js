@@ -1,5 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 const SPEECH = {
   // The server's instructions are in English.
@@ -20,12 +21,15 @@ export function createVoice() {
     interruptionMode: 'mixWithOthers',
   }).catch(ignore);
   const chime = createAudioPlayer(require('../../assets/sounds/chime.wav'));
+  // On web, playing a sound that never loaded rejects where it cannot be caught. Android is not
+  // asked, since it reports a sound that has ended as not loaded.
+  const canChime = () => Platform.OS !== 'web' || chime.isLoaded;
 
   return {
     say(text) {
       chime
         .seekTo(0)
-        .then(() => chime.play())
+        .then(() => canChime() && chime.play())
         .catch(ignore);
       Speech.speak(text, SPEECH);
     },
