@@ -11,8 +11,8 @@ import { UserError } from '../errors.js';
 import { mergeExtracts } from '../osm/mergeExtracts.js';
 import { findPlaces } from '../places/findPlaces.js';
 import { savePlaces } from '../places/store.js';
-import { buildTiles } from '../routing/buildTiles.js';
-import { keepRideable } from '../routing/rideable.js';
+import { buildTiles } from '../routing/tiles/buildTiles.js';
+import { keepRideable } from '../routing/tiles/rideable.js';
 import { currentTileSet, saveRegions } from './regions.js';
 
 const HEAP_BYTES_PER_MAP_BYTE = 4;

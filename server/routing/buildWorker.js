@@ -1,7 +1,7 @@
 // A process that builds one route at a time, for the pool in router.js.
 import workerpool from 'workerpool';
-import { buildRoute } from './buildRoute.js';
-import { EngineUnavailable, openEngine } from './engine.js';
+import { buildRoute } from './planning/buildRoute.js';
+import { EngineUnavailable, openEngine } from './valhalla/engine.js';
 
 // Ctrl-C reaches the whole process group. The server ends this process once it has drained.
 process.on('SIGINT', () => {});

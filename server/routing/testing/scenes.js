@@ -5,9 +5,9 @@ import { lineLengthM, toPoint } from '../../../core/geometry.js';
 import { waypointsFor } from '../../../core/waypoints.js';
 import { tempFolder } from '../../testing/folders.js';
 import { madeUpMap } from '../../testing/madeUpMap.js';
-import { buildRoute } from '../buildRoute.js';
-import { buildTiles } from '../buildTiles.js';
-import { openEngine } from '../engine.js';
+import { buildRoute } from '../planning/buildRoute.js';
+import { buildTiles } from '../tiles/buildTiles.js';
+import { openEngine } from '../valhalla/engine.js';
 
 const world = madeUpMap();
 const segments = [];

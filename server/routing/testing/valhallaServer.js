@@ -3,7 +3,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { openEngine } from '../engine.js';
+import { openEngine } from '../valhalla/engine.js';
 
 const ACTIONS = {
   '/route': 'route',

@@ -1,5 +1,5 @@
 // Makes the steps of many legs read as one ride.
-import { toPoint } from '../../core/geometry.js';
+import { toPoint } from '../../../core/geometry.js';
 
 /** Valhalla's maneuver numbers, by the type that the app knows. */
 const NUMBERS = {

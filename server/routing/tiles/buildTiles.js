@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { mkdir, rm } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
-import { UserError } from '../errors.js';
-import { valhallaConfig } from './valhallaConfig.js';
-import { valhallaProgram } from './valhallaPackage.js';
+import { UserError } from '../../errors.js';
+import { valhallaConfig } from '../valhalla/valhallaConfig.js';
+import { valhallaProgram } from '../valhalla/valhallaPackage.js';
 
 /** Lines of the tile builder's log, and roughly how much of its work is done at each. */
 const MILESTONES = [

@@ -1,5 +1,5 @@
 // Checks that a leg rides a road: all of it, in order, and nothing else.
-import { coordinateAt, edgeAt, projectOnEdge } from '../../core/geometry.js';
+import { coordinateAt, edgeAt, projectOnEdge } from '../../../core/geometry.js';
 
 const MIN_COVERAGE = 0.98;
 const ON_ROAD_M = 8;

@@ -7,8 +7,8 @@ import {
   sliceLine,
   toCoordinate,
   turnDeg,
-} from '../../core/geometry.js';
-import { headingAt } from './leg.js';
+} from '../../../core/geometry.js';
+import { headingAt } from '../valhalla/leg.js';
 
 const SAME_PLACE_M = 2;
 /** A waypoint further off than this is an end of the segment as it was before the last import. */

@@ -1,7 +1,7 @@
-import { pointOf, toCoordinate } from '../../core/geometry.js';
-import { MAX_DISTANCE_TO_ROAD_M } from '../../core/limits.js';
+import { pointOf, toCoordinate } from '../../../core/geometry.js';
+import { MAX_DISTANCE_TO_ROAD_M } from '../../../core/limits.js';
 import { describeTour } from './describeTour.js';
-import { optimiseTour } from './optimise.js';
+import { optimiseTour } from './search/optimise.js';
 import { pickBetween } from './picks.js';
 import { rideRoad } from './rideRoad.js';
 import { snapToRoad } from './snapToRoad.js';

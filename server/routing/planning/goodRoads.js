@@ -1,6 +1,6 @@
 // Legs that keep off gravel and closed roads, and off the highways and tolls that the rider avoids.
-import { costingFor, costingsFor } from './costing.js';
-import { orNull, requestLeg } from './leg.js';
+import { costingFor, costingsFor } from '../valhalla/costing.js';
+import { orNull, requestLeg } from '../valhalla/leg.js';
 import { penaltyOn, sharedStretches, stretchesWhere, stretchLengthM } from './stretches.js';
 
 /** The detour that is worth taking to avoid one unwanted stretch. */

@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { UserError } from '../errors.js';
-import { assertSupportedPlatform } from '../platform.js';
+import { UserError } from '../../errors.js';
+import { assertSupportedPlatform } from '../../platform.js';
 
 const PACKAGE = '@valhallajs/valhallajs';
 const require = createRequire(import.meta.url);

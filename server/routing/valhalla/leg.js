@@ -1,7 +1,7 @@
 // A leg is one answer from the router: a line, the time that it takes and its steps.
-import { coordinateAt, distanceM, headingDeg, measureLine } from '../../core/geometry.js';
-import { bendDelayS } from '../../core/pace.js';
-import { decodeLine } from '../../core/polyline.js';
+import { coordinateAt, distanceM, headingDeg, measureLine } from '../../../core/geometry.js';
+import { bendDelayS } from '../../../core/pace.js';
+import { decodeLine } from '../../../core/polyline.js';
 import { EngineRefusal } from './engine.js';
 
 export const VALHALLA_PRECISION = 6;

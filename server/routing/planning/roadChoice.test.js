@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { toCoordinate } from '../../core/geometry.js';
-import { assertRides, gapM, lineOf } from './testing/checkRoute.js';
-import { assertNear, build, scene, streetsOf, turnAroundsOf } from './testing/scenes.js';
+import { toCoordinate } from '../../../core/geometry.js';
+import { assertRides, gapM, lineOf } from '../testing/checkRoute.js';
+import { assertNear, build, scene, streetsOf, turnAroundsOf } from '../testing/scenes.js';
 
 /** From the origin to a pick by `Short` (300 m, with some tags), or by `Long` if it has a length. */
 const fork = (shortTags, longM) =>

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { coordinateAt, sliceLine, toCoordinate, toPoint } from '../../core/geometry.js';
-import { assertRides, gapM, lineOf, shareRidden } from './testing/checkRoute.js';
+import { coordinateAt, sliceLine, toCoordinate, toPoint } from '../../../core/geometry.js';
+import { assertRides, gapM, lineOf, shareRidden } from '../testing/checkRoute.js';
 import {
   assertNear,
   attempt,
@@ -10,7 +10,7 @@ import {
   segmentOn,
   streetsOf,
   turnAroundsOf,
-} from './testing/scenes.js';
+} from '../testing/scenes.js';
 
 const passOverTunnel = scene((map) => {
   map.road(map.line([-2000, 0], [0, 0]), { name: 'West Road' });

@@ -3,11 +3,11 @@ import { execFileSync, spawn } from 'node:child_process';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { UserError } from '../errors.js';
-import { tempFolder } from '../testing/folders.js';
-import { madeUpMap } from '../testing/madeUpMap.js';
+import { UserError } from '../../errors.js';
+import { tempFolder } from '../../testing/folders.js';
+import { madeUpMap } from '../../testing/madeUpMap.js';
 import { buildTiles } from './buildTiles.js';
-import { eventually, listProcesses } from './testing/processes.js';
+import { eventually, listProcesses } from '../testing/processes.js';
 
 const refusedWith = (pattern) => (error) =>
   error instanceof UserError && pattern.test(error.message);

@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { coordinateAt, headingDeg, sliceLine, toPoint } from '../../core/geometry.js';
-import { assertRides, gapM, lineOf } from './testing/checkRoute.js';
-import { assertNear, build, scene, segmentOn, streetsOf, turnAroundsOf } from './testing/scenes.js';
+import { coordinateAt, headingDeg, sliceLine, toPoint } from '../../../core/geometry.js';
+import { assertRides, gapM, lineOf } from '../testing/checkRoute.js';
+import {
+  assertNear,
+  build,
+  scene,
+  segmentOn,
+  streetsOf,
+  turnAroundsOf,
+} from '../testing/scenes.js';
 
 const dual = scene((map) => {
   map.road(map.line([0, 0], [2000, 0]), { name: 'Eastbound', oneway: 'yes' });

@@ -1,8 +1,8 @@
 // Makes the router follow one road. Left to itself, it takes the tunnel under the pass.
-import { coordinateAt, measureLine } from '../../core/geometry.js';
-import { costingFor } from './costing.js';
+import { coordinateAt, measureLine } from '../../../core/geometry.js';
+import { costingFor } from '../valhalla/costing.js';
 import { checkCoverage } from './coverage.js';
-import { headingAt, pinAt, requestLeg } from './leg.js';
+import { headingAt, pinAt, requestLeg } from '../valhalla/leg.js';
 
 const PIN_SPACING_M = 1000;
 /** Enough to take a ring the right way round. */

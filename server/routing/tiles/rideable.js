@@ -1,9 +1,9 @@
 import { availableParallelism } from 'node:os';
 import pMap from 'p-map';
 import { findFoothold, findPockets } from './connection.js';
-import { openEngine } from './engine.js';
-import { isRing } from './picks.js';
-import { rideRoad } from './rideRoad.js';
+import { openEngine } from '../valhalla/engine.js';
+import { isRing } from '../planning/picks.js';
+import { rideRoad } from '../planning/rideRoad.js';
 
 const RIDING_SHARE = 0.8;
 

@@ -1,8 +1,8 @@
 // Where a start or a destination meets the road.
-import { measureLine, projectOnLine, toCoordinate, turnDeg } from '../../core/geometry.js';
-import { MAX_DISTANCE_TO_ROAD_M } from '../../core/limits.js';
-import { decodeLine } from '../../core/polyline.js';
-import { localHeading, VALHALLA_PRECISION } from './leg.js';
+import { measureLine, projectOnLine, toCoordinate, turnDeg } from '../../../core/geometry.js';
+import { MAX_DISTANCE_TO_ROAD_M } from '../../../core/limits.js';
+import { decodeLine } from '../../../core/polyline.js';
+import { localHeading, VALHALLA_PRECISION } from '../valhalla/leg.js';
 import { roadsNear } from './roadsNear.js';
 
 const SEARCH_RADIUS_M = 200;

@@ -1,7 +1,7 @@
 // The ways between picks. A link runs from one stop to the next: `{ coordinate, heading, ride }`,
 // where `ride` is the leg along the pick that ends or begins there.
-import { coordinateAt, turnDeg } from '../../core/geometry.js';
-import { endHeading, pinAt, reversesAt, startHeading } from './leg.js';
+import { coordinateAt, turnDeg } from '../../../core/geometry.js';
+import { endHeading, pinAt, reversesAt, startHeading } from '../valhalla/leg.js';
 import { penaltyOn, sharedStretches, stretchLengthM } from './stretches.js';
 
 /** How many times its riding time a road counts for, when it is ridden a second time. */

@@ -1,7 +1,7 @@
 // A stretch is a part of a leg, as the indexes [from, to] of its first and last coordinates.
-import { sliceLine } from '../../core/geometry.js';
-import { encodeLine } from '../../core/polyline.js';
-import { VALHALLA_PRECISION } from './leg.js';
+import { sliceLine } from '../../../core/geometry.js';
+import { encodeLine } from '../../../core/polyline.js';
+import { VALHALLA_PRECISION } from '../valhalla/leg.js';
 
 const SAME_LENGTH_M = 1;
 const CLEAR_OF_JUNCTION_M = 7;

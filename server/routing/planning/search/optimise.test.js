@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openEngine } from './engine.js';
+import { openEngine } from '../../valhalla/engine.js';
 import { allOrders } from './orders.js';
-import { pickBetween } from './picks.js';
-import { snapToRoad } from './snapToRoad.js';
-import { assertRides } from './testing/checkRoute.js';
-import { build, requestFor, scene, sceneTiles } from './testing/scenes.js';
-import { createTourPlanner } from './tour.js';
+import { pickBetween } from '../picks.js';
+import { snapToRoad } from '../snapToRoad.js';
+import { assertRides } from '../../testing/checkRoute.js';
+import { build, requestFor, scene, sceneTiles } from '../../testing/scenes.js';
+import { createTourPlanner } from '../tour.js';
 
 /** Two banks of a river with one far bridge, so that what looks near is far by road. */
 const banks = scene((map) => {

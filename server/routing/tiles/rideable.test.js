@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { toPoint } from '../../core/geometry.js';
+import { toPoint } from '../../../core/geometry.js';
 import { keepRideable } from './rideable.js';
-import { gapM, lineOf } from './testing/checkRoute.js';
-import { build, scene, sceneTiles, segmentOn } from './testing/scenes.js';
+import { gapM, lineOf } from '../testing/checkRoute.js';
+import { build, scene, sceneTiles, segmentOn } from '../testing/scenes.js';
 
 /** A main road with one side street, and a twisty road that `join` may connect to it. */
 const beyond = (join, tags) =>

@@ -1,8 +1,8 @@
 // Optimise order: estimates choose which orders to plan, and planned tours decide.
-import { coordinateAt, distanceM } from '../../core/geometry.js';
-import { ridesBackwards } from '../../core/waypoints.js';
+import { coordinateAt, distanceM } from '../../../../core/geometry.js';
+import { ridesBackwards } from '../../../../core/waypoints.js';
 import { allOrders, annealOrder, costOf } from './orders.js';
-import { INSET_M } from './rideRoad.js';
+import { INSET_M } from '../rideRoad.js';
 import { travelTimes } from './travelTimes.js';
 
 const MAX_EXACT_PICKS = 7;

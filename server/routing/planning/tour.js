@@ -1,7 +1,7 @@
 // Plans the legs for picks in a given order. What one order has worked out, the next reuses.
-import { distanceM } from '../../core/geometry.js';
+import { distanceM } from '../../../core/geometry.js';
 import { createLegFinder } from './goodRoads.js';
-import { endHeading, startHeading } from './leg.js';
+import { endHeading, startHeading } from '../valhalla/leg.js';
 import { comeHome, planLink } from './links.js';
 import { trimToEnds } from './picks.js';
 import { rideRoad } from './rideRoad.js';

@@ -1,7 +1,7 @@
 // Whether a road can be got to, and away from, on roads that a rider may use.
-import { orNull, pinAt } from './leg.js';
-import { roadsNear } from './roadsNear.js';
-import { MAX_REACH } from './valhallaConfig.js';
+import { orNull, pinAt } from '../valhalla/leg.js';
+import { roadsNear } from '../planning/roadsNear.js';
+import { MAX_REACH } from '../valhalla/valhallaConfig.js';
 
 /** A small network is an island, unless a larger one lies this close: then it is cut off. */
 const NEIGHBOURHOOD_M = 10_000;

@@ -1,6 +1,6 @@
-import { boundsOf, widthDeg } from '../../core/bounds.js';
-import { costingsFor } from './costing.js';
-import { orNull, pinAt } from './leg.js';
+import { boundsOf, widthDeg } from '../../../../core/bounds.js';
+import { costingsFor } from '../../valhalla/costing.js';
+import { orNull, pinAt } from '../../valhalla/leg.js';
 
 /** Seven picks and both ends of the trip. */
 const MAX_WHOLE_MATRIX = 16;

@@ -2,21 +2,21 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { before, describe, test } from 'node:test';
 import pMap from 'p-map';
-import { coordinateAt, headingDeg, toCoordinate, toPoint } from '../../core/geometry.js';
-import { MAX_DISTANCE_TO_ROAD_M } from '../../core/limits.js';
-import { findSegments } from '../catalogue/findSegments.js';
-import { mergeExtracts } from '../osm/mergeExtracts.js';
-import { writeSampleExtract } from '../sample/index.js';
-import { ANDORRA, HARRISBURG, LIECHTENSTEIN, skipWithoutExtracts } from '../testing/extracts.js';
-import { tempFolder } from '../testing/folders.js';
+import { coordinateAt, headingDeg, toCoordinate, toPoint } from '../../../core/geometry.js';
+import { MAX_DISTANCE_TO_ROAD_M } from '../../../core/limits.js';
+import { findSegments } from '../../catalogue/findSegments.js';
+import { mergeExtracts } from '../../osm/mergeExtracts.js';
+import { writeSampleExtract } from '../../sample/index.js';
+import { ANDORRA, HARRISBURG, LIECHTENSTEIN, skipWithoutExtracts } from '../../testing/extracts.js';
+import { tempFolder } from '../../testing/folders.js';
 import { buildRoute } from './buildRoute.js';
-import { buildTiles } from './buildTiles.js';
-import { openEngine } from './engine.js';
-import { allOrders } from './orders.js';
-import { keepRideable } from './rideable.js';
-import { assertRides, gapM, lineOf } from './testing/checkRoute.js';
-import { drawFrom } from './testing/drawFrom.js';
-import { requestFor } from './testing/scenes.js';
+import { buildTiles } from '../tiles/buildTiles.js';
+import { openEngine } from '../valhalla/engine.js';
+import { allOrders } from './search/orders.js';
+import { keepRideable } from '../tiles/rideable.js';
+import { assertRides, gapM, lineOf } from '../testing/checkRoute.js';
+import { drawFrom } from '../testing/drawFrom.js';
+import { requestFor } from '../testing/scenes.js';
 
 /** The catalogue and the router that an import would make from a map. */
 async function openRegion(writeMap, start) {

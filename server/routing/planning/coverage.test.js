@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { measureLine, moveBy, sliceLine } from '../../core/geometry.js';
-import { madeUpMap } from '../testing/madeUpMap.js';
+import { measureLine, moveBy, sliceLine } from '../../../core/geometry.js';
+import { madeUpMap } from '../../testing/madeUpMap.js';
 import { checkCoverage } from './coverage.js';
 
 function measured(line) {

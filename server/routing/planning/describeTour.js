@@ -1,8 +1,8 @@
 // Joins a tour's legs into the reply of POST /route.
-import { lineLengthM, measureLine } from '../../core/geometry.js';
-import { encodeLine } from '../../core/polyline.js';
-import { twistyShareOf } from '../../core/waypoints.js';
-import { reversesAt } from './leg.js';
+import { lineLengthM, measureLine } from '../../../core/geometry.js';
+import { encodeLine } from '../../../core/polyline.js';
+import { twistyShareOf } from '../../../core/waypoints.js';
+import { reversesAt } from '../valhalla/leg.js';
 import { toManeuvers } from './maneuvers.js';
 
 const MIN_LEG_M = 1;

@@ -1,5 +1,5 @@
-import { costingFor } from './costing.js';
-import { orNull } from './leg.js';
+import { costingFor } from '../valhalla/costing.js';
+import { orNull } from '../valhalla/leg.js';
 
 /**
  * Valhalla's record of each road near a location, one per direction. Each gains `reach`: how many
