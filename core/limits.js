@@ -5,8 +5,11 @@ export const MAX_EXACT_TOTAL = 1000;
 export const MAX_IDS_PER_LOOKUP = 100;
 
 export const MAX_PICKS = 25;
-/** The origin, an entry and an exit per pick, and the destination. */
-export const MAX_WAYPOINTS = 2 * MAX_PICKS + 2;
+export const MAX_STOPS = 10;
+/** The origin, an entry and an exit per pick, the stops, and the destination. */
+export const MAX_WAYPOINTS = 2 * MAX_PICKS + MAX_STOPS + 2;
+export const MIN_RIDE_HOURS = 1;
+export const MAX_RIDE_HOURS = 8;
 export const MIN_ONE_WAY_GAP_M = 200;
 export const MAX_DISTANCE_TO_ROAD_M = 2000;
 export const MAX_WAITING_BUILDS = 100;
