@@ -4,6 +4,7 @@ import { createFeedbackInbox } from './feedback/inbox.js';
 import { importPaths } from './import/dataFolder.js';
 import { currentTileSet, listRegions } from './import/regions.js';
 import { createForecaster } from './weather/forecaster.js';
+import { createBuilders } from './routing/builders.js';
 import { createRouter } from './routing/router.js';
 import { createPlaces } from './places/geocoder.js';
 
@@ -21,11 +22,11 @@ export async function createServices(settings) {
       return name && importPaths(settings.dataFolder).tileSet(name);
     },
   };
-  services.router = createRouter({
-    catalogue: services.catalogue,
+  services.builders = createBuilders({
     tileFolder: services.regions.tileFolder,
     valhallaUrl: settings.valhallaUrl,
   });
+  services.router = createRouter(services);
   services.weather = createForecaster(services);
   services.feedback = createFeedbackInbox(db);
 

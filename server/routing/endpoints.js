@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_PICKS, MAX_WAYPOINTS } from '../../core/limits.js';
 import { MANEUVER_TYPES } from '../../core/maneuvers.js';
 import { pointSchema, segmentIdSchema } from '../../core/schemas.js';
+import { callerOf } from '../http/caller.js';
 
 const waypointSchema = pointSchema.extend({
   segmentId: segmentIdSchema.optional().describe('On each entry and exit.'),
@@ -92,6 +93,6 @@ export function routingEndpoints(app, services) {
         response: { 200: routeSchema },
       },
     },
-    ({ body }) => services.router.route(body),
+    (request, reply) => services.router.route(request.body, callerOf(request, reply)),
   );
 }
