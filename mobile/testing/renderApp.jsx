@@ -1,9 +1,14 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Providers } from '../app/context/Providers';
 import '../app/locales/i18n';
 import { RootNavigator } from '../app/navigation/RootNavigator';
 import { localServices } from './localServices';
+
+// Replies reach the screen within `settle`, and no timer to forget them outlives a test.
+notifyManager.setScheduler((notify) => Promise.resolve().then(notify));
+const QUERY_OPTIONS = { gcTime: Infinity };
 
 /** Lets pending promises and the renders that they cause finish. */
 export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)));
@@ -12,7 +17,9 @@ export const settle = () => act(() => new Promise((resolve) => setTimeout(resolv
 export async function renderApp({ services, children = <RootNavigator /> } = {}) {
   const view = render(
     <GestureHandlerRootView>
-      <Providers services={{ ...localServices(), ...services }}>{children}</Providers>
+      <Providers services={{ ...localServices(), ...services }} queryOptions={QUERY_OPTIONS}>
+        {children}
+      </Providers>
     </GestureHandlerRootView>,
   );
   await settle();

@@ -19,7 +19,7 @@ import { createVoice } from '../ride/voice';
 import { speechFor } from '../ride/wording';
 import { closeRide, keepRide } from '../storage/rides';
 import { newId } from '../utils/newId';
-import { useConnection } from './ConnectionContext';
+import { useConnection } from '../hooks/useConnection';
 import { useMessages } from './MessagesContext';
 import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';

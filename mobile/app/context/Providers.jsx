@@ -1,5 +1,3 @@
-import { ConnectionProvider } from './ConnectionContext';
-import { CoverageProvider } from './CoverageContext';
 import { DraftProvider } from './DraftContext';
 import { FeedbackProvider } from './FeedbackContext';
 import { ImportsProvider } from './ImportsContext';
@@ -7,14 +5,12 @@ import { MessagesProvider } from './MessagesContext';
 import { PositionProvider } from './PositionContext';
 import { GuidanceProvider } from './GuidanceContext';
 import { RoutesProvider } from './RoutesContext';
-import { ServicesContext } from './ServicesContext';
+import { ServicesProvider } from './ServicesContext';
 import { SettingsProvider } from './SettingsContext';
 
 // Outermost first: each may use those above it.
 const PROVIDERS = [
   MessagesProvider,
-  ConnectionProvider,
-  CoverageProvider,
   PositionProvider,
   SettingsProvider,
   DraftProvider,
@@ -24,9 +20,7 @@ const PROVIDERS = [
   GuidanceProvider,
 ];
 
-export function Providers({ services, children }) {
+export function Providers({ children, ...backend }) {
   const wrap = (inner, Provider) => <Provider>{inner}</Provider>;
-  return (
-    <ServicesContext value={services}>{PROVIDERS.reduceRight(wrap, children)}</ServicesContext>
-  );
+  return <ServicesProvider {...backend}>{PROVIDERS.reduceRight(wrap, children)}</ServicesProvider>;
 }

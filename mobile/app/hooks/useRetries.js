@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useConnection } from '../context/ConnectionContext';
+import { useConnection } from './useConnection';
 
 const RETRY_MS = 30_000;
 

@@ -13,7 +13,7 @@ import { MapScreen } from '../components/MapScreen';
 import { SHEET } from '../components/MapSheet';
 import { SEARCH_BAR_HEIGHT } from '../components/places/PlaceSearch';
 import { spacing } from '../constants/theme';
-import { useCoverage } from '../context/CoverageContext';
+import { useCoverage } from '../hooks/useCoverage';
 import { useDraft } from '../context/DraftContext';
 import { usePosition } from '../context/PositionContext';
 import { useIsWide } from '../hooks/useIsWide';

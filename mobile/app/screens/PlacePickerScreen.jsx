@@ -11,7 +11,7 @@ import { RoadMap } from '../components/map/RoadMap';
 import { Page } from '../components/Page';
 import { PlaceSearch } from '../components/places/PlaceSearch';
 import { palette, shadows, spacing } from '../constants/theme';
-import { useCoverage } from '../context/CoverageContext';
+import { useCoverage } from '../hooks/useCoverage';
 import { useDraft } from '../context/DraftContext';
 import { useLocateOrExplain } from '../hooks/useLocateOrExplain';
 import { placeAt, startOfFirstRoad } from '../utils/places';

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createDraft } from '../../../core/draft.js';
 import { importSharedRoute } from '../../../core/share.js';
-import { useConnection } from '../context/ConnectionContext';
+import { useConnection } from '../hooks/useConnection';
 import { useImports } from '../context/ImportsContext';
 import { useMessages } from '../context/MessagesContext';
 import { useServices } from '../context/ServicesContext';

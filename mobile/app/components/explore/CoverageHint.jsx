@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { boundsOverlap, centreOf } from '../../../../core/bounds.js';
 import { metresBetween } from '../../../../core/geometry.js';
 import { palette, radii, shadows, spacing } from '../../constants/theme';
-import { useCoverage } from '../../context/CoverageContext';
+import { useCoverage } from '../../hooks/useCoverage';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 

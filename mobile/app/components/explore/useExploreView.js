@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { z } from 'zod';
-import { useCoverage } from '../../context/CoverageContext';
+import { useCoverage } from '../../hooks/useCoverage';
 import { usePosition } from '../../context/PositionContext';
 import { defineRecord } from '../../storage/record';
 import { useStoredState } from '../../storage/useStoredState';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { palette } from '../../constants/theme';
-import { useCoverage } from '../../context/CoverageContext';
+import { useCoverage } from '../../hooks/useCoverage';
 import { useMessages } from '../../context/MessagesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { RoundButton } from '../RoundButton';

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { centreOf } from '../../../../core/bounds.js';
 import { distanceM } from '../../../../core/geometry.js';
-import { useCoverage } from '../../context/CoverageContext';
+import { useCoverage } from '../../hooks/useCoverage';
 import { Notice } from '../Notice';
 import { MOVE_MS } from './framing';
 import { createMap, goTo, viewOf } from './libreMap';

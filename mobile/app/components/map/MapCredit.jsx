@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { palette, spacing } from '../../constants/theme';
-import { useCoverage } from '../../context/CoverageContext';
+import { useCoverage } from '../../hooks/useCoverage';
 import { AppText } from '../AppText';
 
 /** Says whose roads these are, just above whatever covers the map. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { useConnection } from '../../context/ConnectionContext';
+import { useConnection } from '../../hooks/useConnection';
 import { useImports } from '../../context/ImportsContext';
 import { describeFailure } from '../../utils/format';
 import { Chip } from '../Chip';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useConnection } from '../../context/ConnectionContext';
+import { useConnection } from '../../hooks/useConnection';
 import { useServices } from '../../context/ServicesContext';
 
 /** The `reply` to a request, or its `error`; neither while it is on its way. A null request waits. */
