@@ -47,6 +47,12 @@ export function moveBy([lng, lat], heading, metres) {
   ];
 }
 
+/** A coordinate as metres east and north of another, on a plane that suits a region. */
+export const toPlane = ([lng, lat], origin) => ({
+  x: wrapDegrees(lng - origin[0]) * Math.cos(lat * RADIANS) * METRES_PER_DEGREE,
+  y: (lat - origin[1]) * METRES_PER_DEGREE,
+});
+
 export const interpolate = (from, to, share) => [
   wrapDegrees(from[0] + wrapDegrees(to[0] - from[0]) * share),
   from[1] + (to[1] - from[1]) * share,
