@@ -1,92 +1,109 @@
 // Makes the steps of many legs read as one ride.
-import { toPoint } from '../../../core/geometry.js';
+import { measureLine, toPoint, turnDeg } from '../../../core/geometry.js';
+import { reversesAt, startHeading } from '../valhalla/leg.js';
+import { roadsAlong } from '../valhalla/roadsAlong.js';
+import { describe, namesOf, turnAround, typeOf } from './instructions.js';
 
-/** Valhalla's maneuver numbers, by the type that the app knows. */
-const NUMBERS = {
-  depart: [1, 2, 3],
-  arrive: [4, 5, 6],
-  'slight-right': [9],
-  right: [10],
-  'sharp-right': [11],
-  'turn-around': [12, 13],
-  'sharp-left': [14],
-  left: [15],
-  'slight-left': [16],
-  'keep-right': [18, 20, 23],
-  'keep-left': [19, 21, 24],
-  merge: [25, 37, 38],
-  roundabout: [26],
-  'exit-roundabout': [27],
-  ferry: [28],
-};
-const TYPES = new Map(
-  Object.entries(NUMBERS).flatMap(([type, numbers]) => numbers.map((number) => [number, type])),
-);
+/** Valhalla makes one step of a turn that crosses several junctions within this distance. */
+const JUNCTION_M = 30;
+/** A bridge or a square with a name of its own would only flicker on the screen. */
+const MIN_NAME_M = 100;
+const OPPOSITE_DEG = 120;
 
-/** A shorter street is not announced between a leg's start and its first turn. */
-const MIN_STREET_KM = 0.1;
-
-const typeOf = (step) => TYPES.get(step.type) ?? 'continue';
-const streetOf = (step) => (step.begin_street_names ?? step.street_names)?.[0] ?? '';
-
-/** Valhalla's sentence, with "Main Street/A1" as "Main Street (A1)", which a voice can say. */
-function instructionOf(step, onto) {
-  let text = step.instruction.replace(/(\. Continue on .*)?\.$/, '');
-  for (const names of [onto.begin_street_names, onto.street_names]) {
-    if (!(names?.length > 1)) continue;
-    const other = names.find((name) => name.toLowerCase() !== names[0].toLowerCase());
-    text = text.replace(names.join('/'), () => (other ? `${names[0]} (${other})` : names[0]));
-  }
-  return text;
+function junctionAt(step, roads, marks) {
+  const index = roads.findLastIndex(({ at }) => at <= step.begin_shape_index);
+  if (index < 1) return null;
+  const endM = Math.min(marks[step.end_shape_index], marks[step.begin_shape_index] + JUNCTION_M);
+  const crossed = roads.slice(index).filter(({ at }, i) => i === 0 || marks[at] < endM);
+  return {
+    before: roads[index - 1],
+    after: crossed.at(-1),
+    sideRanks: crossed.flatMap(({ sideRanks }) => sideRanks),
+  };
 }
 
-/** What to tell the rider at a step, or null where the ride simply goes on. */
-function describe(step, previous, next) {
-  const type = typeOf(step);
-  // "Take the 2nd exit onto X" says it all, so a roundabout is one maneuver, named for its exit.
-  if (type === 'exit-roundabout' && previous?.type === 'roundabout') return null;
-  const onto = type === 'roundabout' && typeOf(next) === 'exit-roundabout' ? next : step;
-  const street = streetOf(onto);
-  if (previous && step.reverses) {
-    const instruction = street ? `Turn around and go back along ${street}` : 'Turn around';
-    return { type: 'turn-around', instruction, street };
+/** The legs' steps and roads, each with `at`, its index in the whole line. */
+async function joinLegs(engine, legs) {
+  const traces = await Promise.all(legs.map((leg) => roadsAlong(engine, leg)));
+  const exact = { line: legs.flatMap((leg) => leg.line) };
+  exact.marks = measureLine(exact.line);
+  const joined = { steps: [], roads: [] };
+  let start = 0;
+  for (const [i, leg] of legs.entries()) {
+    const steps = leg.steps.map((step) => ({
+      ...step,
+      at: start + step.begin_shape_index,
+      reverses: reversesAt(exact, exact.marks[start + step.begin_shape_index]),
+      junction: traces[i] && junctionAt(step, traces[i], leg.marks),
+    }));
+    const roads =
+      traces[i]?.map(({ at, names }) => ({ at: start + at, names })) ??
+      steps.slice(0, -1).map((step) => ({ at: step.at, names: namesOf(step) }));
+    joined.steps.push(...steps);
+    joined.roads.push(...roads);
+    start += leg.line.length;
   }
-  if (previous && type === 'depart') {
-    const isNewStreet = street && !previous.names.includes(street) && step.length > MIN_STREET_KM;
-    return isNewStreet ? { type: 'continue', instruction: `Continue on ${street}`, street } : null;
+  return joined;
+}
+
+function saidAlong(steps, stopsAt, facesAway) {
+  const said = [];
+  const stops = [...stopsAt];
+  const add = (words, at) => words && said.push({ ...words, at, durationS: 0 });
+  function addStopsUpTo(at, street) {
+    while (stops[0] <= at) add({ type: 'stop', instruction: 'Stop here', street }, stops.shift());
   }
-  return { type, instruction: instructionOf(step, onto), street };
+  for (const [i, step] of steps.entries()) {
+    const street = namesOf(step)[0] ?? '';
+    if (typeOf(step) === 'arrive') continue;
+    if (i > 0) addStopsUpTo(step.at, street);
+    add(describe(steps, i, said.at(-1)), step.at);
+    if (i === 0) addStopsUpTo(0, street);
+    if (i === 0 && facesAway) add(turnAround(step), 0);
+    said.at(-1).durationS += step.time;
+  }
+  const { street } = said.at(-1);
+  addStopsUpTo(Infinity, street);
+  add({ type: 'arrive', instruction: 'Arrive at your destination', street }, steps.at(-1).at);
+  return said;
+}
+
+/** The changes of name between two indexes of the line, after a street. */
+function streetsBetween(roads, marks, from, to, street) {
+  const changes = [];
+  for (const { at, names } of roads.filter(({ at }) => at >= from && at < to)) {
+    const name = names[0] ?? '';
+    if (name !== changes.at(-1)?.name) changes.push({ atM: marks[at], name });
+  }
+  const lasting = changes.filter(
+    ({ atM }, i) => (changes[i + 1]?.atM ?? marks[to]) - atM >= MIN_NAME_M,
+  );
+  return lasting.filter(({ name }, i) => name !== (lasting[i - 1]?.name ?? street));
+}
+
+export function toManeuvers(steps, { line, marks, roads = [], stopsAt = [], facesAway }) {
+  const said = saidAlong(steps, stopsAt, facesAway);
+  return said.map(({ at, exitAt, ...words }, index) => {
+    const nextAt = said[index + 1]?.at ?? at;
+    return {
+      index,
+      ...words,
+      location: toPoint(line[at]),
+      distanceM: marks[nextAt] - marks[at],
+      atM: marks[at],
+      streets: streetsBetween(roads, marks, exitAt ?? at, nextAt, words.street),
+      ...(exitAt !== undefined && { exitAtM: marks[exitAt] }),
+    };
+  });
 }
 
 /**
- * `steps` are Valhalla's, each with `at`, its index in the whole measured line, and `reverses`.
- * Each leg arrives and departs; only the first departure and the last arrival are kept.
+ * Each leg arrives and departs; only the first departure and the last arrival are kept. `line` is
+ * all the legs' coordinates, `stopsAt` are indexes in it, and `heading` is a moving rider's.
  */
-export function toManeuvers(steps, { line, marks }) {
-  const kept = [];
-  for (const [i, step] of steps.entries()) {
-    if (typeOf(step) === 'arrive') continue;
-    const said = describe(step, kept.at(-1), steps[i + 1]);
-    if (said) kept.push({ ...said, at: step.at, durationS: 0, names: [] });
-    kept.at(-1).durationS += step.time;
-    kept.at(-1).names = [...(step.begin_street_names ?? []), ...(step.street_names ?? [])];
-  }
-  kept.push({
-    type: 'arrive',
-    instruction: 'Arrive at your destination',
-    street: kept.at(-1).street,
-    at: line.length - 1,
-    durationS: 0,
-  });
-
-  return kept.map(({ at, type, instruction, street, durationS }, index) => ({
-    index,
-    instruction,
-    type,
-    location: toPoint(line[at]),
-    distanceM: marks[kept[index + 1]?.at ?? at] - marks[at],
-    durationS,
-    atM: marks[at],
-    street,
-  }));
+export async function maneuversFor(engine, legs, { line, marks, heading, stopsAt }) {
+  const { steps, roads } = await joinLegs(engine, legs);
+  const facesAway =
+    heading !== undefined && Math.abs(turnDeg(heading, startHeading(legs[0]))) > OPPOSITE_DEG;
+  return toManeuvers(steps, { line, marks, roads, stopsAt, facesAway });
 }
