@@ -6,7 +6,7 @@ import { SAMPLE_BOUNDS } from '../sample/site.js';
 import { testApp } from '../testing/app.js';
 import { weatherEndpoints } from './endpoints.js';
 import { createForecaster } from './forecaster.js';
-import { FAULTS, startOpenMeteoStandIn } from './testing/openMeteoStandIn.js';
+import { FAULTS, NO_VALUES, startOpenMeteoStandIn } from './testing/openMeteoStandIn.js';
 
 const ANDORRA = { lat: 42.5063, lng: 1.5218 };
 const SAMPLE_TOWN = centreOf(SAMPLE_BOUNDS);
@@ -54,6 +54,15 @@ test('a failing source is unavailable, is logged without positions, and recovers
   );
   standIn.fault = null;
   assert.equal((await forecast([SAMPLE_TOWN])).status, 200);
+});
+
+test('a forecast with no values at all is unavailable', async (t) => {
+  const standIn = await startOpenMeteoStandIn();
+  t.after(standIn.close);
+  standIn.weatherAt = ({ index }) => (index === 0 ? NO_VALUES : {});
+  const forecast = await forecastWith({ weatherUrl: standIn.url });
+  assert.equal((await forecast([ANDORRA])).error.code, 'weather_unavailable');
+  assert.equal((await forecast([ANDORRA, ANDORRA])).status, 200);
 });
 
 test('made-up weather is labelled, and given only inside the loaded sample region', async () => {

@@ -18,6 +18,9 @@ export function createForecaster({ settings, regions }) {
         logFault(error);
         throw unavailable('The weather source gave no forecast for these places and times.');
       });
+      if (readings.flatMap(Object.values).every((value) => value === null)) {
+        throw unavailable('The weather source has no values for these places and times.');
+      }
       return { readings, sample: false };
     }
     if (points.every(inSample) && (await regions.list()).some(({ sample }) => sample)) {

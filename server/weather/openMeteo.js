@@ -40,6 +40,8 @@ function forecastUrl(baseUrl, points) {
     latitude: points.map(({ lat }) => lat.toFixed(4)),
     longitude: points.map(({ lng }) => lng.toFixed(4)),
     hourly: VARIABLES,
+    // Left to choose, Open-Meteo takes a region's own models, whether or not they are synced.
+    models: 'gfs_seamless',
     timeformat: 'unixtime',
     wind_speed_unit: 'kmh',
     start_hour: isoHour(hourBefore(Math.min(...times))),

@@ -26,6 +26,7 @@ test('all points go in one request, under the base path, for the hours that they
     latitude: '42.5000,0.0000',
     longitude: '1.5000,1.5000',
     hourly: 'temperature_2m,precipitation_probability,wind_speed_10m,weather_code',
+    models: 'gfs_seamless',
     timeformat: 'unixtime',
     wind_speed_unit: 'kmh',
     start_hour: '2027-06-05T09:00',
@@ -38,6 +39,20 @@ test('a single point is read too', async (t) => {
   assert.deepEqual(await askOpenMeteo(url, [at('09:00')]), [
     { tempC: 18.4, precipPct: 10, windKph: 12.2, condition: 'clear' },
   ]);
+});
+
+test('the Alps, Britain and Norway have a chance of rain', async (t) => {
+  const { url } = await standInFor(t, { weatherAt: () => ({ precipitation_probability: 80 }) });
+  const passes = [
+    [46.53, 10.45],
+    [54.4, -3.2],
+    [62.45, 7.67],
+  ].map(([lat, lng]) => ({ ...at('09:00'), lat, lng }));
+  const readings = await askOpenMeteo(url, passes);
+  assert.deepEqual(
+    readings.map(({ precipPct }) => precipPct),
+    [80, 80, 80],
+  );
 });
 
 test('temperature is of the nearest hour, and rain of the hour being ridden', async (t) => {

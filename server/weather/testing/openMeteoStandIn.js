@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { boundsOverlap } from '../../../core/bounds.js';
 
 const HOUR_S = 3600;
 
@@ -23,6 +24,28 @@ export const FAULTS = {
   stalledBody: (response) => response.write('['),
 };
 
+export const NO_VALUES = Object.fromEntries(Object.keys(FAIR_WEATHER).map((name) => [name, null]));
+
+/**
+ * With no `models`, Open-Meteo picks them by region, and one that is not synced gives nulls. These
+ * are roughly the gaps that docs/weather.md's sync list leaves (ForecastapiController.swift).
+ */
+const GAPS = [
+  { name: 'the British Isles', bounds: [-11, 50, 2, 61], values: NO_VALUES },
+  { name: 'the Nordic countries', bounds: [4, 54.9, 32, 72], values: NO_VALUES },
+  {
+    name: 'Benelux to the Alps',
+    bounds: [2, 43, 20, 54.9],
+    values: { precipitation_probability: null },
+  },
+];
+
+function gapAt(models, lat, lng) {
+  if (models === 'gfs_seamless') return {};
+  if (models) return NO_VALUES;
+  return GAPS.find(({ bounds }) => boundsOverlap(bounds, [lng, lat, lng, lat]))?.values;
+}
+
 function forecastFor(query, weatherAt) {
   const [first, last] = ['start_hour', 'end_hour'].map(
     (name) => Date.parse(`${query.get(name)}Z`) / 1000,
@@ -32,7 +55,13 @@ function forecastFor(query, weatherAt) {
     .get('latitude')
     .split(',')
     .map((latitude, index) => {
-      const hours = time.map((timeS) => ({ ...FAIR_WEATHER, ...weatherAt({ index, timeS }) }));
+      const longitude = query.get('longitude').split(',')[index];
+      const gap = gapAt(query.get('models'), Number(latitude), Number(longitude));
+      const hours = time.map((timeS) => ({
+        ...FAIR_WEATHER,
+        ...weatherAt({ index, timeS }),
+        ...gap,
+      }));
       const variables = query.get('hourly').split(',');
       const columns = variables.map((name) => [name, hours.map((hour) => hour[name])]);
       return { latitude: Number(latitude), hourly: { time, ...Object.fromEntries(columns) } };
