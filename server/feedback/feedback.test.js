@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import fc from 'fast-check';
+import { ApiError } from '../errors.js';
+import { addEndpoints } from '../http/app.js';
 import { testApp } from '../testing/app.js';
 import { describeOnBothDatabases, emptyDataFolder } from '../testing/databases.js';
 import { runTwisty, startServer } from '../testing/twisty.js';
@@ -14,8 +16,7 @@ const NOTE = { message: 'More hairpins, please.', appVersion: '0.1.0' };
 describeOnBothDatabases('the feedback inbox', (db) => {
   const feedback = createFeedbackInbox(db);
   const app = testApp(feedbackEndpoints, { feedback });
-  const send = async (body, method = 'POST') =>
-    (await app).inject({ method, url: '/feedback', body });
+  const send = async (body) => (await app).inject({ method: 'POST', url: '/feedback', body });
   async function stored() {
     const entries = [];
     for await (const entry of feedback.read()) entries.push(entry);
@@ -74,10 +75,45 @@ describeOnBothDatabases('the feedback inbox', (db) => {
       [...Array(450).keys()],
     );
   });
+});
 
-  test('no endpoint reads it', async () => {
-    assert.equal((await send(undefined, 'GET')).statusCode, 404);
+test('no endpoint reads it', async () => {
+  // Every endpoint is mounted, on services that note being used and then fail.
+  const used = new Set();
+  const failing = (name) =>
+    new Proxy(
+      {},
+      {
+        get: (_, method) => () =>
+          used.add(`${name}.${method}`) && Promise.reject(new ApiError(503, 'unavailable', name)),
+      },
+    );
+  const routes = [];
+  const app = await testApp(async (shell, { settings }) => {
+    shell.addHook('onRoute', (route) => routes.push(route));
+    // With no check of the request, each handler runs.
+    shell.setValidatorCompiler(() => () => true);
+    addEndpoints(
+      shell,
+      new Proxy({ settings }, { get: (own, name) => own[name] ?? failing(name) }),
+    );
   });
+  const reaching = [];
+  for (const { method, url } of routes) {
+    used.clear();
+    await app.inject({
+      method,
+      url: url.replace(/:\w+/g, '0'),
+      body: method === 'POST' ? {} : undefined,
+    });
+    reaching.push(
+      ...[...used]
+        .filter((call) => call.startsWith('feedback.'))
+        .map((call) => `${method} ${url} ${call}`),
+    );
+  }
+  assert.ok(routes.some(({ url }) => url === '/segments'));
+  assert.deepEqual(reaching, ['POST /feedback feedback.add']);
 });
 
 test('control characters reach the terminal as text', () => {
