@@ -1,5 +1,7 @@
+import pTimeout from 'p-timeout';
 import { createCatalogue } from './catalogue/catalogue.js';
 import { openDatabase } from './db/index.js';
+import { DatabaseUnavailableError } from './db/postgres.js';
 import { createFeedbackInbox } from './feedback/inbox.js';
 import { importPaths } from './import/dataFolder.js';
 import { currentTileSet, listRegions } from './import/regions.js';
@@ -8,10 +10,22 @@ import { createBuilders } from './routing/builders.js';
 import { createRouter } from './routing/router.js';
 import { createPlaces } from './places/geocoder.js';
 
+const QUERY_DEADLINE_MS = 5000;
+
+/** A frozen database never answers, and breaks no connection either. */
+const withDeadline = ({ query }) => ({
+  query: (sql, params) =>
+    pTimeout(query(sql, params), {
+      milliseconds: QUERY_DEADLINE_MS,
+      fallback: () => Promise.reject(new DatabaseUnavailableError({ code: 'ETIMEDOUT' })),
+    }),
+});
+
 /** Everything that the endpoints call. `close()` closes each service that has a `close`. */
 export async function createServices(settings) {
-  const db = await openDatabase(settings);
-  const services = { settings, db };
+  const database = await openDatabase(settings);
+  const db = withDeadline(database);
+  const services = { settings, database, db };
   services.catalogue = createCatalogue(db);
   services.places = createPlaces(db);
   services.regions = {

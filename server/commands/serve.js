@@ -41,7 +41,13 @@ async function drain(app) {
 export async function serve(settings, prepare) {
   const services = await createServices(settings);
   try {
-    await prepare(services.db);
+    await prepare(services.database);
+    const missingTiles = await services.builders.missingTiles();
+    if (missingTiles) {
+      console.error(
+        `twisty: The routing tiles are missing from ${missingTiles}, so no route can be built. Set TWISTY_DATA to the import's data folder, or run \`twisty import --replace EXTRACT\`.`,
+      );
+    }
     const app = await buildApp(services);
     const address = await listen(app, settings);
     const stopped = stopSignal();

@@ -1,3 +1,4 @@
+import { maxHeaderSize, STATUS_CODES } from 'node:http';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { DatabaseUnavailableError } from '../db/postgres.js';
@@ -9,6 +10,8 @@ export const errorReplySchema = z.object({
     message: z.string(),
     field: z.string().optional().describe('The request field at fault.'),
     segmentId: z.string().optional().describe('The segment that a route failed on.'),
+    stopIndex: z.int().optional().describe('The stop that a route failed on, counted from 0.'),
+    neededS: z.number().optional().describe('The riding time that the kept waypoints need.'),
   }),
 });
 
@@ -58,6 +61,33 @@ export const createErrorHandler = (onFailure) => (error, request, reply) => {
     .type('application/json')
     .send({ error: { code, message, ...details } });
 };
+
+const CLIENT_ERRORS = {
+  HPE_HEADER_OVERFLOW: [
+    431,
+    'too_large',
+    `The address and headers are over ${maxHeaderSize} bytes.`,
+  ],
+  ERR_HTTP_REQUEST_TIMEOUT: [408, 'timeout', 'The request took too long to arrive.'],
+};
+
+/** Answers what Node's parser refuses, before there is a request to reply to. */
+export function replyToClientError(error, socket) {
+  const [status, code, message] = CLIENT_ERRORS[error.code] ?? [
+    400,
+    'invalid_request',
+    'This is not valid HTTP.',
+  ];
+  const body = JSON.stringify({ error: { code, message } });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Content-Type: application/json',
+    `Content-Length: ${body.length}`,
+    'Connection: close',
+  ];
+  if (socket.writable) socket.write([...head, '', body].join('\r\n'));
+  socket.destroy();
+}
 
 export function replyNotFound() {
   throw new ApiError(404, 'not_found', 'There is nothing at this address.');

@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import { ApiError } from '../errors.js';
+import { addressOf } from './caller.js';
 
 /** One pan of the map asks for a dozen tiles. */
 const TILES_PER_REQUEST = 10;
@@ -13,6 +14,7 @@ export async function addRateLimit(app, { requestsPerMinute }) {
   });
   await app.register(rateLimit, {
     max: requestsPerMinute,
+    keyGenerator: addressOf,
     timeWindow: '1 minute',
     errorResponseBuilder: (request, { after }) =>
       new ApiError(429, 'rate_limited', `Too many requests. Try again in ${after}.`),

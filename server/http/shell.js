@@ -3,7 +3,12 @@ import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { addBrowserPolicy } from './browserPolicy.js';
-import { createErrorHandler, logFailure, replyNotFound } from './errorReplies.js';
+import {
+  createErrorHandler,
+  logFailure,
+  replyNotFound,
+  replyToClientError,
+} from './errorReplies.js';
 import { addRateLimit } from './rateLimit.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -17,6 +22,7 @@ export async function createShell(settings, { onFailure = logFailure } = {}) {
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustedProxies ?? false,
     frameworkErrors: handleError,
+    clientErrorHandler: replyToClientError,
     // While draining, answer what still arrives on an open connection.
     return503OnClosing: false,
   });

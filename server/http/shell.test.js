@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import path from 'node:path';
+import { text } from 'node:stream/consumers';
 import { describe, test } from 'node:test';
 import { brotliDecompressSync, gunzipSync, gzipSync } from 'node:zlib';
 import { z } from 'zod';
@@ -49,6 +51,16 @@ describe('refusals', () => {
     assert.equal(reply.statusCode, 400);
     assert.equal(reply.json().error.field, 'points.1.lat');
     assert.match(reply.json().error.message, /^points\.1\.lat: .*90/);
+  });
+
+  test('what is not even a request gets the same shape', async (t) => {
+    const app = await appWith();
+    t.after(() => app.close());
+    const url = await app.listen({ host: '127.0.0.1', port: 0 });
+    const long = await fetch(`${url}/long?q=${'x'.repeat(20_000)}`);
+    assert.deepEqual([long.status, (await long.json()).error.code], [431, 'too_large']);
+    const socket = connect(new URL(url).port, '127.0.0.1').end('HELLO\r\n\r\n');
+    assert.match(await text(socket), /^HTTP\/1.1 400 .*{"error":{"code":"invalid_request"/s);
   });
 
   test('every other bad request gets the same shape', async () => {

@@ -14,12 +14,12 @@ export function statusEndpoints(app, services) {
     {
       config: { rateLimit: false },
       schema: {
-        summary: 'Whether the server and its database answer',
+        summary: 'Whether the database answers and the routing tiles are there',
         response: { 200: z.object({ status: z.literal('ok') }) },
       },
     },
     async () => {
-      await services.db.query('SELECT 1');
+      await Promise.all([services.db.query('SELECT 1'), services.builders.assertHealthy()]);
       return { status: 'ok' };
     },
   );

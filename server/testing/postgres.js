@@ -91,6 +91,7 @@ export async function startPostgres(config = {}) {
   let databaseCount = 0;
   return {
     url: urlOf('postgres'),
+    pid: () => server.pid,
     start,
     /** SIGINT ends every session at once; SIGQUIT is a crash, which the next start recovers from. */
     async stop(signal = 'SIGINT') {
