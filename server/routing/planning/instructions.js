@@ -22,7 +22,7 @@ const TYPES = new Map(
   Object.entries(NUMBERS).flatMap(([type, numbers]) => numbers.map((number) => [number, type])),
 );
 const U_TURN_RIGHT = 12;
-const TURNS = /^(slight-|sharp-)?(left|right)$|^turn-around$/;
+const TURNS = /^(slight-|sharp-|keep-)?(left|right)$|^turn-around$/;
 const SERVICE_RANK = 7;
 
 /** A shorter street is not announced between a leg's start and its first turn. */
@@ -58,8 +58,9 @@ const isSameRoad = ({ before, after }) =>
 function onlyBends(junction) {
   const { before, after, sideRanks } = junction;
   const rank = Math.max(before.rank, after.rank);
-  const rivalRank = isSameRoad(junction) ? rank : Math.max(rank, SERVICE_RANK - 1);
-  return sideRanks.every((sideRank) => sideRank > rivalRank);
+  const isLesser = (sideRank) =>
+    sideRank > rank && (isSameRoad(junction) || sideRank === SERVICE_RANK);
+  return sideRanks.every(isLesser);
 }
 
 /** Only the other carriageway of the same road is reached by a U-turn. */

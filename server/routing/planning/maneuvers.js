@@ -12,7 +12,9 @@ const OPPOSITE_DEG = 120;
 
 function junctionAt(step, roads, marks) {
   const index = roads.findLastIndex(({ at }) => at <= step.begin_shape_index);
-  if (index < 1) return null;
+  // Valhalla can report a fork at a location passed through, in the middle of a road.
+  const isMidway = index === 0 || marks[roads[index].at] < marks[step.begin_shape_index] - 1;
+  if (isMidway) return { before: roads[index], after: roads[index], sideRanks: [] };
   const endM = Math.min(marks[step.end_shape_index], marks[step.begin_shape_index] + JUNCTION_M);
   const crossed = roads.slice(index).filter(({ at }, i) => i === 0 || marks[at] < endM);
   return {

@@ -1,10 +1,14 @@
 // The roads under a leg. Its steps say too little: one step may pass through many streets, and
 // does not tell a junction from a bend with a driveway.
-import { encodeLine } from '../../../core/polyline.js';
+import { distanceM, projectOnEdge } from '../../../core/geometry.js';
+import { decodeLine, encodeLine } from '../../../core/polyline.js';
 import { costingFor } from './costing.js';
 import { orNull, reversesAt, VALHALLA_PRECISION } from './leg.js';
 
+const SAME_SPOT_M = 0.2;
+const VIA_M = 5;
 const ATTRIBUTES = [
+  'shape',
   ...['names', 'road_class', 'traversability', 'begin_shape_index'].map((name) => `edge.${name}`),
   ...['driveability', 'road_class', 'use'].map((name) => `node.intersecting_edge.${name}`),
 ];
@@ -25,30 +29,56 @@ const rankOf = (edge) => CLASSES.indexOf(edge.road_class);
 
 const sideRanksOf = (node) =>
   (node?.intersecting_edges ?? [])
-    .filter(({ driveability, use }) => /both|forward/.test(driveability) && MOTOR_USES.test(use))
+    .filter(({ driveability, use }) => /both|ward/.test(driveability) && MOTOR_USES.test(use))
     .map(rankOf);
 
-async function trace(engine, line, from, to) {
+/** Valhalla adds a coordinate at each location passed through, and then cannot walk its own line. */
+function withoutVias(line, vias = []) {
+  if (vias.length === 0) return line;
+  const inLine = line.filter(
+    (at, i) =>
+      line[i + 1] && i > 0 && projectOnEdge(at, line[i - 1], line[i + 1]).offM < SAME_SPOT_M,
+  );
+  const added = vias.map((via) =>
+    inLine
+      .filter((at) => distanceM(at, via) < VIA_M)
+      .reduce((best, at) => (best && distanceM(best, via) < distanceM(at, via) ? best : at), null),
+  );
+  return line.filter((at) => !added.includes(at));
+}
+
+async function trace(engine, { line, vias }, from, to) {
+  const walked = withoutVias(line.slice(from, to + 1), vias);
   const reply = await engine
     .traceAttributes({
       ...costingFor(),
-      encoded_polyline: encodeLine(line.slice(from, to + 1), VALHALLA_PRECISION),
-      shape_match: 'edge_walk',
+      encoded_polyline: encodeLine(walked, VALHALLA_PRECISION),
+      shape_match: 'walk_or_snap',
       filters: { action: 'include', attributes: ATTRIBUTES },
     })
     .catch(orNull);
-  return reply?.edges.map((edge, i) => ({
-    at: from + edge.begin_shape_index,
-    names: edge.names ?? [],
-    rank: rankOf(edge),
-    oneWay: edge.traversability !== 'both',
-    sideRanks: sideRanksOf(reply.edges[i - 1]?.end_node),
-  }));
+  if (!reply) return null;
+  const shape = decodeLine(reply.shape, VALHALLA_PRECISION);
+  const roads = [];
+  let at = from;
+  for (const [i, edge] of reply.edges.entries()) {
+    const start = shape[edge.begin_shape_index];
+    while (i > 0 && at <= to && distanceM(line[at], start) > SAME_SPOT_M) at++;
+    if (at > to) return null;
+    roads.push({
+      at,
+      names: edge.names ?? [],
+      rank: rankOf(edge),
+      oneWay: edge.traversability !== 'both',
+      sideRanks: sideRanksOf(reply.edges[i - 1]?.end_node),
+    });
+  }
+  return roads;
 }
 
 /**
  * The road from each junction to the next, or null where the router cannot say. `at` is its first
- * index in the leg's line, and `sideRanks` rank the other roads that could be taken there.
+ * index in the leg's line, and `sideRanks` rank the other roads that meet there.
  */
 export async function roadsAlong(engine, leg) {
   if (leg.lengthM === 0) return null;
@@ -57,8 +87,6 @@ export async function roadsAlong(engine, leg) {
     .map((step) => step.begin_shape_index)
     .filter((at) => reversesAt(leg, leg.marks[at]));
   const cuts = [...new Set([0, ...turns, leg.line.length - 1])];
-  const parts = await Promise.all(
-    cuts.slice(1).map((to, i) => trace(engine, leg.line, cuts[i], to)),
-  );
-  return parts.includes(undefined) ? null : parts.flat();
+  const parts = await Promise.all(cuts.slice(1).map((to, i) => trace(engine, leg, cuts[i], to)));
+  return parts.includes(null) ? null : parts.flat();
 }
