@@ -1,6 +1,6 @@
 // What the tags of map objects mean to the gazetteer.
 import { MAX_PLACE_TEXT_LENGTH } from '../../core/limits.js';
-import { cleanText } from '../catalogue/network/cleanText.js';
+import { cleanText } from '../osm/cleanText.js';
 import { importanceOf, PASS_IMPORTANCE } from './importance.js';
 
 const MAX_NUMBER_LENGTH = 20;

@@ -1,8 +1,7 @@
 import { readExtract } from '../../osm/readExtract.js';
-import { barrierTraits } from './access.js';
-import { cleanText } from './cleanText.js';
+import { cleanText } from '../../osm/cleanText.js';
 import { NodeTable } from './NodeTable.js';
-import { isStreet, roadTraits } from './roadTraits.js';
+import { barrierTraits, isStreet, roadTraits } from './roadTraits.js';
 
 const TOWN_KINDS = new Set(['city', 'town', 'village', 'hamlet']);
 
@@ -44,7 +43,7 @@ async function readNodes(path, nodes, onProgress) {
       const row = nodes.rowOf(id);
       if (row < 0) continue;
       nodes.locate(row, lng, lat);
-      if (tags.barrier) barriers.set(row, barrierTraits(tags));
+      if (tags.barrier || tags.ford) barriers.set(row, barrierTraits(tags));
     }
   }
   return { barriers, towns: towns.sort((a, b) => a.id - b.id) };

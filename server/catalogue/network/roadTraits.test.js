@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { closureOf, mayBlock } from './access.js';
+import { parseTags } from '../../policy/testing/tags.js';
 import { roadTraits } from './roadTraits.js';
 
-const parse = (text) => Object.fromEntries(text.split('|').map((tag) => tag.split(/=(.*)/s)));
-const traitsOf = (text) => roadTraits({ highway: 'tertiary', ...parse(text) });
+const traitsOf = (text) => roadTraits({ highway: 'tertiary', ...parseTags(text) });
 
 test('offers paved public roads, back roads included', () => {
   for (const tags of [
@@ -34,6 +33,9 @@ test('leaves out roads that nobody may ride, or that are no through road', () =>
     'surface=woodchips',
     'tracktype=grade3',
     'smoothness=horrible',
+    'ice_road=yes',
+    '4wd_only=yes',
+    'ford=yes',
     'service=driveway',
     'junction=roundabout',
     'area=yes',
@@ -58,34 +60,4 @@ test('only a minor road has an unknown surface', () => {
 
 test('a name is one clean line', () => {
   assert.equal(traitsOf('name= Col\0 de\n la  Croix ').name, 'Col de la Croix');
-});
-
-test('a closure reads as words that follow "Closed"', () => {
-  for (const [tags, closure] of [
-    ['access:conditional=no @ (Oct-May)', 'Oct–May'],
-    ['motor_vehicle:conditional=no@Nov 1 - Apr 30', 'Nov 1–Apr 30'],
-    ['motorcycle:conditional=no @ (Sa,Su; PH)', 'Sa,Su; PH'],
-    ['vehicle:conditional=no @ (weight>7.5); no @ winter', 'winter'],
-    ['seasonal=spring;summer', 'outside spring, summer'],
-    ['seasonal=yes', 'part of the year'],
-    ['seasonal=no', null],
-    ['hgv:conditional=no @ (Oct-May)', null],
-    ['access:conditional=yes @ (Oct-May)', null],
-  ]) {
-    assert.equal(closureOf(parse(tags)), closure, tags);
-  }
-});
-
-test('a barrier may block unless the map says that it lets riders through', () => {
-  for (const [tags, blocks] of [
-    ['barrier=gate', true],
-    ['barrier=bollard|motorcycle=yes', true],
-    ['barrier=gate|access=yes|locked=yes', true],
-    ['barrier=cattle_grid|access=private', true],
-    ['barrier=gate|access=yes', false],
-    ['barrier=lift_gate|access:conditional=no @ (Oct-May)', false],
-    ['barrier=toll_booth', false],
-  ]) {
-    assert.equal(mayBlock(parse(tags)), blocks, tags);
-  }
 });

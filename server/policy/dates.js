@@ -1,0 +1,90 @@
+// Whether a closure holds at a time. Conditions are in the syntax of OpenStreetMap's opening_hours.
+import { createRequire } from 'node:module';
+import timeZoneAt from '@photostructure/tz-lookup';
+import { iso1A2Code } from '@rapideditor/country-coder';
+
+const require = createRequire(import.meta.url);
+
+/** The months of each season north of the equator, and south of it. */
+const SEASONS = {
+  winter: ['Dec-Mar', 'Jun-Sep'],
+  spring: ['Apr-May', 'Oct-Nov'],
+  summer: ['Jun-Sep', 'Dec-Mar'],
+  autumn: ['Oct-Nov', 'Apr-May'],
+};
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+const MONTH = `(${MONTHS.join('|')})`;
+const spelledOut = new RegExp(`\\b${MONTH}[a-z]+`, 'gi');
+const dayFirst = new RegExp(`\\b(\\d\\d?)\\.? ${MONTH}\\b(?! \\d\\d?\\b)( \\d{4})?`, 'gi');
+const monthsOfYears = new RegExp(`(\\d{4} ${MONTH}) ?- ?(\\d{4} ${MONTH})(?! \\d)`, 'gi');
+
+/** Rewrites the forms that mappers often use, and that the syntax does not have. */
+const tidy = (condition, isSouth) =>
+  condition
+    .replace(/winter|spring|summer|autumn/gi, (name) => SEASONS[name.toLowerCase()][+isSouth])
+    .replace(/\s+AND\s+/gi, ' ')
+    .replace(spelledOut, '$1')
+    .replace(dayFirst, '$3 $2 $1')
+    .replace(/(\d{4})-(\d\d)-(\d\d)/g, (_, year, month, day) =>
+      [year, MONTHS[month - 1], day].join(' '),
+    )
+    .replace(monthsOfYears, '$1 01-$3 31');
+
+function parse(condition, country = '', isSouth = false) {
+  // It is large, and most processes never meet a date.
+  const OpeningHours = require('opening_hours');
+  const place = { address: { country_code: country, state: '' } };
+  const text = tidy(condition, isSouth);
+  // The library does not know every country's holidays.
+  for (const attempt of [text, text.replace(/[,;]\s*[PS]H\b|\b[PS]H\s*,/g, '')]) {
+    try {
+      const hours = new OpeningHours(attempt, place);
+      hours.getState();
+      return hours;
+    } catch {
+      continue;
+    }
+  }
+  return null;
+}
+
+const parsed = new Map();
+
+/** Null for a condition that names no dates or times, such as "snow". */
+function hoursOf(...args) {
+  const key = args.join();
+  if (!parsed.has(key)) parsed.set(key, parse(...args));
+  return parsed.get(key);
+}
+
+export const isDated = (condition) => condition !== '' && hoursOf(condition) !== null;
+
+const clocks = new Map();
+
+/** The library reads a Date in the server's time zone, so it gets one that shows the road's time. */
+function wallClock(time, [lng, lat]) {
+  const timeZone = timeZoneAt(lat, lng);
+  if (!clocks.has(timeZone)) {
+    const style = { timeZone, dateStyle: 'short', timeStyle: 'medium' };
+    clocks.set(timeZone, new Intl.DateTimeFormat('sv', style));
+  }
+  return new Date(clocks.get(timeZone).format(new Date(time)).replace(' ', 'T'));
+}
+
+/** Whether a closure's bans keep riders off its line at a time: a Date, ISO text or milliseconds. */
+export function isClosedAt({ bans, geometry: [coordinate] }, time) {
+  if (bans.length === 0) return false;
+  const country = iso1A2Code(coordinate)?.toLowerCase();
+  const date = wallClock(time, coordinate);
+  const holds = (condition) => hoursOf(condition, country, coordinate[1] < 0)?.getState(date);
+  return bans.some(({ when, unless }) => (when === null || holds(when)) && !unless.some(holds));
+}
+
+/** Whether a closure's text is only about years that have passed, as with finished works. */
+export function isOver(text, time) {
+  const year = new Date(time).getUTCFullYear();
+  return text.split('; ').every((part) => {
+    const years = part.match(/\b20\d\d\b/g);
+    return years && !/^outside|\+/.test(part) && Math.max(...years) < year;
+  });
+}
