@@ -18,6 +18,7 @@ const expo = (args, cwd, env) =>
 
 let android;
 let ios;
+let appDelegate;
 
 before(async () => {
   const project = tempFolder();
@@ -32,6 +33,7 @@ before(async () => {
   const manifestFile = path.join(project, 'android/app/src/main/AndroidManifest.xml');
   android = (await plugins.XML.readXMLAsync({ path: manifestFile })).manifest;
   ios = plist.default.parse(readFileSync(path.join(project, 'ios/Twisty/Info.plist'), 'utf8'));
+  appDelegate = readFileSync(path.join(project, 'ios/Twisty/AppDelegate.swift'), 'utf8');
 });
 
 test('Android asks for what guidance needs with the screen off, and nothing more', () => {
@@ -57,8 +59,19 @@ test('iOS runs location and audio in the background, and says why in its own wor
   for (const when of ['WhenInUse', 'AlwaysAndWhenInUse', 'Always']) {
     assert.match(ios[`NSLocation${when}UsageDescription`], /^Twisty .*guid/);
   }
-  assert.equal(ios.NSMicrophoneUsageDescription, undefined);
-  assert.equal(ios.NSMotionUsageDescription, undefined);
+});
+
+test('iOS has a text for each sensitive API that a library links', () => {
+  assert.match(ios.NSMicrophoneUsageDescription, /^Twisty does not use the microphone/);
+  assert.match(ios.NSMotionUsageDescription, /^Twisty does not use motion/);
+});
+
+test('iOS starts through a scene, after setting up the map', () => {
+  const { UISceneConfigurations: scenes } = ios.UIApplicationSceneManifest;
+  const [{ UISceneDelegateClassName }] = scenes.UIWindowSceneSessionRoleApplication;
+  assert.equal(UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+  assert.match(appDelegate, /ExpoReactNativeFactoryProvider/);
+  assert.match(appDelegate, /GMSServices\.provideAPIKey\("key-from-the-environment"\)/);
 });
 
 test('map keys come from the environment, and a build without one still has an entry', () => {

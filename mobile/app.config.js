@@ -8,6 +8,10 @@ const ROUTE_FILE_TYPE = 'org.twisty.planner.route';
 const WHILE_RIDING =
   'Twisty keeps guiding you by voice while the screen is off. It stops when the ride ends.';
 
+// App Store Connect rejects a build whose libraries link such an API with no text for it.
+const neverAskedFor = (what) =>
+  `Twisty does not use ${what}. A library in the app can, but is never asked to.`;
+
 module.exports = {
   name: 'Twisty',
   slug: 'twisty',
@@ -63,6 +67,8 @@ module.exports = {
   },
   web: { favicon: './assets/icon.png', name: 'Twisty Road Route Planner' },
   plugins: [
+    // From iOS 27, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-localization',
     [
@@ -72,7 +78,7 @@ module.exports = {
           'Twisty finds twisty roads near you, starts routes where you are, and guides you along them.',
         locationAlwaysAndWhenInUsePermission: WHILE_RIDING,
         locationAlwaysPermission: WHILE_RIDING,
-        motionUsagePermission: false,
+        motionUsagePermission: neverAskedFor('motion data'),
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -82,7 +88,11 @@ module.exports = {
     // On Android the location service keeps the app alive, so it needs no media service too.
     [
       'expo-audio',
-      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      {
+        microphonePermission: neverAskedFor('the microphone'),
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
+      },
     ],
     ['expo-splash-screen', { image: './assets/mark.png', backgroundColor: '#FF5C00' }],
     [
