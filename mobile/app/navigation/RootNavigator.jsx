@@ -12,6 +12,7 @@ import { RideScreen } from '../screens/RideScreen';
 import { RouteDetailScreen } from '../screens/RouteDetailScreen';
 import { ShareScreen } from '../screens/ShareScreen';
 import { BackStep } from './BackStep';
+import { StartUp } from './StartUp';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -30,6 +31,8 @@ const withBackSteps = ({ state, navigation, children }) => (
   </>
 );
 
+const withStartUp = ({ children }) => <StartUp>{children}</StartUp>;
+
 export function RootNavigator({ onReady }) {
   const { t } = useTranslation();
   // An earlier screen's toast would cover the search bar, or the first maneuver.
@@ -41,7 +44,7 @@ export function RootNavigator({ onReady }) {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator layout={withBackSteps} screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Tabs" component={TabNavigator} layout={withStartUp} />
         <Stack.Screen name="Builder" component={BuilderScreen} />
         <Stack.Screen name="PlacePicker" component={PlacePickerScreen} listeners={clearsToast} />
         <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { palette, typography } from '../constants/theme';
-import { useResumeOffer } from '../hooks/useResumeOffer';
 import { ExploreScreen } from '../screens/ExploreScreen';
 import { RoutesScreen } from '../screens/RoutesScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
-import { useSharedRoutes } from '../sharing/useSharedRoutes';
 import { BackStep } from './BackStep';
 
 const Tabs = createBottomTabNavigator();
@@ -30,8 +28,6 @@ const withBackStep = ({ state, navigation, children }) => (
 export function TabNavigator() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  useResumeOffer();
-  useSharedRoutes();
   return (
     <Tabs.Navigator
       layout={withBackStep}
