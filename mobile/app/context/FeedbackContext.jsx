@@ -1,66 +1,59 @@
-import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { APP_VERSION } from '../constants/version';
 import { useRetries } from '../hooks/useRetries';
 import { feedbackQueue } from '../storage/feedbackQueue';
 import { newId } from '../utils/newId';
+import { useMessages } from './MessagesContext';
 import { useServices } from './ServicesContext';
 
 const FeedbackContext = createContext(null);
 
-const succeeds = (promise) =>
-  promise.then(
-    () => true,
-    () => false,
-  );
-
 export function FeedbackProvider({ children }) {
+  const { t } = useTranslation();
+  const { toast } = useMessages();
   const { sendFeedback } = useServices();
   const [queued, setQueued] = useState([]);
+  const underWay = useRef(new Set());
+  const thank = () => toast(t('feedback.sent'), { tone: 'success' });
 
-  // A queue that cannot be listed now is still there at the next start.
-  const refresh = useCallback(
-    () => succeeds(feedbackQueue.readAll().then(({ values }) => setQueued(values))),
-    [],
-  );
   useEffect(() => {
-    refresh();
-  }, [refresh]);
+    // A queue that cannot be listed now is still there at the next start.
+    feedbackQueue.readAll().then(
+      ({ values }) => setQueued((newer) => [...values, ...newer]),
+      () => {},
+    );
+  }, []);
 
-  // The server stores an id once, so sending an entry twice does no harm.
-  const deliver = useCallback(
-    async (entry) => {
-      const isSent = await succeeds(sendFeedback(entry));
-      if (isSent) await succeeds(feedbackQueue.at(entry.id).remove());
-      return isSent;
-    },
-    [sendFeedback],
-  );
-
-  useRetries(queued.length > 0, async () => {
-    for (const entry of queued) await deliver(entry);
-    refresh();
-  });
-
-  const value = useMemo(() => {
-    /** Resolves to 'sent', 'queued', or 'failed' if it could be neither sent nor kept. */
-    async function submit({ message, log }) {
-      const sentAt = new Date().toISOString();
-      const entry = {
-        id: newId(),
-        message,
-        log,
-        appVersion: APP_VERSION,
-        sentAt,
-        status: 'queued',
-      };
-      const isKept = await succeeds(feedbackQueue.at(entry.id).write(entry));
-      if (await deliver(entry)) return 'sent';
-      await refresh();
-      return isKept ? 'queued' : 'failed';
+  async function deliver(entry) {
+    if (underWay.current.has(entry.id)) return;
+    underWay.current.add(entry.id);
+    try {
+      await sendFeedback(entry);
+      await feedbackQueue.at(entry.id).remove();
+      setQueued((entries) => entries.filter(({ id }) => id !== entry.id));
+      thank();
+    } catch {
+      // It stays queued. The server stores an id once, so sending it again does no harm.
+      underWay.current.delete(entry.id);
     }
-    return { queuedCount: queued.length, submit };
-  }, [queued, deliver, refresh]);
+  }
+  useRetries(queued.at(-1)?.id, () => queued.forEach(deliver));
 
+  /** Queues a message. Rejects only if it can be neither stored nor sent. */
+  async function submit({ message, log }) {
+    const sentAt = new Date().toISOString();
+    const entry = { id: newId(), message, log, appVersion: APP_VERSION, sentAt, status: 'queued' };
+    try {
+      await feedbackQueue.at(entry.id).write(entry);
+      setQueued((entries) => [...entries, entry]);
+    } catch {
+      await sendFeedback(entry);
+      thank();
+    }
+  }
+
+  const value = { queuedCount: queued.length, submit };
   return <FeedbackContext value={value}>{children}</FeedbackContext>;
 }
 

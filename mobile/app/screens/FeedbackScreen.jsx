@@ -21,7 +21,6 @@ import { useStoredState } from '../storage/useStoredState';
 
 const unsentRecord = defineRecord('feedback-text', z.string());
 const LIMITS = { min: MIN_FEEDBACK_LENGTH, max: MAX_FEEDBACK_LENGTH };
-const TONES = { sent: 'success', queued: 'info', failed: 'error' };
 
 export function FeedbackScreen() {
   const { t } = useTranslation();
@@ -31,21 +30,20 @@ export function FeedbackScreen() {
   // The log is fixed when it is shown, so the rider sends just what they read.
   const [log, setLog] = useState(null);
   const [hasTried, setHasTried] = useState(false);
-  const [isSending, setIsSending] = useState(false);
   const blocker = feedbackBlocker(message);
 
   async function send() {
     setHasTried(Boolean(blocker));
     if (blocker) return;
-    setIsSending(true);
-    const outcome = await submit({ message, log });
-    setIsSending(false);
-    toast(t(`feedback.${outcome}`), { tone: TONES[outcome] });
-    if (outcome === 'failed') return;
     setMessage('');
     setLog(null);
-    // The rider may have left the screen by now, and then its state is no longer stored.
-    unsentRecord.remove().catch(() => {});
+    try {
+      await submit({ message, log });
+    } catch {
+      setMessage((typedSince) => message + typedSince);
+      setLog(log);
+      toast(t('feedback.failed'), { tone: 'error' });
+    }
   }
 
   return (
@@ -60,7 +58,6 @@ export function FeedbackScreen() {
             label={t('feedback.message')}
             placeholder={t('feedback.placeholder')}
             value={message}
-            readOnly={isSending}
             error={
               blocker && (hasTried || blocker === 'tooLong') && t(`feedback.${blocker}`, LIMITS)
             }
@@ -76,12 +73,7 @@ export function FeedbackScreen() {
           value={log !== null}
           onChange={(isOn) => setLog(isOn ? readCallLog() : null)}
         />
-        <Button
-          icon="send"
-          label={t('feedback.send')}
-          busy={isSending}
-          onPress={isSending ? undefined : send}
-        />
+        <Button icon="send" label={t('feedback.send')} onPress={send} />
         {log !== null && (
           <Group title={t('feedback.logTitle')}>
             <AppText selectable testID="feedback-log" variant="tiny" style={styles.log}>

@@ -57,13 +57,37 @@ test('feedback that meets a server error is queued, and retried under the same i
   ]);
   expect(messageField()).toHaveDisplayValue('');
 
+  expect(screen.getByText(/^1 message is queued/)).toBeTruthy();
+
   send.mockResolvedValue({});
   act(() => setOnline(false));
   act(() => setOnline(true));
   await settle();
   expect(await feedbackQueue.ids()).toEqual([]);
   expect(new Set(send.mock.calls.map(([{ id }]) => id)).size).toBe(1);
-  expect(screen.queryByText(/waiting to be sent/)).toBeNull();
+  expect(screen.queryByText(/is queued/)).toBeNull();
+});
+
+test('a slow send clears the form at once, goes once, and spares the next message', async () => {
+  let acknowledge;
+  const send = jest.fn(() => new Promise((resolve) => (acknowledge = resolve)));
+  await writeFeedback(send, MESSAGE);
+  await press('Send');
+  expect(messageField()).toHaveDisplayValue('');
+  await press('Back');
+  await press(/^Send feedback/);
+  expect(messageField()).toHaveDisplayValue('');
+  fireEvent.changeText(messageField(), 'And another thing');
+  act(() => setOnline(false));
+  act(() => setOnline(true));
+  await act(async () => acknowledge({}));
+  await settle();
+  expect(send).toHaveBeenCalledTimes(1);
+  expect(await feedbackQueue.ids()).toEqual([]);
+
+  await press('Back');
+  await press(/^Send feedback/);
+  expect(messageField()).toHaveDisplayValue('And another thing');
 });
 
 test('feedback that can be neither sent nor stored stays in the form', async () => {
