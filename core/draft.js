@@ -1,122 +1,144 @@
-// Edits to a route. Each returns a new route, or the same one where nothing changes.
-import { metresBetween } from './geometry.js';
-import { MAX_PICKS, MIN_ONE_WAY_GAP_M } from './limits.js';
-import { twistyShareOf, waypointsFor } from './waypoints.js';
+// Edits to a route's plan. Each returns a new route, or the same one where nothing changes.
+import { MAX_PICKS, MAX_STOPS } from './limits.js';
+import { devicePlaceAt } from './place.js';
+import { covers, directionOf, idOf, isRoad, placesOf, roadsOf } from './route.js';
 
 /** An empty draft. A route carries all that is needed to show and ride it offline. */
 export const createDraft = ({ id, now, avoidHighways = false, avoidTolls = false }) => ({
   id,
   name: '',
-  tripType: 'roundtrip',
-  origin: null,
-  destination: null,
-  segmentIds: [],
-  segments: [],
-  orderMode: 'manual',
-  avoidHighways,
-  avoidTolls,
-  status: 'draft',
-  polyline: '',
-  distanceM: 0,
-  durationS: 0,
-  twistyShare: 0,
-  maneuvers: [],
-  spans: [],
-  notices: [],
   createdAt: now,
   updatedAt: now,
+  plan: {
+    tripType: 'roundtrip',
+    start: null,
+    finish: null,
+    followsDevice: 'start',
+    stops: [],
+    order: 'optimised',
+    links: 'twisty',
+    avoid: { highways: avoidHighways, tolls: avoidTolls },
+    departure: null,
+  },
+  build: null,
 });
 
-const picksOf = (segments) => ({ segments, segmentIds: segments.map(({ id }) => id) });
-
-/** Changes the trip type, ends, order mode or avoid options. A built route becomes stale. */
-export function editRoute(route, changes) {
-  const isSame = ([key, value]) => JSON.stringify(route[key]) === JSON.stringify(value);
+/** Changes some of the plan's fields. A route with no roads left has no build. */
+export function editPlan(route, changes) {
+  const isSame = ([key, value]) =>
+    key === 'stops' ? false : JSON.stringify(route.plan[key]) === JSON.stringify(value);
   if (Object.entries(changes).every(isSame)) return route;
-  return { ...route, ...changes, status: route.status === 'draft' ? 'draft' : 'stale' };
+  const plan = { ...route.plan, ...changes };
+  return { ...route, plan, build: plan.stops.some(isRoad) ? route.build : null };
 }
 
-/** Inserts the segments that the route lacks. Returns null, and adds none, past the limit. */
-export function addSegments(route, segments, position = route.segments.length) {
-  const added = new Map(segments.map((segment) => [segment.id, segment]));
-  for (const id of route.segmentIds) added.delete(id);
-  if (route.segments.length + added.size > MAX_PICKS) return null;
-  const picks = [...route.segments];
-  picks.splice(position, 0, ...added.values());
-  return editRoute(route, picksOf(picks));
+export const setAvoid = (route, changes) =>
+  editPlan(route, { avoid: { ...route.plan.avoid, ...changes } });
+
+/** Sets the 'start' or the 'finish' to a place that stays put. */
+export function setEnd(route, end, place) {
+  const { followsDevice } = route.plan;
+  return editPlan(route, {
+    [end]: place,
+    followsDevice: followsDevice === end ? null : followsDevice,
+  });
 }
 
-export const removeSegments = (route, ids) =>
-  editRoute(route, picksOf(route.segments.filter(({ id }) => !ids.includes(id))));
+/** Moves the end that follows the device to its position, if that is known. */
+export function followDevice(route, position) {
+  const end = route.plan.followsDevice;
+  return end && position ? editPlan(route, { [end]: devicePlaceAt(position) }) : route;
+}
 
-/**
- * Adds a road's parts, given in order along it, as one run: where its first picked part stood,
- * and from whichever end of the road the ride reaches first. Returns null past the limit.
- */
-export function addRoad(route, parts) {
-  const ids = parts.map(({ id }) => id);
-  const pickedAt = route.segmentIds.findIndex((id) => ids.includes(id));
-  const position = pickedAt < 0 ? route.segments.length : pickedAt;
-  const previous = route.segments[position - 1]?.centroid ?? route.origin;
-  const awayM = ({ centroid }) => metresBetween(previous, centroid);
-  const isBackwards =
-    previous && !parts.some(({ oneWay }) => oneWay) && awayM(parts.at(-1)) < awayM(parts[0]);
-  const run = isBackwards ? [...parts].reverse() : parts;
-  return addSegments(removeSegments(route, ids), run, position);
+const OTHER_END = { start: 'finish', finish: 'start' };
+
+export function swapEnds(route) {
+  const { start, finish, followsDevice } = route.plan;
+  return editPlan(route, {
+    start: finish,
+    finish: start,
+    followsDevice: OTHER_END[followsDevice] ?? null,
+  });
+}
+
+export const roadStop = (segment, direction = 'either') => ({ kind: 'road', segment, direction });
+export const placeStop = (id, place) => ({ kind: 'place', id, place });
+
+const includes = (stop, other) =>
+  isRoad(stop) && isRoad(other) ? covers(stop.segment, other.segment) : idOf(stop) === idOf(other);
+
+/** The stops with others inserted, but for duplicates. A whole road takes the place of its parts. */
+export function mergeStops(stops, added, position = stops.length) {
+  let merged = stops;
+  let next = position;
+  for (const stop of added) {
+    if (merged.some((other) => includes(other, stop))) continue;
+    const firstPart = merged.findIndex((other) => includes(stop, other));
+    const at = firstPart < 0 ? next : firstPart;
+    const others = (from, to) => merged.slice(from, to).filter((other) => !includes(stop, other));
+    next = others(0, next).length + Number(at < next || firstPart < 0);
+    merged = [...others(0, at), stop, ...others(at)];
+  }
+  return merged;
+}
+
+/** Inserts the stops that the route lacks. Returns null, and adds none, past either limit. */
+export function addStops(route, added, position) {
+  const stops = mergeStops(route.plan.stops, added, position);
+  if (stops === route.plan.stops) return route;
+  const fits = roadsOf({ stops }).length <= MAX_PICKS && placesOf({ stops }).length <= MAX_STOPS;
+  return fits ? editPlan(route, { stops }) : null;
+}
+
+export const addRoads = (route, segments) =>
+  addStops(
+    route,
+    segments.map((segment) => roadStop(segment)),
+  );
+
+export function removeStop(route, id) {
+  const stops = route.plan.stops.filter((stop) => idOf(stop) !== id);
+  return stops.length < route.plan.stops.length ? editPlan(route, { stops }) : route;
 }
 
 /** The rider's own order replaces the optimiser's, or the next build would undo the move. */
-export function moveSegment(route, from, to) {
-  if (from === to || !route.segments[from] || !route.segments[to]) return route;
-  const picks = [...route.segments];
-  picks.splice(to, 0, ...picks.splice(from, 1));
-  return editRoute(route, { ...picksOf(picks), orderMode: 'manual' });
+export function moveStop(route, from, to) {
+  const stops = [...route.plan.stops];
+  if (from === to || !stops[from] || !stops[to]) return route;
+  stops.splice(to, 0, ...stops.splice(from, 1));
+  return editPlan(route, { stops, order: 'manual' });
 }
 
-export const swapEnds = (route) =>
-  editRoute(route, { origin: route.destination, destination: route.origin });
+const canTurn = (stop) => isRoad(stop) && !stop.segment.oneWay;
+const OPPOSITE = { forward: 'backward', backward: 'forward', either: 'either' };
 
+/** Fixes the way that a two-way road is ridden, or with 'either' leaves it to the router. */
+export function setDirection(route, id, direction) {
+  const turn = (stop) => (idOf(stop) === id && canTurn(stop) ? { ...stop, direction } : stop);
+  return editPlan(route, { stops: route.plan.stops.map(turn) });
+}
+
+/** Rides a road the other way. One that has no way yet is first fixed as it is drawn. */
+export function flipRoad(route, id) {
+  const stop = route.plan.stops.find((other) => idOf(other) === id);
+  const direction = directionOf(stop, route.build);
+  return setDirection(route, id, direction === 'either' ? 'forward' : OPPOSITE[direction]);
+}
+
+/** The same ride the other way: the ends, the order and each road's direction. */
 export function reverseRoute(route) {
-  const swapped = route.tripType === 'oneway' && route.destination ? swapEnds(route) : route;
-  return editRoute(swapped, { ...picksOf([...route.segments].reverse()), orderMode: 'manual' });
+  const { plan, build } = route;
+  const turn = (stop) =>
+    canTurn(stop) ? { ...stop, direction: OPPOSITE[directionOf(stop, build)] } : stop;
+  const swapped = plan.tripType === 'oneway' ? swapEnds(route) : route;
+  return editPlan(swapped, { stops: plan.stops.map(turn).reverse(), order: 'manual' });
 }
 
-/** Why a route cannot be built yet, or null. */
-export function buildBlocker({ segments, origin, destination, tripType }) {
-  if (segments.length === 0) return 'noPicks';
-  if (!origin) return 'noOrigin';
-  if (tripType === 'roundtrip') return null;
-  if (!destination) return 'noDestination';
-  const gapM = metresBetween(origin, destination);
-  return gapM > MIN_ONE_WAY_GAP_M ? null : 'destinationTooClose';
-}
-
-/** The body of POST /route. */
-export const buildRequestFor = (route) => ({
-  waypoints: waypointsFor(route),
-  optimise: route.orderMode === 'optimised',
-  avoidHighways: route.avoidHighways,
-  avoidTolls: route.avoidTolls,
-});
-
-/** Whether a request still describes the route, which the rider may have edited since. */
-export const matchesRequest = (route, request) =>
-  !buildBlocker(route) && JSON.stringify(buildRequestFor(route)) === JSON.stringify(request);
-
-/** Takes the router's reply, unless the route was edited while it was on its way. */
-export function applyBuild(route, request, reply) {
-  if (!matchesRequest(route, request)) return route;
-  const ridden = reply.segments.map(({ id }) => route.segments[route.segmentIds.indexOf(id)]);
-  return {
-    ...route,
-    ...picksOf(ridden),
-    status: 'built',
-    polyline: reply.polyline,
-    distanceM: reply.distanceM,
-    durationS: reply.durationS,
-    twistyShare: twistyShareOf(ridden, reply.distanceM),
-    maneuvers: reply.maneuvers,
-    spans: reply.segments,
-    notices: reply.notices,
-  };
+/** A road that the rider flipped stays so. If all are fixed, as after Reverse, all are set free. */
+export function optimiseOrder(route) {
+  const { stops } = route.plan;
+  const twoWay = stops.filter(canTurn);
+  const isAllFixed = twoWay.length > 1 && twoWay.every(({ direction }) => direction !== 'either');
+  const free = (stop) => (isRoad(stop) ? roadStop(stop.segment) : stop);
+  return editPlan(route, { order: 'optimised', stops: isAllFixed ? stops.map(free) : stops });
 }

@@ -2,141 +2,130 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import {
-  addRoad,
-  addSegments,
-  applyBuild,
-  buildBlocker,
-  buildRequestFor,
+  addRoads,
+  addStops,
   createDraft,
-  editRoute,
-  moveSegment,
-  removeSegments,
+  editPlan,
+  flipRoad,
+  followDevice,
+  moveStop,
+  optimiseOrder,
+  placeStop,
+  removeStop,
   reverseRoute,
+  setAvoid,
+  setEnd,
+  swapEnds,
 } from './draft.js';
-import { moveBy, toPoint } from './geometry.js';
+import { decodeLine } from './polyline.js';
+import { covers, idOf, roadsOf, statusOf } from './route.js';
+import { built, builtRoute, HOME, plannedRoute, zigzagRoad } from './testing/savedRoutes.js';
 
-const HOME = [8, 46];
-const east = (metres) => moveBy(HOME, 90, metres);
-const place = (metres) => ({ ...toPoint(east(metres)), label: 'Spot', placeId: null });
+const SEEDED = { seed: 1, numRuns: 300 };
+const AWAY = { ...HOME, label: 'Ordino', lat: 42.556 };
 
-/** A road that runs east for 1 km, starting 2n km from home. */
-const road = (n, extra) => ({
-  id: `r${n}`,
-  geometry: [east(2000 * n), east(2000 * n + 1000)],
-  centroid: toPoint(east(2000 * n + 500)),
-  lengthM: 1000,
-  ...extra,
-});
-const roads = (...numbers) => numbers.map((n) => road(n));
+const roads = (...numbers) => numbers.map((n) => zigzagRoad(n));
 const upTo = (count) => roads(...Array.from({ length: count }, (_, i) => i + 1));
+const draftOf = (segments) => plannedRoute({ segments });
+const idsOf = ({ plan }) => plan.stops.map(idOf).join(' ');
+const directionsOf = ({ plan }) => plan.stops.map(({ direction }) => direction).join(' ');
 
-const draftOf = (segments) =>
-  addSegments({ ...createDraft({ id: 'a', now: '' }), origin: place(0) }, segments);
-
-const replyFor = (ids, distanceM = 12_000) => ({
-  polyline: 'line',
-  distanceM,
-  durationS: 900,
-  maneuvers: [],
-  notices: [],
-  segments: ids.map((id) => ({ id })),
-});
-const built = (route) => applyBuild(route, buildRequestFor(route), replyFor(route.segmentIds));
+const WHOLE = { ...zigzagRoad(30), id: 'pass', roadId: 'pass', roadSegmentIds: ['ad-31', 'ad-32'] };
+const PARTS = roads(31, 32).map((part) => ({ ...part, roadId: 'pass' }));
 
 test('a merge appends, drops duplicates, and is refused whole past 25', () => {
-  assert.deepEqual(addSegments(draftOf(roads(1, 2)), roads(2, 3, 3)).segmentIds, [
-    'r1',
-    'r2',
-    'r3',
-  ]);
-  assert.equal(addSegments(draftOf(upTo(24)), roads(24, 25)).segmentIds.length, 25);
-  assert.equal(addSegments(draftOf(upTo(24)), roads(25, 26)), null);
+  assert.equal(idsOf(addRoads(draftOf(roads(1, 2)), roads(2, 3, 3))), 'ad-1 ad-2 ad-3');
+  assert.equal(addRoads(draftOf(upTo(24)), roads(24, 25)).plan.stops.length, 25);
+  assert.equal(addRoads(draftOf(upTo(24)), roads(25, 26)), null);
 });
 
-test('a whole road goes where its picked part stood, from the end reached first', () => {
-  assert.deepEqual(addRoad(draftOf(roads(3, 9)), roads(2, 3, 4)).segmentIds, [
-    'r2',
-    'r3',
-    'r4',
-    'r9',
-  ]);
-  assert.deepEqual(addRoad(draftOf(roads(9, 3)), roads(2, 3, 4)).segmentIds, [
-    'r9',
-    'r4',
-    'r3',
-    'r2',
-  ]);
-  const oneWay = [road(2, { oneWay: true }), road(3, { oneWay: true })];
-  assert.deepEqual(addRoad(draftOf(roads(9)), oneWay).segmentIds, ['r9', 'r2', 'r3']);
-  assert.equal(addRoad(draftOf(upTo(25)), roads(25, 26)), null);
+test('ten stops fit beside 25 roads', () => {
+  const stops = Array.from({ length: 11 }, (_, n) => placeStop(`stop-${n}`, AWAY));
+  assert.equal(addStops(draftOf(upTo(25)), stops.slice(1)).plan.stops.length, 35);
+  assert.equal(addStops(draftOf(roads(1)), stops), null);
 });
 
-test('the entry is the end nearer the previous point, unless the road is one-way', () => {
-  const entries = (segments) =>
-    buildRequestFor(draftOf(segments)).waypoints.map(({ lng }) => Math.round((lng - 8) / 0.012946));
-  assert.deepEqual(entries(roads(3, 1)), [0, 6, 7, 3, 2, 0]);
-  assert.deepEqual(entries([road(3), road(1, { oneWay: true })]), [0, 6, 7, 2, 3, 0]);
+test('a whole road takes the place of its parts, which it then refuses', () => {
+  const [one, two, three] = roads(1, 2, 3);
+  const whole = addRoads(draftOf([one, PARTS[1], two, PARTS[0]]), [WHOLE, three]);
+  assert.equal(idsOf(whole), 'ad-1 pass ad-2 ad-3');
+  assert.equal(addRoads(whole, PARTS), whole);
+  assert.equal(addRoads(draftOf([...upTo(24), PARTS[0]]), [WHOLE]).plan.stops.length, 25);
+  // A record from before whole roads has no roadId.
+  assert.equal(idsOf(addRoads(draftOf(roads(31)), [WHOLE])), 'pass');
 });
 
-test('a one-way trip needs a destination over 200 m away', () => {
-  const blocker = (destination) =>
-    buildBlocker(editRoute(draftOf(roads(1)), { tripType: 'oneway', destination }));
-  assert.deepEqual([null, place(199), place(201)].map(blocker), [
-    'noDestination',
-    'destinationTooClose',
-    null,
-  ]);
-  assert.equal(buildBlocker(draftOf([])), 'noPicks');
+test('Reverse rides the same line the other way, even round one road', () => {
+  fc.assert(
+    fc.property(fc.uniqueArray(fc.nat(9), { minLength: 1 }), fc.boolean(), (numbers, isLoop) => {
+      const tripType = isLoop ? 'roundtrip' : 'oneway';
+      const there = builtRoute({ segments: roads(...numbers), tripType, finish: AWAY });
+      const back = built(reverseRoute(there));
+      assert.deepEqual(decodeLine(back.build.polyline), decodeLine(there.build.polyline).reverse());
+    }),
+    SEEDED,
+  );
 });
 
-test('a build puts the picks in riding order, and its twisty share never passes 1', () => {
-  const route = editRoute(draftOf(roads(2, 1, 3)), { orderMode: 'optimised' });
-  const result = applyBuild(route, buildRequestFor(route), replyFor(['r1', 'r2', 'r3']));
+test('a flip holds under Optimise, but Optimise undoes a Reverse', () => {
+  const route = builtRoute({ segments: [...roads(1, 2), { ...zigzagRoad(3), oneWay: true }] });
+  assert.equal(directionsOf(optimiseOrder(flipRoad(route, 'ad-2'))), 'either forward either');
+  assert.equal(directionsOf(flipRoad(route, 'ad-3')), 'either either either');
+  assert.equal(directionsOf(reverseRoute(route)), 'either forward backward');
+  assert.equal(directionsOf(optimiseOrder(reverseRoute(route))), 'either either either');
+});
+
+test('a new route is optimised, until a road is moved or the route reversed', () => {
+  const route = addRoads(createDraft({ id: 'a', now: '' }), roads(1, 2, 3));
+  assert.equal(idsOf(moveStop(route, 2, 0)), 'ad-3 ad-1 ad-2');
   assert.deepEqual(
-    [result.status, result.segmentIds, result.twistyShare],
-    ['built', ['r1', 'r2', 'r3'], 0.25],
-  );
-  assert.equal(
-    applyBuild(route, buildRequestFor(route), replyFor(route.segmentIds, 2990)).twistyShare,
-    1,
+    [route, moveStop(route, 2, 0), reverseRoute(route)].map(({ plan }) => plan.order),
+    ['optimised', 'manual', 'manual'],
   );
 });
 
-test('moving or reversing takes the order back from the optimiser', () => {
-  const route = editRoute(draftOf(roads(1, 2, 3)), {
-    ...{ orderMode: 'optimised', tripType: 'oneway', destination: place(9000) },
-  });
-  assert.deepEqual(moveSegment(route, 2, 0).segmentIds, ['r3', 'r1', 'r2']);
-  assert.equal(moveSegment(route, 2, 0).orderMode, 'manual');
-  const { segmentIds, orderMode, origin, destination } = reverseRoute(route);
-  assert.deepEqual([segmentIds, orderMode], [['r3', 'r2', 'r1'], 'manual']);
-  assert.deepEqual([origin, destination], [place(9000), place(0)]);
+test('one end follows the device, through a swap, until a place is chosen for it', () => {
+  const route = editPlan(createDraft({ id: 'a', now: '' }), { tripType: 'oneway' });
+  const endsAt = (edited) => {
+    const { start, finish } = followDevice(edited, { lat: 1, lng: 2 }).plan;
+    return [start, finish].map((end) => end && (end.fromDevice ? 'here' : end.label));
+  };
+  assert.deepEqual(endsAt(route), ['here', null]);
+  assert.deepEqual(endsAt(swapEnds(route)), [null, 'here']);
+  assert.deepEqual(endsAt(setEnd(route, 'finish', AWAY)), ['here', 'Ordino']);
+  assert.deepEqual(endsAt(setEnd(route, 'start', AWAY)), ['Ordino', null]);
 });
 
-test('any edit that changes the ride makes it stale, and outdates a build on its way', () => {
+test('a route with no roads left has no build', () => {
+  assert.equal(removeStop(builtRoute({ segments: roads(1) }), 'ad-1').build, null);
+});
+
+test('any edit makes a route stale, and leaves no duplicate and no more than 25 roads', () => {
   const index = fc.nat(27);
   const edit = fc.oneof(
-    index.map((n) => (route) => addSegments(route, roads(n)) ?? route),
-    index.map((n) => (route) => removeSegments(route, [`r${n}`])),
-    fc.tuple(index, index).map(
-      ([from, to]) =>
-        (route) =>
-          moveSegment(route, from, to),
+    fc.subarray([WHOLE, ...PARTS, ...roads(1, 26)]).map((some) => (route) => addRoads(route, some)),
+    index.map((n) => (route) => addStops(route, [placeStop('lunch', AWAY)], n)),
+    index.map((n) => (route) => removeStop(route, `ad-${n}`)),
+    fc.tuple(index, index).map((move) => (route) => moveStop(route, ...move)),
+    fc.boolean().map((tolls) => (route) => setAvoid(route, { tolls })),
+    fc.constantFrom(
+      (route) => setEnd(route, 'start', AWAY),
+      (route) => editPlan(route, { links: 'direct' }),
+      (route) => editPlan(route, { departure: '2027-05-01T08:00:00.000Z' }),
+      (route) => flipRoad(route, 'ad-1'),
+      optimiseOrder,
+      reverseRoute,
     ),
-    fc.boolean().map((avoidTolls) => (route) => editRoute(route, { avoidTolls })),
-    index.map((n) => (route) => editRoute(route, { origin: place(n) })),
-    fc.constant(reverseRoute),
   );
   fc.assert(
-    fc.property(fc.integer({ min: 1, max: 25 }), edit, (count, apply) => {
-      const before = built(draftOf(upTo(count)));
-      const after = apply(before);
-      assert.deepEqual(after.segmentIds, [...new Set(after.segments.map(({ id }) => id))]);
-      assert.ok(after.segments.length <= 25);
-      assert.equal(after.status, after === before ? 'built' : 'stale');
-      const late = applyBuild(after, buildRequestFor(before), replyFor(before.segmentIds));
-      assert.equal(late.status, after.status);
+    fc.property(fc.integer({ min: 2, max: 25 }), edit, (count, apply) => {
+      const before = builtRoute({ segments: upTo(count) });
+      const after = apply(before) ?? before;
+      const picked = roadsOf(after.plan);
+      assert.ok(picked.length <= 25);
+      assert.ok(picked.every((road) => picked.filter((other) => covers(road, other)).length === 1));
+      assert.equal(statusOf(after), after === before ? 'built' : 'stale');
     }),
-    { seed: 1, numRuns: 500 },
+    SEEDED,
   );
 });

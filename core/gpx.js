@@ -1,6 +1,7 @@
 import XmlBuilder from 'fast-xml-builder';
 import { midpointOf } from './geometry.js';
 import { decodeLine } from './polyline.js';
+import { roadsOf } from './route.js';
 
 const NOT_XML_CHARACTERS = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
@@ -34,11 +35,14 @@ export const gpxOf = (route) =>
           license: 'https://www.openstreetmap.org/copyright',
         },
       },
-      wpt: route.segments.map(({ name, geometry, score }, i) => ({
+      wpt: roadsOf(route.plan).map(({ name, geometry, score }, i) => ({
         ...at(midpointOf(geometry)),
         name: asText(`${i + 1}. ${name}`),
         desc: `Score ${score}`,
       })),
-      trk: { name: asText(route.name), trkseg: { trkpt: decodeLine(route.polyline).map(at) } },
+      trk: {
+        name: asText(route.name),
+        trkseg: { trkpt: decodeLine(route.build.polyline).map(at) },
+      },
     },
   });

@@ -35,7 +35,7 @@ test('the track is the route line, after a waypoint per road in riding order', (
   );
   assert.deepEqual(
     named(elements, 'trkpt').map(({ lat, lon }) => [Number(lon), Number(lat)]),
-    decodeLine(route.polyline),
+    decodeLine(route.build.polyline),
   );
 });
 
@@ -60,5 +60,8 @@ test('any name gives well-formed XML with the same waypoints', () => {
 
 test('coordinates are plain decimals within the range that GPX allows', () => {
   const polyline = encodeLine([[180, 0.00001]]);
-  assert.match(gpxOf({ ...builtRoute(), polyline }), /<trkpt lat="0.00001" lon="-180.00000"\/>/);
+  assert.match(
+    gpxOf({ ...builtRoute(), build: { polyline } }),
+    /<trkpt lat="0.00001" lon="-180.00000"\/>/,
+  );
 });

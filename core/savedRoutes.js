@@ -1,27 +1,36 @@
 import crc32 from 'crc-32';
 import { MAX_ROUTE_NAME_LENGTH } from './limits.js';
+import { isRoad, roadsOf, spotOf, statusOf } from './route.js';
 import { characterCount, clipText } from './text.js';
 
-const spotOf = (place) => place && [place.lat, place.lng];
+/** What version 1 could not hold. It is empty for an upgraded route, whose fingerprint must stay. */
+function laterChoicesOf({ stops, links, departure }) {
+  const choices = stops.map((stop) => (isRoad(stop) ? stop.direction : spotOf(stop.place)));
+  const isPlain = choices.every((choice) => choice === 'either') && links === 'direct';
+  return isPlain && !departure ? [] : [[choices, links, departure]];
+}
 
 /** A number that changes with anything that saving would change, so a list need not hold routes. */
-const fingerprintOf = (route) =>
-  crc32.str(
+function fingerprintOf(route) {
+  const { name, plan, build } = route;
+  return crc32.str(
     JSON.stringify([
-      [route.name, route.tripType, spotOf(route.origin), spotOf(route.destination)],
-      [route.segmentIds, route.orderMode, route.avoidHighways, route.avoidTolls],
-      [route.status, route.distanceM],
+      [name, plan.tripType, spotOf(plan.start), spotOf(plan.finish)],
+      [roadsOf(plan).map(({ id }) => id), plan.order, plan.avoid.highways, plan.avoid.tolls],
+      [statusOf(route), build?.distanceM ?? 0],
+      ...laterChoicesOf(plan),
     ]),
   );
+}
 
 /** What the list of saved routes shows and compares. */
 export const summaryOf = (route) => ({
   id: route.id,
   name: route.name,
-  tripType: route.tripType,
-  status: route.status,
-  distanceM: route.distanceM,
-  roadCount: route.segmentIds.length,
+  tripType: route.plan.tripType,
+  status: statusOf(route),
+  distanceM: route.build?.distanceM ?? 0,
+  roadCount: roadsOf(route.plan).length,
   updatedAt: route.updatedAt,
   fingerprint: fingerprintOf(route),
 });
@@ -31,13 +40,14 @@ export const isSaved = (route, summaries) =>
 
 /** Whether putting `next` in the Route Builder would lose picks that are kept nowhere else. */
 export const wouldLosePicks = (draft, next, summaries) =>
-  draft.segmentIds.length > 0 &&
+  draft.plan.stops.length > 0 &&
   !isSaved(draft, summaries) &&
   fingerprintOf(draft) !== fingerprintOf(next);
 
 /** "Name (2)", or the next number that is free, within the limit on names. */
 export function copyNameFor(name, takenNames) {
-  const stem = name.replace(/ \(\d+\)$/, '');
+  // A longer number, such as a year, is part of the name.
+  const stem = name.replace(/ \(\d{1,2}\)$/, '');
   for (let number = 2; ; number++) {
     const suffix = ` (${number})`;
     const copyName =

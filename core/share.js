@@ -1,7 +1,8 @@
 // What a shared route holds, and how it becomes a friend's draft.
 import { z } from 'zod';
-import { addSegments } from './draft.js';
+import { addRoads, editPlan } from './draft.js';
 import { MAX_PICKS } from './limits.js';
+import { flatRouteOf } from './route.js';
 import { placeSchema, routeNameSchema, segmentIdSchema, tripTypeSchema } from './schemas.js';
 import { packShareCode, ShareError, unpackShareCode } from './shareCode.js';
 import { clipText } from './text.js';
@@ -40,7 +41,8 @@ const sharedRouteOf = (route) => ({
 });
 
 /** The code rides in the fragment, which browsers send to no server. */
-export const shareLinkFor = (route, baseUrl) => `${baseUrl}#${packShareCode(sharedRouteOf(route))}`;
+export const shareLinkFor = (route, baseUrl) =>
+  `${baseUrl}#${packShareCode(sharedRouteOf(flatRouteOf(route)))}`;
 
 /** Reads a link, a message that holds one, or a route file's text. Throws a ShareError. */
 export function readSharedRoute(text) {
@@ -51,10 +53,19 @@ export function readSharedRoute(text) {
 
 /** Fills an empty draft from a shared route and those of its segments that the server has. */
 export function importSharedRoute(emptyDraft, shared, foundSegments) {
-  const { segmentIds, segmentNames, ...plan } = shared;
+  const { name, segmentIds, segmentNames } = shared;
+  const plan = {
+    tripType: shared.tripType,
+    start: shared.origin,
+    finish: shared.destination,
+    followsDevice: null,
+    order: shared.orderMode,
+    links: 'direct',
+    avoid: { highways: shared.avoidHighways, tolls: shared.avoidTolls },
+  };
   const picks = segmentIds.map((id) => foundSegments.find((segment) => segment.id === id));
   return {
-    draft: addSegments({ ...emptyDraft, ...plan }, picks.filter(Boolean)),
+    draft: addRoads(editPlan({ ...emptyDraft, name }, plan), picks.filter(Boolean)),
     missingNames: segmentIds.flatMap((id, i) => (picks[i] ? [] : [segmentNames[i] || id])),
   };
 }

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { buildRequestFor, createDraft, editRoute } from './draft.js';
+import { buildRequestFor } from './building.js';
+import { createDraft, setAvoid } from './draft.js';
 import { MAX_PICKS, MAX_SHARED_BYTES } from './limits.js';
+import { flatRouteOf, statusOf } from './route.js';
 import { routeNameSchema } from './schemas.js';
 import { importSharedRoute, readSharedRoute, shareLinkFor } from './share.js';
 import { packShareCode, ShareError } from './shareCode.js';
@@ -11,7 +13,7 @@ import { builtRoute, HOME, zigzagRoad } from './testing/savedRoutes.js';
 
 const SITE = 'https://twisty.example/';
 const SEEDED = { seed: 5, numRuns: 200 };
-const route = builtRoute({ name: 'Über den Coll 🏍', avoidTolls: true });
+const route = builtRoute({ name: 'Über den Coll 🏍', avoid: { highways: false, tolls: true } });
 const link = shareLinkFor(route, SITE);
 const shared = readSharedRoute(link);
 const emptyDraft = createDraft({ id: 'new', now: '2026-06-01T00:00:00Z', avoidHighways: true });
@@ -36,34 +38,33 @@ test('a friend asks the router for the very same route', () => {
   const plan = fc.record({
     name: fc.string({ unit: 'binary' }).filter((name) => routeNameSchema.safeParse(name).success),
     tripType: fc.constantFrom('oneway', 'roundtrip'),
-    origin: place,
-    destination: place,
-    avoidHighways: fc.boolean(),
-    avoidTolls: fc.boolean(),
+    start: place,
+    finish: place,
+    avoid: fc.record({ highways: fc.boolean(), tolls: fc.boolean() }),
   });
   const picks = fc.uniqueArray(fc.nat(60), { minLength: 1, maxLength: MAX_PICKS });
   fc.assert(
     fc.property(plan, picks, (changes, numbers) => {
       const segments = numbers.map((n) => zigzagRoad(n));
-      const mine = { ...builtRoute({ segments }), ...changes };
+      const mine = builtRoute({ segments, links: 'direct', ...changes });
       const received = readSharedRoute(shareLinkFor(mine, SITE));
       const { draft } = importSharedRoute(emptyDraft, received, [...segments].reverse());
-      assert.deepEqual(buildRequestFor(draft), buildRequestFor(mine));
-      assert.deepEqual([draft.id, draft.name, draft.status], ['new', mine.name.trim(), 'draft']);
+      assert.deepEqual(buildRequestFor(draft.plan), buildRequestFor(mine.plan));
+      assert.deepEqual([draft.id, draft.name, statusOf(draft)], ['new', mine.name.trim(), 'draft']);
     }),
     SEEDED,
   );
 });
 
 test('an optimised route is shared in its riding order, unless that order is out of date', () => {
-  const optimised = builtRoute({ orderMode: 'optimised' });
+  const optimised = builtRoute({ order: 'optimised' });
   const orderOf = (sent) => readSharedRoute(shareLinkFor(sent, SITE)).orderMode;
   assert.equal(orderOf(optimised), 'manual');
-  assert.equal(orderOf(editRoute(optimised, { avoidTolls: true })), 'optimised');
+  assert.equal(orderOf(setAvoid(optimised, { tolls: true })), 'optimised');
 });
 
 test('a round trip does not give away the destination that it hides', () => {
-  const hidden = builtRoute({ destination: { ...HOME, label: 'Work' } });
+  const hidden = builtRoute({ finish: { ...HOME, label: 'Work' } });
   assert.equal(readSharedRoute(shareLinkFor(hidden, SITE)).destination, null);
 });
 
@@ -88,7 +89,7 @@ test('roads that the server lacks are named, and the rest keep their order', () 
     received,
     [2, 3].map((n) => zigzagRoad(n)),
   );
-  assert.deepEqual(draft.segmentIds, ['ad-3', 'ad-2']);
+  assert.deepEqual(flatRouteOf(draft).segmentIds, ['ad-3', 'ad-2']);
   assert.deepEqual(missingNames, ['Pass road 1']);
 });
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { midpointOf, toPoint } from './geometry.js';
 import { MAX_FORECAST_DAYS_AHEAD, MAX_FORECAST_POINTS } from './limits.js';
+import { buildFits, finishOf, isRoad } from './route.js';
 import { pointSchema } from './schemas.js';
-import { finishOf } from './waypoints.js';
 
 const RAIN_WARNING_PCT = 60;
 const WIND_WARNING_KPH = 50;
@@ -50,26 +50,31 @@ function secondsTo(alongM, { maneuvers }) {
   return maneuvers.reduce((sum, maneuver) => sum + maneuver.durationS * shareRidden(maneuver), 0);
 }
 
-/** The origin, each pick's midpoint and the finish. `offsetS` is 0 unless the route is built. */
+/** The start, each road's midpoint, each stop and the finish. `offsetS` is 0 unless it is built. */
 export function weatherStopsOf(route) {
-  const isBuilt = route.status === 'built';
-  const stop = (kind, label, { lat, lng }, offsetS) => ({
+  const { plan } = route;
+  const build = buildFits(route) && route.build;
+  const entry = (kind, { label, lat, lng }, alongM) => ({
     kind,
     label,
     lat,
     lng,
-    offsetS: Math.round(offsetS),
+    offsetS: build ? Math.round(secondsTo(alongM(), build)) : 0,
   });
-  const roadStop = ({ name, geometry }, i) => {
-    const span = isBuilt && route.spans[i];
-    const offsetS = span ? secondsTo((span.startM + span.endM) / 2, route) : 0;
-    return stop('road', name, toPoint(midpointOf(geometry)), offsetS);
+  const places = plan.stops.filter((stop) => !isRoad(stop));
+  const entryOf = (stop) => {
+    if (!isRoad(stop))
+      return entry('stop', stop.place, () => build.stops[places.indexOf(stop)].atM);
+    const { id, name, geometry } = stop.segment;
+    return entry('road', { label: name, ...toPoint(midpointOf(geometry)) }, () => {
+      const { startM, endM } = build.spans.find((span) => span.id === id);
+      return (startM + endM) / 2;
+    });
   };
-  const finish = finishOf(route);
   return [
-    stop('origin', route.origin.label, route.origin, 0),
-    ...route.segments.map(roadStop),
-    stop('destination', finish.label, finish, isBuilt ? route.durationS : 0),
+    entry('origin', plan.start, () => 0),
+    ...plan.stops.map(entryOf),
+    entry('destination', finishOf(plan), () => Infinity),
   ];
 }
 

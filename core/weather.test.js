@@ -1,31 +1,31 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { editRoute } from './draft.js';
+import { setAvoid } from './draft.js';
 import { builtRoute, HOME } from './testing/savedRoutes.js';
 import { forecastRequestFor, isForecastable, warningsAt, weatherStopsOf } from './weather.js';
 
 const offsetsOf = (stops) => stops.map(({ offsetS }) => offsetS);
 
 test('a route with two roads has four stops: origin, midpoints and finish', () => {
-  const destination = { ...HOME, label: 'Ordino', lat: 42.556 };
+  const finish = { ...HOME, label: 'Ordino', lat: 42.556 };
   const describe = (route) =>
     weatherStopsOf(route).map(({ kind, label, lat }) => `${kind} ${label} ${lat.toFixed(3)}`);
-  assert.deepEqual(describe(builtRoute({ tripType: 'oneway', destination })), [
+  assert.deepEqual(describe(builtRoute({ tripType: 'oneway', finish })), [
     'origin Sant Julià de Lòria 42.464',
     'road Pass road 1 42.504',
     'road Pass road 2 42.504',
     'destination Ordino 42.556',
   ]);
-  assert.equal(describe(builtRoute({ destination }))[3], 'destination Sant Julià de Lòria 42.464');
+  assert.equal(describe(builtRoute({ finish }))[3], 'destination Sant Julià de Lòria 42.464');
 });
 
 test('arrival times follow the speed of each stretch', () => {
-  const route = {
-    ...builtRoute(),
-    durationS: 1300,
+  const route = builtRoute();
+  route.build = {
+    ...route.build,
     spans: [
-      { startM: 4000, endM: 6000 },
-      { startM: 10000, endM: 20000 },
+      { id: 'ad-1', startM: 4000, endM: 6000 },
+      { id: 'ad-2', startM: 10000, endM: 20000 },
     ],
     maneuvers: [
       { atM: 0, distanceM: 10000, durationS: 300 },
@@ -39,7 +39,7 @@ test('arrival times follow the speed of each stretch', () => {
 });
 
 test('a stale route has no arrival times', () => {
-  const stale = editRoute(builtRoute(), { avoidTolls: true });
+  const stale = setAvoid(builtRoute(), { tolls: true });
   assert.deepEqual(offsetsOf(weatherStopsOf(stale)), [0, 0, 0, 0]);
 });
 

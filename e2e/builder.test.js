@@ -13,6 +13,7 @@ import {
   pickBest,
   planRoundTrip,
   statusIs,
+  storedDraft,
 } from './support/planning.js';
 
 const HOME = toCoordinate(ANDORRA_LA_VELLA);
@@ -76,7 +77,7 @@ describe(
       await app.page.mouse.up();
 
       await statusIs(app, 'Stale');
-      assert.deepEqual((await app.stored('draft')).segmentIds, [third, first, second]);
+      assert.deepEqual((await storedDraft(app)).segmentIds, [third, first, second]);
       assert.ok(await app.button('Start').isDisabled());
       await build(app);
       assert.ok(await app.button('Start').isEnabled());

@@ -6,7 +6,7 @@ import { after, describe, test } from 'node:test';
 import { midpointOf } from '../core/geometry.js';
 import { ANDORRA_LA_VELLA, eventually, skipWithoutChromium, useApp } from './support/app.js';
 import { mapAtRest, moveMap, shadesIn, tapMap } from './support/map.js';
-import { expandSheet, findTwisties, pickBest } from './support/planning.js';
+import { expandSheet, findTwisties, pickBest, storedDraft } from './support/planning.js';
 
 const DARKEST_BLUE = '#051A4F';
 const CAPPED = 'Showing top 100 — zoom in for more.';
@@ -42,7 +42,7 @@ describe('Explore, on the sample region', { skip: skipWithoutChromium() }, () =>
     await pickBest(app, 26);
     await app.text('A route holds up to 25 roads. Remove one to add more.').waitFor();
     await app.text('25 picked').waitFor();
-    assert.equal((await app.stored('draft')).segmentIds.length, 25);
+    assert.equal((await storedDraft(app)).segmentIds.length, 25);
   });
 
   test('acceptance 9: the satellite view survives a restart', async (t) => {

@@ -15,6 +15,7 @@ import {
   openBuilder,
   pickBest,
   planRoundTrip,
+  storedDraft,
 } from './support/planning.js';
 import { field, inDialog } from './support/saving.js';
 
@@ -83,7 +84,7 @@ describe('Handling', { skip: skipWithoutChromium() || skipWithoutExtracts() }, (
       .getByRole('button', { name: /^Remove/ })
       .dblclick();
     await app.button('Undo').waitFor();
-    assert.deepEqual((await app.stored('draft')).segmentIds, rest);
+    assert.deepEqual((await storedDraft(app)).segmentIds, rest);
 
     await app.button('Weather').click();
     await inDialog(app, 'Undo').click();
@@ -125,7 +126,7 @@ describe('Handling', { skip: skipWithoutChromium() || skipWithoutExtracts() }, (
       await touch('touchEnd');
     }
     const orderIs = (order) =>
-      eventually(async () => assert.deepEqual((await app.stored('draft')).segmentIds, order));
+      eventually(async () => assert.deepEqual((await storedDraft(app)).segmentIds, order));
 
     await drag(ids[7], ids[8]);
     await orderIs([...ids.slice(0, 7), ids[8], ids[7], ...ids.slice(9)]);
@@ -186,7 +187,7 @@ describe('Handling', { skip: skipWithoutChromium() || skipWithoutExtracts() }, (
     await pickBest(app, 1);
     await app.page.evaluate(() => {
       const stored = JSON.parse(localStorage.getItem('twisty/draft'));
-      stored.value.segments[0].geometry = [null, null];
+      stored.value.plan.stops[0].segment.geometry = [null, null];
       localStorage.setItem('twisty/draft', JSON.stringify(stored));
     });
     await app.page.reload();

@@ -12,7 +12,7 @@ import { decodeLine } from '../core/polyline.js';
 import { ANDORRA, skipWithoutExtracts } from '../server/testing/extracts.js';
 import { ANDORRA_LA_VELLA, eventually, skipWithoutChromium, useApp } from './support/app.js';
 import { strokesIn } from './support/map.js';
-import { planRoundTrip } from './support/planning.js';
+import { planRoundTrip, storedDraft } from './support/planning.js';
 import { fixAt, rideAlong, storedRideLogs, watchStates } from './support/riding.js';
 import { inDialog, openSaved, saveAs } from './support/saving.js';
 
@@ -79,7 +79,7 @@ describe('riding', { skip: skipWithoutChromium() || skipWithoutExtracts() }, () 
     assert.ok(distanceM(newLine.at(-1), toCoordinate(route.origin)) < 100);
 
     await endRide(app);
-    assert.deepEqual(await app.stored('draft'), route);
+    assert.deepEqual(await storedDraft(app), route);
     const [log, ...others] = await storedRideLogs(app);
     assert.deepEqual([log.routeId, log.rerouteCount, others], [route.id, 1, []]);
     assert.ok(Math.abs(log.distanceM - leftAtM) < 300);

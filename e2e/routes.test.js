@@ -12,7 +12,14 @@ import {
   useApp,
 } from './support/app.js';
 import { mapAtRest, strokesIn } from './support/map.js';
-import { build, openBuilder, pickBest, planRoundTrip, statusIs } from './support/planning.js';
+import {
+  build,
+  openBuilder,
+  pickBest,
+  planRoundTrip,
+  statusIs,
+  storedDraft,
+} from './support/planning.js';
 import { field, inDialog, openSaved, saveAs } from './support/saving.js';
 
 const EMPTY = 'No routes yet — pick twisties on Explore.';
@@ -93,7 +100,7 @@ describe('saved routes', { skip: skipWithoutChromium() || skipWithoutExtracts() 
     await rows.nth(2).click();
     await rows.nth(1).click();
     await openBuilder(app);
-    const picked = (await app.stored('draft')).segmentIds;
+    const picked = (await storedDraft(app)).segmentIds;
     await app.button('Merge').click();
     await app.button(/^Sunday loop/).click();
     await app.text('Added 1 road from “Sunday loop”').waitFor();
@@ -149,14 +156,14 @@ describe('saved routes', { skip: skipWithoutChromium() || skipWithoutExtracts() 
     await app.page.goto(app.server.url);
 
     await inDialog(app, 'Keep mine').click();
-    assert.deepEqual((await app.stored('draft')).segmentIds, mine.segmentIds);
+    assert.deepEqual((await storedDraft(app)).segmentIds, mine.segmentIds);
     await app.tab('Routes').click();
     await app.button('Open').click();
     await inDialog(app, 'Replace').click();
     await app.text(/This server doesn't have: Old Pass/).waitFor();
     await inDialog(app, 'OK').click();
     await mapAtRest(app);
-    assert.deepEqual((await app.stored('draft')).segmentIds, [mine.segmentIds[1]]);
+    assert.deepEqual((await storedDraft(app)).segmentIds, [mine.segmentIds[1]]);
     assert.deepEqual(await app.stored('imports'), []);
   });
 

@@ -1,5 +1,5 @@
 // Routes drawn on squared paper: a spot is [east, north] in metres.
-import { applyBuild, buildRequestFor, createDraft } from '../draft.js';
+import { withBuild } from '../building.js';
 import {
   lineLengthM,
   measureLine,
@@ -10,6 +10,8 @@ import {
   toPoint,
 } from '../geometry.js';
 import { decodeLine, encodeLine } from '../polyline.js';
+import { flatRouteOf } from '../route.js';
+import { plannedRoute } from './savedRoutes.js';
 
 const PLANNED_MPS = 15;
 
@@ -48,8 +50,8 @@ function replyFor(coordinates, { turns = {}, picks = {} }) {
   };
 }
 
-/** A built route along spots. It is a round trip if it ends where it starts. */
-export function madeUpRoute(spots, { turns, picks, corner, ...changes }) {
+/** A plan along spots, and its build. It is a round trip if it ends where it starts. */
+export function madeUpPlan(spots, { turns, picks, corner }) {
   const line = spots.map((at) => spot(at, corner));
   const placeAt = (at) => ({ ...toPoint(at), label: 'Somewhere', placeId: null });
   const isLoop = String(spots[0]) === String(spots.at(-1));
@@ -64,17 +66,21 @@ export function madeUpRoute(spots, { turns, picks, corner, ...changes }) {
       roadSegmentIds: [id],
     };
   });
-  const draft = {
-    ...createDraft({ id: 'route-1', now: '2027-05-01T08:00:00.000Z' }),
-    tripType: isLoop ? 'roundtrip' : 'oneway',
-    origin: placeAt(line[0]),
-    destination: isLoop ? null : placeAt(line.at(-1)),
+  const draft = plannedRoute({
+    name: '',
     segments,
-    segmentIds: Object.keys(picks),
-    ...changes,
-  };
-  return applyBuild(draft, buildRequestFor(draft), replyFor(line, { turns, picks }));
+    tripType: isLoop ? 'roundtrip' : 'oneway',
+    start: placeAt(line[0]),
+    finish: isLoop ? null : placeAt(line.at(-1)),
+  });
+  return withBuild(draft, { twistyShare: 0, ...replyFor(line, { turns, picks }) });
 }
+
+/** The same as guidance takes it, with any `changes`. */
+export const madeUpRoute = (spots, { turns, picks, corner, ...changes }) => ({
+  ...flatRouteOf(madeUpPlan(spots, { turns, picks, corner })),
+  ...changes,
+});
 
 /** Answers a re-route by going across country to each road, and then along it. */
 export function crossCountryReply(route, { waypoints }) {

@@ -1,6 +1,8 @@
-import { applyBuild, addSegments, buildRequestFor, createDraft } from '../draft.js';
-import { lineLengthM, measureLine, midpointOf, toPoint } from '../geometry.js';
-import { encodeLine } from '../polyline.js';
+import { buildRequestFor, withBuild } from '../building.js';
+import { createDraft, editPlan, roadStop } from '../draft.js';
+import { lineLengthM, midpointOf, toPoint } from '../geometry.js';
+import { roadsOf } from '../route.js';
+import { straightRoute } from './straightRouter.js';
 
 export const HOME = { label: 'Sant Julià de Lòria', lat: 42.463712, lng: 1.491287, placeId: null };
 
@@ -20,39 +22,20 @@ export function zigzagRoad(n, { name = `Pass road ${n}`, points = 9 } = {}) {
     score: 30 + n,
     centroid: toPoint(midpointOf(geometry)),
     oneWay: false,
+    roadSegmentIds: [`ad-${n}`],
   };
 }
 
-/** A named round trip from HOME, built as straight links between its roads and ridden at 10 m/s. */
-export function builtRoute({ segments = [zigzagRoad(1), zigzagRoad(2)], ...changes } = {}) {
-  const empty = createDraft({ id: 'route-1', now: '2026-05-01T08:00:00.000Z' });
-  const draft = addSegments({ ...empty, name: 'Sunday loop', origin: HOME, ...changes }, segments);
-  const request = buildRequestFor(draft);
-  const [start, finish] = [request.waypoints[0], request.waypoints.at(-1)];
-  const roads = segments.flatMap(({ geometry }) => geometry);
-  const line = [[start.lng, start.lat], ...roads, [finish.lng, finish.lat]];
-  const marks = measureLine(line);
-  const distanceM = marks.at(-1);
-  const maneuver = (index, type, location, atM) => ({
-    index,
-    type,
-    instruction: type,
-    street: '',
-    location,
-    atM,
-    distanceM: distanceM - atM,
-    durationS: (distanceM - atM) / 10,
-  });
-  return applyBuild(draft, request, {
-    polyline: encodeLine(line),
-    distanceM,
-    durationS: distanceM / 10,
-    maneuvers: [maneuver(0, 'depart', start, 0), maneuver(1, 'arrive', finish, distanceM)],
-    segments: segments.map(({ id, geometry }) => ({
-      id,
-      startM: marks[line.indexOf(geometry[0])],
-      endM: marks[line.indexOf(geometry.at(-1))],
-    })),
-    notices: [],
-  });
+/** A named round trip from HOME through `segments` in order, with any `changes` to its plan. */
+export function plannedRoute(options = {}) {
+  const { id = 'route-1', name = 'Sunday loop', segments, ...changes } = options;
+  const stops = (segments ?? [zigzagRoad(1), zigzagRoad(2)]).map((segment) => roadStop(segment));
+  const empty = { ...createDraft({ id, now: '2026-05-01T08:00:00.000Z' }), name };
+  return editPlan(empty, { start: HOME, followsDevice: null, order: 'manual', stops, ...changes });
 }
+
+/** The route, built with straight links. */
+export const built = (route) =>
+  withBuild(route, straightRoute(roadsOf(route.plan), buildRequestFor(route.plan).waypoints).route);
+
+export const builtRoute = (options) => built(plannedRoute(options));

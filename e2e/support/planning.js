@@ -1,4 +1,5 @@
 // Steps that many tests take on the way to what they check.
+import { flatRouteOf } from '../../core/route.js';
 import { mapAtRest } from './map.js';
 
 /** Taps Find twisties, and returns the server's reply. */
@@ -29,12 +30,14 @@ export const openBuilder = (app) => app.button(/^Open Route Builder/).click();
 
 export const statusIs = (app, status) => app.part('route-status').getByText(status).waitFor();
 
+export const storedDraft = async (app) => flatRouteOf(await app.stored('draft'));
+
 /** Taps Build in the Route Builder, and returns the built draft. */
 export async function build(app) {
   await app.button('Build').click();
   await statusIs(app, 'Built');
   await mapAtRest(app);
-  return app.stored('draft');
+  return storedDraft(app);
 }
 
 /** From a fresh Explore to a built round trip through the best roads, with the builder open. */

@@ -7,9 +7,9 @@ const TIMEOUT_MS = 15_000;
 
 /** A failed call. `code` is the server's, or 'offline', 'unreachable', 'timeout' or 'noServer'. */
 export class ServiceError extends Error {
-  constructor({ code, message = code, status = null, segmentId = null }) {
+  constructor({ code, message = code, status = null, ...details }) {
     super(message);
-    Object.assign(this, { code, status, segmentId });
+    Object.assign(this, { code, status, details });
   }
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { flatRouteOf, statusOf } from '../../../core/route.js';
 import { spacing } from '../constants/theme';
 import { useMessages } from '../context/MessagesContext';
 import { usePosition } from '../context/PositionContext';
@@ -23,19 +24,19 @@ export function RideButtons({ route, buildButton }) {
   const { permission, locate } = usePosition();
   const { start, preview } = useGuidance();
   const [isStarting, setIsStarting] = useState(false);
-  const isBuilt = route.status === 'built';
+  const isBuilt = statusOf(route) === 'built';
   const isDenied = permission === 'denied';
 
   async function startRide() {
     feelTap();
     setIsStarting(true);
-    if (await start(route)) navigation.navigate('Ride');
+    if (await start(flatRouteOf(route))) navigation.navigate('Ride');
     else locate({ ask: false });
     setIsStarting(false);
   }
 
   function previewRide() {
-    preview(route);
+    preview(flatRouteOf(route));
     navigation.navigate('Ride');
   }
 
@@ -75,7 +76,7 @@ export function RideButtons({ route, buildButton }) {
             />
           ) : (
             (buildButton ??
-            reason(route.status === 'stale' ? 'ride.needsRebuild' : 'ride.needsBuild'))
+            reason(statusOf(route) === 'stale' ? 'ride.needsRebuild' : 'ride.needsBuild'))
           )}
           <Button
             icon="navigate"

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { statusOf } from '../../../core/route.js';
 import { useDistanceText } from '../hooks/useDistanceText';
 import { formatDuration, formatShare } from '../utils/format';
 import { Figures } from './Figures';
@@ -8,11 +9,11 @@ export function RouteFigures({ route }) {
   const distanceText = useDistanceText();
   return (
     <Figures
-      faded={route.status === 'stale'}
+      faded={statusOf(route) === 'stale'}
       figures={[
-        { label: t('route.distance'), value: distanceText(route.distanceM) },
-        { label: t('route.duration'), value: formatDuration(route.durationS) },
-        { label: t('route.twistyShare'), value: formatShare(route.twistyShare) },
+        { label: t('route.distance'), value: distanceText(route.build.distanceM) },
+        { label: t('route.duration'), value: formatDuration(route.build.durationS) },
+        { label: t('route.twistyShare'), value: formatShare(route.build.twistyShare) },
       ]}
     />
   );

@@ -43,7 +43,9 @@ export function RoutesProvider({ children }) {
     };
     const load = (id) => routeStore.load(id).catch(report('load'));
     const save = (route) => {
-      const saved = { ...route, updatedAt: new Date().toISOString() };
+      // A saved route stays where it was planned, wherever it is opened.
+      const plan = { ...route.plan, followsDevice: null };
+      const saved = { ...route, plan, updatedAt: new Date().toISOString() };
       return routeStore
         .save(saved)
         .then(refresh)

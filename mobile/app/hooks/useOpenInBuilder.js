@@ -27,7 +27,7 @@ export function useOpenInBuilder() {
       (await confirm({
         tone: 'warning',
         title: t('routes.replace.title'),
-        message: t('routes.replace.message', { count: draft.segments.length, name: route.name }),
+        message: t('routes.replace.message', { count: draft.plan.stops.length, name: route.name }),
         confirmLabel: t('routes.replace.confirm'),
         cancelLabel: t('routes.replace.cancel'),
       }));

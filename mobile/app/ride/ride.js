@@ -11,9 +11,7 @@ export function createRide(opening, { route, onStep }) {
   const subscribers = new Set();
 
   async function reroute({ id, request: { waypoints, ...options } }) {
-    let refusal = null;
-    const onRefusal = (error) => (refusal = error);
-    const reply = await route(waypoints, { ...options, onRefusal }).catch(() => null);
+    const { route: reply, refusal } = await route(waypoints, options).catch(() => ({}));
     if (reply) send({ type: 'rerouted', id, reply });
     else send({ type: 'rerouteFailed', id, segmentId: refusal?.segmentId });
   }

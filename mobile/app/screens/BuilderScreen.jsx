@@ -2,7 +2,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { followDevice } from '../../../core/draft.js';
 import { decodeLine } from '../../../core/polyline.js';
+import { flatRouteOf } from '../../../core/route.js';
 import { BuilderActions } from '../components/builder/BuilderActions';
 import { BuilderHeader } from '../components/builder/BuilderHeader';
 import { RouteEditor } from '../components/builder/RouteEditor';
@@ -16,12 +18,12 @@ import { RoundButton } from '../components/RoundButton';
 import { sizes, spacing } from '../constants/theme';
 import { useDraft } from '../context/DraftContext';
 import { usePosition } from '../context/PositionContext';
-import { placeAt } from '../utils/places';
 
 export function BuilderScreen({ navigation }) {
   const { t } = useTranslation();
   const top = useSafeAreaInsets().top + spacing.md;
-  const { draft } = useDraft();
+  const { draft: stored, roads } = useDraft();
+  const draft = useMemo(() => flatRouteOf(stored), [stored]);
   const { position, locate } = usePosition();
   const isBuilt = draft.status === 'built';
   const [level, setLevel] = useState(SHEET.half);
@@ -31,8 +33,8 @@ export function BuilderScreen({ navigation }) {
 
   // The origin follows the device until the rider chooses one or builds.
   const plan = useMemo(
-    () => (draft.origin || !position ? draft : { ...draft, origin: placeAt(position) }),
-    [draft, position],
+    () => (isBuilt ? stored : followDevice(stored, position)),
+    [stored, isBuilt, position],
   );
   const building = useBuild(plan);
   const blamedId = building.problem?.segmentId;
@@ -45,7 +47,7 @@ export function BuilderScreen({ navigation }) {
   const [seen, setSeen] = useState({ isBuilt, blamedId });
   if (seen.isBuilt !== isBuilt || seen.blamedId !== blamedId) {
     setSeen({ isBuilt, blamedId });
-    if (isBuilt) setLevel(plan.notices.length > 0 ? SHEET.half : SHEET.low);
+    if (isBuilt) setLevel(draft.notices.length > 0 ? SHEET.half : SHEET.low);
     else if (blamedId) setLevel(Math.max(level, SHEET.half));
   }
 
@@ -58,12 +60,12 @@ export function BuilderScreen({ navigation }) {
       {(height) => (
         <>
           <RoadMap
-            picks={plan.segments}
-            selected={plan.segments.find(({ id }) => id === openId)}
+            picks={roads}
+            selected={roads.find(({ id }) => id === openId)}
             failedId={blamedId}
             routeLine={line}
             isStale={!isBuilt}
-            markers={endMarkersOf(plan)}
+            markers={endMarkersOf(flatRouteOf(plan))}
             focus={focus}
             cover={{ ...cover, top: top + sizes.touch }}
             onSelect={(segment) => setOpenId(segment?.id)}
@@ -82,7 +84,7 @@ export function BuilderScreen({ navigation }) {
           >
             {(hiddenHeight) => (
               <RouteEditor
-                plan={plan}
+                route={plan}
                 blamedId={blamedId}
                 openId={openId}
                 onOpen={setOpenId}

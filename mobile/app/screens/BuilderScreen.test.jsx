@@ -60,10 +60,7 @@ test('a build that finishes after an edit does not mark the route built', async 
 });
 
 test('a refusal marks the road at fault and keeps the draft', async () => {
-  await openWithPicks(async (waypoints, { onRefusal }) => {
-    onRefusal({ code: 'no_route', segmentId: 'winter-pass' });
-    return null;
-  });
+  await openWithPicks(async () => ({ refusal: { code: 'no_route', segmentId: 'winter-pass' } }));
   await press('Build');
   expect(screen.getByText(COULD_NOT_BUILD)).toBeTruthy();
   expect(screen.getByLabelText(/^2\. Winter Pass.*can't be routed/)).toBeTruthy();
@@ -78,10 +75,9 @@ test.each([
   [new ServiceError({ code: 'offline' }), "You're offline"],
   [new ServiceError({ code: 'unreachable' }), /^Can't reach the server/],
 ])('a failed build says why: %o', async (failure, message) => {
-  await openWithPicks(async (waypoints, { onRefusal }) => {
+  await openWithPicks(async () => {
     if (failure instanceof Error) throw failure;
-    onRefusal(failure);
-    return null;
+    return { refusal: failure };
   });
   await press('Build');
   expect(screen.getByText(message)).toBeTruthy();

@@ -1,6 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { removeSegments } from '../../../core/draft.js';
 import { ExploreControls } from '../components/explore/ExploreControls';
 import { ResultsSheet } from '../components/explore/ResultsSheet';
 import { SegmentSheet } from '../components/explore/SegmentSheet';
@@ -21,7 +20,7 @@ import { useIsWide } from '../hooks/useIsWide';
 export function ExploreScreen() {
   const top = useSafeAreaInsets().top + spacing.md;
   const isWide = useIsWide();
-  const { draft, setDraft, pick } = useDraft();
+  const { roads, pick, unpick } = useDraft();
   const { position } = usePosition();
   const coverage = useCoverage();
   const { view, focus, lookAt, noteView } = useExploreView();
@@ -80,9 +79,8 @@ export function ExploreScreen() {
   );
 
   const toggle = useCallback(
-    (segment, isPicked) =>
-      isPicked ? setDraft((route) => removeSegments(route, [segment.id])) : pick([segment]),
-    [pick, setDraft],
+    (segment, isPicked) => (isPicked ? unpick(segment) : pick([segment])),
+    [pick, unpick],
   );
 
   const cover = { ...resultsCover, top: top + SEARCH_BAR_HEIGHT };
@@ -94,7 +92,7 @@ export function ExploreScreen() {
         <>
           <RoadMap
             segments={result.segments}
-            picks={draft.segments}
+            picks={roads}
             selected={selected}
             markers={position ? [{ ...position, kind: 'position' }] : []}
             focus={focus}
@@ -115,7 +113,7 @@ export function ExploreScreen() {
             isOutdated={!searchedBounds}
             filters={filters}
             lengthSteps={lengthSteps}
-            pickedIds={draft.segmentIds}
+            pickedIds={roads.map(({ id }) => id)}
             onSearch={() => view && searchIn(view.bounds)}
             onFilters={changeFilters}
             onOpen={selectAndFrame}

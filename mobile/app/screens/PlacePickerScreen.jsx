@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { editRoute } from '../../../core/draft.js';
+import { editPlan, setEnd } from '../../../core/draft.js';
+import { devicePlaceAt, placeAt } from '../../../core/place.js';
+import { flatRouteOf } from '../../../core/route.js';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
@@ -14,7 +16,7 @@ import { palette, shadows, spacing } from '../constants/theme';
 import { useCoverage } from '../hooks/useCoverage';
 import { useDraft } from '../context/DraftContext';
 import { useLocateOrExplain } from '../hooks/useLocateOrExplain';
-import { placeAt, startOfFirstRoad } from '../utils/places';
+import { startOfFirstRoad } from '../utils/places';
 
 const STREETS_RADIUS_M = 1500;
 
@@ -22,7 +24,9 @@ const STREETS_RADIUS_M = 1500;
 export function PlacePickerScreen({ navigation, route: { params } }) {
   const { field } = params;
   const { t } = useTranslation();
-  const { draft, setDraft } = useDraft();
+  const { draft: stored, roads, setDraft } = useDraft();
+  const draft = flatRouteOf(stored);
+  const end = field === 'origin' ? 'start' : 'finish';
   const { regions } = useCoverage();
   const locate = useLocateOrExplain();
   const [centre, setCentre] = useState(null);
@@ -32,23 +36,21 @@ export function PlacePickerScreen({ navigation, route: { params } }) {
   });
 
   function choose({ label, lat, lng, placeId }) {
-    setDraft((route) => editRoute(route, { [field]: { label, lat, lng, placeId } }));
+    setDraft((route) => setEnd(route, end, { label, lat, lng, placeId }));
     if (navigation.isFocused()) navigation.goBack();
   }
 
   async function chooseDevice() {
     const position = await locate();
-    if (position) choose(placeAt(position));
+    if (!position) return;
+    setDraft((route) => editPlan(route, { [end]: devicePlaceAt(position), followsDevice: end }));
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
     <Page back title={t(`places.title.${field}`)}>
       <View style={styles.map}>
-        <RoadMap
-          picks={draft.segments}
-          focus={focus}
-          onViewChange={(view) => setCentre(view.centre)}
-        />
+        <RoadMap picks={roads} focus={focus} onViewChange={(view) => setCentre(view.centre)} />
         <View style={styles.pin}>
           <MapMarker kind={field} />
         </View>
@@ -57,11 +59,11 @@ export function PlacePickerScreen({ navigation, route: { params } }) {
       <View style={styles.card}>
         <View style={styles.shortcuts}>
           <Chip icon="locate" label={t('places.current')} onPress={chooseDevice} />
-          {field === 'origin' && draft.segments.length > 0 && (
+          {field === 'origin' && roads.length > 0 && (
             <Chip
               icon="flag-outline"
               label={t('places.firstRoad')}
-              onPress={() => choose(startOfFirstRoad(draft))}
+              onPress={() => choose(startOfFirstRoad(stored.plan))}
             />
           )}
         </View>

@@ -2,8 +2,9 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
-import { editRoute } from '../../../core/draft.js';
-import { crossCountryReply, madeUpRoute, spot } from '../../../core/testing/madeUpRoute.js';
+import { setAvoid } from '../../../core/draft.js';
+import { flatRouteOf } from '../../../core/route.js';
+import { crossCountryReply, madeUpPlan, spot } from '../../../core/testing/madeUpRoute.js';
 import { device, setOnline } from '../../testing/device';
 import { press, renderApp, settle } from '../../testing/renderApp';
 import { deliverLocations, phone } from '../../testing/rideDevice';
@@ -17,7 +18,7 @@ jest.mock('../storage/largeStore', () => ({
 }));
 
 // prettier-ignore
-const ROUTE = madeUpRoute([[0, 0], [1000, 0], [1000, 1000], [1000, 1500]], { turns: { 1: 'left' }, picks: { a: [1, 2] } });
+const ROUTE = madeUpPlan([[0, 0], [1000, 0], [1000, 1000], [1000, 1500]], { turns: { 1: 'left' }, picks: { a: [1, 2] } });
 
 const Stack = createNativeStackNavigator();
 let reroute;
@@ -25,7 +26,9 @@ let ts;
 
 beforeEach(() => {
   ts = 0;
-  reroute = jest.fn(async (waypoints) => crossCountryReply(ROUTE, { waypoints }));
+  reroute = jest.fn(async (waypoints) => ({
+    route: crossCountryReply(flatRouteOf(ROUTE), { waypoints }),
+  }));
 });
 afterEach(() => {
   jest.restoreAllMocks();
@@ -70,7 +73,7 @@ async function rideFrom(from, to) {
 const savedLogs = async () => (await rideLogs.readAll()).values;
 
 test('Start is disabled, with the reason, for a stale route or without location', async () => {
-  const { unmount } = await openApp(editRoute(ROUTE, { avoidTolls: true }));
+  const { unmount } = await openApp(setAvoid(ROUTE, { tolls: true }));
   expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
   expect(screen.getByText('Build the route again to ride it.')).toBeTruthy();
   unmount();
@@ -158,7 +161,7 @@ test('prompts use the chosen units, and Mute silences both voice and chime', asy
 });
 
 test('a re-route waits for the connection, and a road that is refused can be skipped', async () => {
-  reroute.mockImplementationOnce(async (_, { onRefusal }) => onRefusal({ segmentId: 'a' }) && null);
+  reroute.mockImplementationOnce(async () => ({ refusal: { segmentId: 'a' } }));
   await startRide();
   act(() => setOnline(false));
   await rideFrom([0, 0], [0, -200]);

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { idOf } from '../../../core/route.js';
 import { SEGMENTS, zigzagSegment } from '../../testing/fixedSegments';
 import { press, renderApp, settle } from '../../testing/renderApp';
 import { savedRouteThrough } from '../../testing/savedRoutes';
@@ -34,7 +35,7 @@ test('Save wants 1 to 60 characters, and saving an edited route updates it', asy
   await saveAs(' Sunday loop ');
   await screen.findByRole('button', { name: 'Saved' });
   expect(await savedNames()).toEqual(['Sunday loop']);
-  expect((await routeStore.load(id)).segmentIds).toEqual(['winter-pass', 'corkscrew']);
+  expect((await routeStore.load(id)).plan.stops.map(idOf)).toEqual(['winter-pass', 'corkscrew']);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { statusOf } from '../../../core/route.js';
 import { shareLinkFor } from '../../../core/share.js';
 import { Group } from '../components/Group';
 import { Notice } from '../components/Notice';
@@ -39,7 +40,7 @@ export function ShareScreen({ route: { params } }) {
           <Notice
             tone="warning"
             icon="location"
-            text={t(`sharing.includes.${route.tripType}`, { start: route.origin.label })}
+            text={t(`sharing.includes.${route.plan.tripType}`, { start: route.plan.start.label })}
           />
           <Group title={route.name}>
             {linkBases.app &&
@@ -51,7 +52,7 @@ export function ShareScreen({ route: { params } }) {
               'gpx',
               'navigate-outline',
               () => sendFile(gpxFileOf(route)),
-              route.status !== 'built',
+              statusOf(route) !== 'built',
             )}
           </Group>
         </ScrollBody>

@@ -63,7 +63,7 @@ export function useSharedRoutes() {
     const { draft, missingNames } = importSharedRoute(empty, shared, found.segments);
     const missing = { count: missingNames.length, names: missingNames.join(', ') };
 
-    if (draft.segments.length === 0) {
+    if (draft.plan.stops.length === 0) {
       discard(id);
       inform(t('importing.cannotOpen'), t('importing.allMissing', missing));
     } else if (await openInBuilder(draft)) {

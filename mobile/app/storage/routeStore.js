@@ -1,11 +1,11 @@
 // A saved route is a small summary, which the list reads, and a large body, which the summary names.
 import { z } from 'zod';
+import { ROUTE_UPGRADES, routeSchema } from '../../../core/routeSchema.js';
 import { summaryOf } from '../../../core/savedRoutes.js';
 import { tripTypeSchema } from '../../../core/schemas.js';
 import { newId } from '../utils/newId';
 import { defineCollection } from './collection';
 import { largeStore } from './largeStore';
-import { routeSchema } from './routeSchema';
 
 const summaries = defineCollection(
   'routes',
@@ -13,7 +13,7 @@ const summaries = defineCollection(
     id: z.string(),
     name: z.string(),
     tripType: tripTypeSchema,
-    status: routeSchema.shape.status,
+    status: z.enum(['draft', 'built', 'stale']),
     distanceM: z.number(),
     roadCount: z.int(),
     updatedAt: z.iso.datetime(),
@@ -21,7 +21,7 @@ const summaries = defineCollection(
     bodyId: z.string(),
   }),
 );
-const bodies = defineCollection('route-bodies', routeSchema, [], largeStore);
+const bodies = defineCollection('route-bodies', routeSchema, ROUTE_UPGRADES, largeStore);
 
 const ignore = () => {};
 

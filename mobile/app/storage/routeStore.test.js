@@ -1,12 +1,30 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File } from 'expo-file-system';
+import { statusOf } from '../../../core/route.js';
+import { isSaved } from '../../../core/savedRoutes.js';
+import version1 from '../../../core/testing/version1Routes.json';
 import { zigzagSegment } from '../../testing/fixedSegments';
 import { routeThrough, savedRouteThrough } from '../../testing/savedRoutes';
+import { draftRecord } from '../context/DraftContext';
 import { largeStore } from './largeStore';
 import { routeStore } from './routeStore';
 
 const filesOf = async ({ id }) => (await largeStore.getAllKeys()).filter((key) => key.includes(id));
 const names = async () => (await routeStore.list()).summaries.map(({ name }) => name);
+
+test('a draft and a saved route from version 1 open, built and still the same', async () => {
+  const { built, builtSummary } = version1;
+  const bodyId = `${built.id}.body`;
+  const record = (value) => JSON.stringify({ version: 1, value });
+  await AsyncStorage.setItem('twisty/draft', record(built));
+  await AsyncStorage.setItem(`twisty/routes/${built.id}`, record({ ...builtSummary, bodyId }));
+  await largeStore.setItem(`twisty/route-bodies/${bodyId}`, record(built));
+
+  const draft = await draftRecord.read();
+  expect(statusOf(draft)).toBe('built');
+  expect(await routeStore.load(built.id)).toEqual(draft);
+  expect(isSaved(draft, (await routeStore.list()).summaries)).toBe(true);
+});
 
 test('saving again replaces the route, and leaves one file', async () => {
   const route = await savedRouteThrough();

@@ -1,16 +1,9 @@
 import { toPoint } from '../../../core/geometry.js';
+import { placeAt } from '../../../core/place.js';
+import { isRoad } from '../../../core/route.js';
 
-/** A Place for a spot that has no name. */
-export const placeAt = ({ lat, lng }) => ({
-  label: `${lat.toFixed(4)}, ${lng.toFixed(4)}`,
-  lat,
-  lng,
-  placeId: null,
-});
-
-export const isUnnamed = (place) => place.label === placeAt(place).label;
-
-export const startOfFirstRoad = ({ segments: [first] }) => ({
-  ...placeAt(toPoint(first.geometry[0])),
-  label: first.name,
-});
+export function startOfFirstRoad({ stops }) {
+  const { segment, direction } = stops.find(isRoad);
+  const entry = segment.geometry.at(direction === 'backward' ? -1 : 0);
+  return { ...placeAt(toPoint(entry)), label: segment.name };
+}

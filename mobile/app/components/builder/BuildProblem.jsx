@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { editRoute } from '../../../../core/draft.js';
+import { setEnd } from '../../../../core/draft.js';
 import { MAX_DISTANCE_TO_ROAD_M, MIN_ONE_WAY_GAP_M } from '../../../../core/limits.js';
 import { useDraft } from '../../context/DraftContext';
 import { useDistanceText } from '../../hooks/useDistanceText';
@@ -29,7 +29,7 @@ export function BuildProblem({ problem: { code, error } }) {
         <Chip
           icon="flag-outline"
           label={t('builder.startAtFirstRoad')}
-          onPress={() => setDraft((route) => editRoute(route, { origin: startOfFirstRoad(route) }))}
+          onPress={() => setDraft((route) => setEnd(route, 'start', startOfFirstRoad(route.plan)))}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_PICKS } from '../../../../core/limits.js';
+import { roadsOf, statusOf } from '../../../../core/route.js';
 import { palette, radii, spacing } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { RouteFigures } from '../RouteFigures';
@@ -15,6 +16,7 @@ const STATUS_GROUNDS = { draft: palette.fill, built: palette.successTint, stale:
 /** The route's name and state and, once it has been built, its figures. */
 export function BuilderHeader({ route }) {
   const { t } = useTranslation();
+  const status = statusOf(route);
   return (
     <View style={styles.header}>
       <View style={styles.title}>
@@ -28,20 +30,20 @@ export function BuilderHeader({ route }) {
           {route.name || t('builder.title')}
         </AppText>
         <AppText maxScale={MAX_TEXT_GROWTH} variant="label" color="muted">
-          {t('builder.roads', { count: route.segments.length, max: MAX_PICKS })}
+          {t('builder.roads', { count: roadsOf(route.plan).length, max: MAX_PICKS })}
         </AppText>
         <AppText
           maxScale={MAX_TEXT_GROWTH}
           role="status"
           testID="route-status"
           variant="label"
-          style={[styles.status, { backgroundColor: STATUS_GROUNDS[route.status] }]}
+          style={[styles.status, { backgroundColor: STATUS_GROUNDS[status] }]}
         >
-          {t(`builder.status.${route.status}`)}
+          {t(`builder.status.${status}`)}
         </AppText>
       </View>
-      {route.status !== 'draft' && <RouteFigures route={route} />}
-      {route.status === 'built' && (
+      {status !== 'draft' && <RouteFigures route={route} />}
+      {status === 'built' && (
         <View style={styles.actions}>
           <WeatherAction route={route} style={styles.action} />
           <SaveAction route={route} style={styles.action} />

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { metresBetween } from '../../../../core/geometry.js';
 import { palette, radii, shadows, sizes, spacing } from '../../constants/theme';
 import { usePosition } from '../../context/PositionContext';
-import { isUnnamed } from '../../utils/places';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { RoundButton } from '../RoundButton';
@@ -18,7 +17,7 @@ function End({ field, caption, place }) {
   const { position } = usePosition();
   // The stored label is the coordinates: "Current location" would mislead later, or a friend.
   const isHere =
-    place && position && isUnnamed(place) && metresBetween(place, position) < STILL_HERE_M;
+    place && position && place.fromDevice && metresBetween(place, position) < STILL_HERE_M;
   const name = isHere ? t('places.current') : (place?.label ?? t(`places.title.${field}`));
 
   return (
@@ -44,7 +43,7 @@ function End({ field, caption, place }) {
 }
 
 /** From and To. A round trip has no To. */
-export function EndsCard({ route: { tripType, origin, destination }, onSwap }) {
+export function EndsCard({ plan: { tripType, start, finish }, onSwap }) {
   const { t } = useTranslation();
   const isOneWay = tripType === 'oneway';
   return (
@@ -53,12 +52,10 @@ export function EndsCard({ route: { tripType, origin, destination }, onSwap }) {
         <End
           field="origin"
           caption={t(isOneWay ? 'builder.origin' : 'builder.originAndBack')}
-          place={origin}
+          place={start}
         />
         {isOneWay && <View style={styles.rule} />}
-        {isOneWay && (
-          <End field="destination" caption={t('builder.destination')} place={destination} />
-        )}
+        {isOneWay && <End field="destination" caption={t('builder.destination')} place={finish} />}
       </View>
       {isOneWay && (
         <RoundButton

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { mergeStops } from '../../../../core/draft.js';
+import { isRoad } from '../../../../core/route.js';
 import { useDraft } from '../../context/DraftContext';
 import { useMessages } from '../../context/MessagesContext';
 import { useRoutes } from '../../context/RoutesContext';
@@ -13,7 +15,7 @@ import { RouteRow } from '../routes/RouteRow';
 export function MergeAction() {
   const { t } = useTranslation();
   const { toast } = useMessages();
-  const { draft, pick } = useDraft();
+  const { draft, add } = useDraft();
   const { summaries, load } = useRoutes();
   const [isOpen, setIsOpen] = useState(false);
   const others = summaries.filter(({ id }) => id !== draft.id);
@@ -22,11 +24,11 @@ export function MergeAction() {
     setIsOpen(false);
     const other = await load(id);
     if (!other) return;
-    const count = other.segmentIds.filter(
-      (segmentId) => !draft.segmentIds.includes(segmentId),
-    ).length;
+    const roads = other.plan.stops.filter(isRoad);
+    const { stops } = draft.plan;
+    const count = mergeStops(stops, roads).filter((stop) => !stops.includes(stop)).length;
     if (count === 0) toast(t('merge.nothingNew', { name }));
-    else if (pick(other.segments)) toast(t('merge.added', { count, name }), { tone: 'success' });
+    else if (add(roads)) toast(t('merge.added', { count, name }), { tone: 'success' });
   }
 
   return (

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  editRoute,
-  moveSegment,
-  removeSegments,
+  editPlan,
+  moveStop,
+  optimiseOrder,
   reverseRoute,
+  setAvoid,
   swapEnds,
 } from '../../../../core/draft.js';
+import { roadsOf, statusOf } from '../../../../core/route.js';
 import { spacing } from '../../constants/theme';
 import { useDraft } from '../../context/DraftContext';
 import { useMessages } from '../../context/MessagesContext';
@@ -23,32 +25,36 @@ import { ReorderList } from './ReorderList';
 import { SaveAction } from './SaveAction';
 import { WeatherAction } from './WeatherAction';
 
+const AVOID_LABELS = { highways: 'builder.avoidHighways', tolls: 'builder.avoidTolls' };
+
 /** Everything about the route that can be changed. `plan` is the draft with its default origin. */
-export function RouteEditor({ plan, blamedId, openId, onOpen, style }) {
+export function RouteEditor({ route: shown, blamedId, openId, onOpen, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { toast } = useMessages();
-  const { draft, setDraft, pick, startNewDraft } = useDraft();
-  const hasPicks = plan.segments.length > 0;
+  const { draft, setDraft, add, remove: removeStop, emptyDraft } = useDraft();
+  const { plan } = shown;
+  const roads = roadsOf(plan);
+  const hasPicks = roads.length > 0;
 
-  const edit = (changes) => setDraft((route) => editRoute(route, changes));
-  const move = (from, to) => setDraft((route) => moveSegment(route, from, to));
+  const edit = (changes) => setDraft((route) => editPlan(route, changes));
+  const move = (from, to) => setDraft((route) => moveStop(route, from, to));
   const offerUndo = (text, onPress) =>
     toast(text, { action: { label: t('common.undo'), onPress } });
 
   function remove(segment, index) {
-    setDraft((route) => removeSegments(route, [segment.id]));
-    offerUndo(t('builder.removed', { name: segment.name }), () => pick([segment], index));
+    removeStop(segment.id);
+    offerUndo(t('builder.removed', { name: segment.name }), () => add([plan.stops[index]], index));
   }
 
   function startAgain() {
-    startNewDraft();
+    setDraft(emptyDraft());
     offerUndo(t('builder.cleared'), () => setDraft(draft));
   }
 
   const header = (
     <View style={styles.section}>
-      <RouteNotices route={plan} />
+      <RouteNotices route={shown} />
       <Choice
         label={t('builder.tripType')}
         value={plan.tripType}
@@ -58,12 +64,12 @@ export function RouteEditor({ plan, blamedId, openId, onOpen, style }) {
         ]}
         onChange={(tripType) => edit({ tripType })}
       />
-      <EndsCard route={plan} onSwap={() => setDraft(swapEnds(plan))} />
+      <EndsCard plan={plan} onSwap={() => setDraft(swapEnds)} />
       {hasPicks ? (
         <Toggle
           label={t('builder.optimise')}
-          value={plan.orderMode === 'optimised'}
-          onChange={(isOn) => edit({ orderMode: isOn ? 'optimised' : 'manual' })}
+          value={plan.order === 'optimised'}
+          onChange={(isOn) => (isOn ? setDraft(optimiseOrder) : edit({ order: 'manual' }))}
         />
       ) : (
         <Notice text={t('builder.empty')} />
@@ -84,19 +90,19 @@ export function RouteEditor({ plan, blamedId, openId, onOpen, style }) {
           icon="swap-horizontal"
           label={t('builder.reverse')}
           disabled={!hasPicks}
-          onPress={() => setDraft(reverseRoute(plan))}
+          onPress={() => setDraft(reverseRoute)}
         />
         <Chip icon="refresh" label={t('builder.clear')} onPress={startAgain} />
-        {plan.status !== 'built' && <WeatherAction route={plan} />}
-        {plan.status !== 'built' && <SaveAction route={plan} />}
+        {statusOf(shown) !== 'built' && <WeatherAction route={shown} />}
+        {statusOf(shown) !== 'built' && <SaveAction route={shown} />}
       </View>
       <View>
-        {['avoidHighways', 'avoidTolls'].map((option) => (
+        {Object.entries(AVOID_LABELS).map(([option, label]) => (
           <Toggle
             key={option}
-            label={t(`builder.${option}`)}
-            value={plan[option]}
-            onChange={(isOn) => edit({ [option]: isOn })}
+            label={t(label)}
+            value={plan.avoid[option]}
+            onChange={(isOn) => setDraft((route) => setAvoid(route, { [option]: isOn }))}
           />
         ))}
       </View>
@@ -105,7 +111,7 @@ export function RouteEditor({ plan, blamedId, openId, onOpen, style }) {
 
   return (
     <ReorderList
-      items={plan.segments}
+      items={roads}
       shownId={blamedId}
       header={header}
       footer={footer}
@@ -116,7 +122,7 @@ export function RouteEditor({ plan, blamedId, openId, onOpen, style }) {
           {...drag}
           segment={item}
           index={index}
-          isLast={index === plan.segments.length - 1}
+          isLast={index === roads.length - 1}
           isOpen={item.id === openId}
           isBlamed={item.id === blamedId}
           onOpen={() => onOpen(item.id === openId ? null : item.id)}

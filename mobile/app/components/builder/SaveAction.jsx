@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { buildBlocker } from '../../../../core/draft.js';
+import { buildBlocker } from '../../../../core/building.js';
 import { MAX_ROUTE_NAME_LENGTH } from '../../../../core/limits.js';
+import { roadsOf } from '../../../../core/route.js';
 import { isSaved } from '../../../../core/savedRoutes.js';
 import { routeNameSchema } from '../../../../core/schemas.js';
 import { clipText } from '../../../../core/text.js';
@@ -27,7 +28,7 @@ export function SaveAction({ route, style }) {
       confirmLabel: t('save.action'),
       field: {
         label: t('save.name'),
-        initial: route.name || clipText(route.segments[0].name, MAX_ROUTE_NAME_LENGTH),
+        initial: route.name || clipText(roadsOf(route.plan)[0].name, MAX_ROUTE_NAME_LENGTH),
         validate: (text) =>
           routeNameSchema.safeParse(text).error &&
           t('save.badName', { max: MAX_ROUTE_NAME_LENGTH }),
@@ -51,11 +52,7 @@ export function SaveAction({ route, style }) {
     const isNew = earlier && earlier.name !== name && !(await mayReplace(name));
     const identity = { name, ...(isNew && { id: newId(), createdAt: new Date().toISOString() }) };
     if (!(await save({ ...route, ...identity }))) return;
-    setDraft((draft) =>
-      draft.id === route.id
-        ? { ...draft, ...identity, origin: draft.origin ?? route.origin }
-        : draft,
-    );
+    setDraft((draft) => (draft.id === route.id ? { ...route, ...identity } : draft));
     feelSuccess();
     toast(t('save.done', { name }), { tone: 'success' });
   }
@@ -64,7 +61,7 @@ export function SaveAction({ route, style }) {
     <Chip
       icon={isCurrent ? 'bookmark' : 'bookmark-outline'}
       label={t(isCurrent ? 'save.saved' : 'save.action')}
-      disabled={Boolean(buildBlocker(route))}
+      disabled={Boolean(buildBlocker(route.plan))}
       onPress={askAndSave}
       style={style}
     />

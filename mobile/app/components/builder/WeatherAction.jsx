@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildBlocker } from '../../../../core/draft.js';
+import { buildBlocker } from '../../../../core/building.js';
 import { Chip } from '../Chip';
 import { WeatherSheet } from '../weather/WeatherSheet';
 
@@ -9,7 +9,7 @@ export function WeatherAction({ route, style }) {
   const [isOpen, setIsOpen] = useState(false);
   // Kept here, so that the rider can change the route and look again at the same time.
   const [timing, setTiming] = useState({ departureMs: 0, onArrival: false });
-  const isBlocked = Boolean(buildBlocker(route));
+  const isBlocked = Boolean(buildBlocker(route.plan));
 
   function open() {
     setTiming({ ...timing, departureMs: Math.max(timing.departureMs || 0, Date.now()) });

@@ -1,44 +1,33 @@
 import { useState } from 'react';
-import {
-  applyBuild,
-  buildBlocker,
-  buildRequestFor,
-  editRoute,
-  matchesRequest,
-} from '../../../../core/draft.js';
+import { buildBlocker, buildRequestFor, isSamePlan, withBuild } from '../../../../core/building.js';
 import { useDraft } from '../../context/DraftContext';
 import { useServices } from '../../context/ServicesContext';
 import { feelSuccess } from '../../utils/haptics';
 
-/**
- * Builds `plan`: the draft, with the device's position as its origin if it has none. `problem` is
- * `{ code, segmentId }`, or `{ error }` where the server was not reached. An edit clears it.
- */
-export function useBuild(plan) {
+export function useBuild(shown) {
   const { route } = useServices();
   const { setDraft } = useDraft();
   const [attempt, setAttempt] = useState(null);
+  const { plan } = shown;
 
   async function build() {
     if (buildBlocker(plan)) {
       setAttempt({ blockedBy: buildBlocker(plan) });
       return;
     }
-    const request = buildRequestFor(plan);
     const finish = (problem) =>
-      setAttempt((current) => (current?.request === request ? { request, problem } : current));
-    setDraft((current) => editRoute(current, { origin: plan.origin }));
-    setAttempt({ request, isBuilding: true });
+      setAttempt((current) => (current?.plan === plan ? { plan, problem } : current));
+    setDraft(shown);
+    setAttempt({ plan, isBuilding: true });
 
-    const { waypoints, ...options } = request;
-    let refusal = { code: 'no_route' };
+    const { waypoints, ...options } = buildRequestFor(plan);
     try {
-      const reply = await route(waypoints, { ...options, onRefusal: (why) => (refusal = why) });
+      const { route: reply, refusal } = await route(waypoints, options);
       if (reply) {
-        setDraft((current) => applyBuild(current, request, reply));
+        setDraft((now) => (isSamePlan(now.plan, plan) ? withBuild(now, reply) : now));
         feelSuccess();
       }
-      finish(reply ? null : { code: refusal.code, segmentId: refusal.segmentId });
+      finish(refusal);
     } catch (error) {
       finish({ error });
     }
@@ -47,6 +36,6 @@ export function useBuild(plan) {
   if (attempt?.blockedBy && attempt.blockedBy === buildBlocker(plan)) {
     return { build, isBuilding: false, problem: { code: attempt.blockedBy } };
   }
-  const current = attempt?.request && matchesRequest(plan, attempt.request) ? attempt : {};
+  const current = attempt?.plan && isSamePlan(plan, attempt.plan) ? attempt : {};
   return { build, isBuilding: Boolean(current.isBuilding), problem: current.problem ?? null };
 }

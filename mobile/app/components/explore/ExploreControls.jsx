@@ -17,7 +17,7 @@ const CLOSE_RADIUS_M = 6000;
 /** What floats over the top of the map. `onGo` takes a focus to move to and search. */
 export function ExploreControls({ view, top, left, onGo }) {
   const { t } = useTranslation();
-  const { draft } = useDraft();
+  const { roads } = useDraft();
   const locate = useLocateOrExplain();
 
   async function goToRider() {
@@ -32,7 +32,7 @@ export function ExploreControls({ view, top, left, onGo }) {
     <View style={[styles.controls, { top, left: left + spacing.gutter }]}>
       <PlaceSearch getNear={() => view?.centre} onChoose={goToPlace} style={styles.search} />
       <View style={styles.row}>
-        <PicksBadge count={draft.segments.length} />
+        <PicksBadge count={roads.length} />
         <View style={styles.buttons}>
           <LayerButton />
           <RoundButton icon="locate" label={t('map.locate')} onPress={goToRider} />

@@ -22,13 +22,13 @@ function AddWholeRoad({ segmentIds }) {
   const { t } = useTranslation();
   const { catalogue } = useServices();
   const { toast } = useMessages();
-  const { pickRoad } = useDraft();
+  const { pick } = useDraft();
   const [isLoading, setIsLoading] = useState(false);
 
   async function add() {
     setIsLoading(true);
     try {
-      pickRoad((await catalogue.byIds(segmentIds)).segments);
+      pick((await catalogue.byIds(segmentIds)).segments);
     } catch (error) {
       toast(describeFailure(error), { tone: 'error' });
     }
@@ -49,7 +49,7 @@ function AddWholeRoad({ segmentIds }) {
 export function SegmentDetails({ segment, onToggle, onClose }) {
   const { t } = useTranslation();
   const { units } = useSettings().settings;
-  const { segmentIds } = useDraft().draft;
+  const segmentIds = useDraft().roads.map(({ id }) => id);
   const { name, score, seasonal, roadSegmentIds } = segment;
   const isPicked = segmentIds.includes(segment.id);
   const { facts, description } = useSegmentText(segment);

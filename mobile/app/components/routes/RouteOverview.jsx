@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { decodeLine } from '../../../../core/polyline.js';
+import { flatRouteOf } from '../../../../core/route.js';
 import { palette, radii, shadows, spacing } from '../../constants/theme';
 import { useDistanceText } from '../../hooks/useDistanceText';
 import { Group } from '../Group';
@@ -16,8 +17,9 @@ import { ScoreBadge } from '../ScoreBadge';
 const MAX_NUMBERED_PICKS = 6;
 
 /** A still map of a route, over its figures. */
-export function RoutePreview({ route }) {
+export function RoutePreview({ route: saved }) {
   const { t } = useTranslation();
+  const route = useMemo(() => flatRouteOf(saved), [saved]);
   const isBuilt = route.status === 'built';
   const line = useMemo(() => (isBuilt ? decodeLine(route.polyline) : []), [route, isBuilt]);
   const focus = useMemo(() => focusOnRoute(route, line), [route, line]);
@@ -35,14 +37,15 @@ export function RoutePreview({ route }) {
         />
       </View>
       <View style={styles.figures}>
-        {isBuilt ? <RouteFigures route={route} /> : <Notice text={t('routes.needsBuild')} />}
+        {isBuilt ? <RouteFigures route={saved} /> : <Notice text={t('routes.needsBuild')} />}
       </View>
     </View>
   );
 }
 
 /** A route's start, its roads in order, and its end. */
-export function RouteStops({ route }) {
+export function RouteStops({ route: saved }) {
+  const route = flatRouteOf(saved);
   const { t } = useTranslation();
   const distanceText = useDistanceText();
   const isOneWay = route.tripType === 'oneway';

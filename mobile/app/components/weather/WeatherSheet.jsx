@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { MAX_FORECAST_DAYS_AHEAD } from '../../../../core/limits.js';
+import { buildFits } from '../../../../core/route.js';
 import {
   forecastRequestFor,
   isForecastable,
@@ -43,7 +44,7 @@ export function WeatherSheet({ route, timing, onTiming, onClose }) {
   const { t } = useTranslation();
   const [nowMs] = useState(Date.now);
   const { departureMs } = timing;
-  const isBuilt = route.status === 'built';
+  const isBuilt = buildFits(route);
   const onArrival = timing.onArrival && isBuilt;
 
   const stops = useMemo(() => weatherStopsOf(route), [route]);
