@@ -9,7 +9,8 @@ import { Icon } from './Icon';
 import { TextField } from './TextField';
 
 function Card(props) {
-  const { title, message, field, confirmLabel, cancelLabel, tone = 'info', icon, onAnswer } = props;
+  const { title, message, field, choices, confirmLabel, cancelLabel } = props;
+  const { tone = 'info', icon, onAnswer } = props;
   const { t } = useTranslation();
   const [text, setText] = useState(field?.initial ?? '');
   const [hasTried, setHasTried] = useState(false);
@@ -23,11 +24,11 @@ function Card(props) {
       <View style={[styles.badge, { backgroundColor: tones[tone].ground }]}>
         <Icon name={icon ?? tones[tone].icon} size={36} color={tones[tone].color} />
       </View>
-      <AppText role="heading" variant="title" centred>
+      <AppText role="heading" variant="title" centred style={styles.words}>
         {title}
       </AppText>
       {message ? (
-        <AppText color="muted" centred>
+        <AppText color="muted" centred style={styles.words}>
           {message}
         </AppText>
       ) : null}
@@ -43,7 +44,15 @@ function Card(props) {
           onSubmitEditing={accept}
         />
       )}
-      <View style={styles.buttons}>
+      {choices?.map(({ label, value }, index) => (
+        <Button
+          key={label}
+          kind={index === 0 ? 'primary' : 'secondary'}
+          label={label}
+          onPress={() => onAnswer(value)}
+        />
+      ))}
+      <View style={[styles.buttons, !choices && styles.apart]}>
         {cancelLabel !== null && (
           <Button
             kind="plain"
@@ -52,15 +61,17 @@ function Card(props) {
             style={styles.button}
           />
         )}
-        <Button label={confirmLabel ?? t('common.ok')} onPress={accept} style={styles.button} />
+        {!choices && (
+          <Button label={confirmLabel ?? t('common.ok')} onPress={accept} style={styles.button} />
+        )}
       </View>
     </View>
   );
 }
 
 /**
- * Answers with the field's text ('' if there is no field), or with null when dismissed. A new `id`
- * swaps the card inside the same modal, since iOS cannot present one modal while another is leaving.
+ * Answers with a choice's value, the field's text ('' if there is none), or null when dismissed.
+ * A new `id` swaps the card inside the same modal, since iOS cannot present one modal while another is leaving.
  */
 export function Dialog({ id, needsAnswer, ...card }) {
   const dismiss = () => needsAnswer || card.onAnswer(null);
@@ -94,6 +105,9 @@ const styles = StyleSheet.create({
     backgroundColor: palette.white,
   },
   badge: { alignSelf: 'center', padding: spacing.lg, borderRadius: radii.pill },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  apart: { marginTop: spacing.sm },
+  // A browser would otherwise let one long word widen the text past the card.
+  words: { maxWidth: '100%' },
   button: { flexGrow: 1, minWidth: 110, maxWidth: '100%' },
 });

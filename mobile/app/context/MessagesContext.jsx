@@ -22,8 +22,11 @@ export function ToastOutlet() {
  * - `toast(text, { tone, action: { label, onPress } })`, and `hideToast()`
  * - `confirm({ title, message, confirmLabel, cancelLabel, tone, icon })` resolves to a boolean.
  *   With `cancelLabel: null` it only informs. With `needsAnswer`, Back does not cancel it.
+ * - `choose({ title, message, choices: [{ label, value }] })` resolves to a value, or to null.
  * - `prompt({ title, confirmLabel, field: { label, initial, validate } })` resolves to the text,
  *   or to null. `validate` returns what is wrong, if anything.
+ *
+ * Each dialog also takes a `signal`, whose abort cancels it.
  */
 export function MessagesProvider({ children }) {
   const [shownToast, setShownToast] = useState(null);
@@ -32,26 +35,28 @@ export function MessagesProvider({ children }) {
   const nextId = useRef(0);
 
   const value = useMemo(() => {
-    const ask = (options) =>
+    const ask = ({ signal, ...options }) =>
       new Promise((resolve) => {
-        const dialog = { options, resolve, id: nextId.current++ };
-        setDialogs((waiting) => [...waiting, dialog]);
+        if (signal?.aborted) return resolve(null);
+        const id = nextId.current++;
+        function answer(result) {
+          resolve(result);
+          // A dialog that follows from this answer joins the queue first, and so keeps the modal open.
+          setTimeout(() => setDialogs((waiting) => waiting.filter((other) => other.id !== id)));
+        }
+        signal?.addEventListener('abort', () => answer(null));
+        setDialogs((waiting) => [...waiting, { options, answer, id }]);
       });
     return {
       toast: (text, options) => setShownToast({ text, ...options, id: nextId.current++ }),
       hideToast: () => setShownToast(null),
       confirm: async (options) => (await ask(options)) !== null,
+      choose: ask,
       prompt: ask,
     };
   }, []);
 
   const [dialog] = dialogs;
-
-  function answer(result) {
-    dialog.resolve(result);
-    // A dialog that follows from this answer joins the queue first, and so keeps the modal open.
-    setTimeout(() => setDialogs((waiting) => waiting.filter((other) => other !== dialog)));
-  }
 
   return (
     <MessagesContext value={value}>
@@ -59,7 +64,7 @@ export function MessagesProvider({ children }) {
         {children}
         <ToastOutlet />
       </ToastContext>
-      {dialog && <Dialog id={dialog.id} {...dialog.options} onAnswer={answer} />}
+      {dialog && <Dialog id={dialog.id} {...dialog.options} onAnswer={dialog.answer} />}
     </MessagesContext>
   );
 }
