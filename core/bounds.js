@@ -50,3 +50,13 @@ export const boundsOverlap = (first, second) =>
       (b) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3],
     ),
   );
+
+export const boundsHold = (box, [lng, lat]) => boundsOverlap(box, [lng, lat, lng, lat]);
+
+/** A box made larger on every side by a share of its size. */
+export function growBounds(box, share) {
+  const [west, south, , north] = box;
+  const [width, height] = [widthDeg(box), north - south];
+  const [across, up] = [width * share, height * share];
+  return normaliseBounds([west - across, south - up, west + width + across, north + up]);
+}

@@ -28,12 +28,15 @@ export const gradient = [palette.orange, palette.amber];
 
 /** One entry per score band, lightest first. `ink` is for text on the shade. */
 export const bandShades = [
-  { color: '#6FB5F2', width: 3.5, ink: '#030B1F' },
-  { color: '#2F8AE0', width: 4.5, ink: '#030B1F' },
-  { color: '#1260C4', width: 5.5, ink: palette.white },
-  { color: '#0A3A90', width: 6.5, ink: palette.white },
-  { color: '#051A4F', width: 7.5, ink: palette.white },
+  { color: '#6FB5F2', ink: '#030B1F' },
+  { color: '#2F8AE0', ink: '#030B1F' },
+  { color: '#1260C4', ink: palette.white },
+  { color: '#0A3A90', ink: palette.white },
+  { color: '#051A4F', ink: palette.white },
 ];
+
+/** A line's width at scores 0, 10, 20 and so on. It grows fastest where most real roads lie. */
+export const scoreWidths = [1.75, 3.5, 4.15, 4.5, 5, 5.5, 6, 6.5, 7, 7.5, 8];
 
 /** The base map stays neutral, so that only scores are blue and only the route is orange. */
 export const baseMapColors = {

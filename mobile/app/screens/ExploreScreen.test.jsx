@@ -38,9 +38,9 @@ test("the phone's map is Google's, with darker roads wider and on top of a white
   expect(screen.getByTestId('map').props.provider).toBe('google');
   const lines = blueLines().reverse();
   expect(lines.map(({ strokeColor }) => strokeColor)).toEqual(BLUES);
-  expect(lines.map(({ strokeWidth }) => strokeWidth)).toEqual([3.5, 4.5, 5.5, 6.5, 7.5]);
-  expect(lines.map(({ zIndex }) => zIndex)).toEqual([3, 4, 5, 6, 7]);
-  const casings = screen.getAllByTestId('polyline').filter(({ props }) => props.zIndex === 2);
+  expect(lines.map(({ strokeWidth }) => Math.floor(strokeWidth))).toEqual([3, 4, 5, 6, 7]);
+  expect(lines.map(({ zIndex }) => zIndex)).toEqual([4, 5, 6, 7, 8]);
+  const casings = screen.getAllByTestId('polyline').filter(({ props }) => props.zIndex === 3);
   expect(casings.map(({ props }) => props.strokeColor)).toEqual(Array(5).fill('#FFFFFF'));
 });
 

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { centreOf } from '../../../../core/bounds.js';
-import { distanceM } from '../../../../core/geometry.js';
 import { useCoverage } from '../../hooks/useCoverage';
 import { Notice } from '../Notice';
+import { metresPerPointAt } from './detail';
 import { MOVE_MS } from './framing';
 import { createMap, goTo, viewOf } from './libreMap';
-import { Imagery, PlacedMarker, Strokes } from './libreOverlays';
+import { Imagery, PinRoom, PlacedMarker, Strokes } from './libreOverlays';
 import { keyOf } from './MapMarker';
 import { STROKE_LAYERS } from './webMapStyle';
 
@@ -15,7 +15,9 @@ const FILL = { position: 'absolute', inset: 0 };
 /** Without a map, each focus counts as seen, so that searching and the list still work. */
 function NoMap({ focus, padding, onSettle }) {
   const { t } = useTranslation();
-  const settle = useEffectEvent((bounds) => onSettle({ bounds, centre: centreOf(bounds) }));
+  const settle = useEffectEvent((bounds) =>
+    onSettle({ bounds, centre: centreOf(bounds), zoom: 0 }),
+  );
   useEffect(() => {
     if (focus?.bounds) settle(focus.bounds);
   }, [focus]);
@@ -43,10 +45,9 @@ export function MapCanvas(props) {
     if (container.current?.clientHeight && !target.isMoving()) onSettle(viewOf(target, padding));
   });
   const startMove = useEffectEvent(({ originalEvent }) => originalEvent && onRiderMove());
-  const tap = useEffectEvent(({ target, point, lngLat }) => {
-    const beside = target.unproject([point.x + 1, point.y]);
-    onTap(lngLat.wrap().toArray(), distanceM(lngLat.toArray(), beside.toArray()));
-  });
+  const tap = useEffectEvent(({ target, lngLat }) =>
+    onTap(lngLat.wrap().toArray(), metresPerPointAt(viewOf(target, padding).zoom, lngLat.lat)),
+  );
 
   useEffect(() => {
     const created = createMap(container.current, interactive, t('map.label'));
@@ -84,6 +85,7 @@ export function MapCanvas(props) {
         STROKE_LAYERS.map((name) => (
           <Strokes key={name} map={map} name={name} strokes={layers[name]} />
         ))}
+      {map && <PinRoom map={map} markers={markers} />}
       {map && markers.map((marker) => <PlacedMarker key={keyOf(marker)} map={map} {...marker} />)}
     </div>
   );

@@ -1,70 +1,52 @@
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { midpointOf, toPoint } from '../../../../core/geometry.js';
 import { nearestSegment } from '../../../../core/nearestSegment.js';
 import { sizes } from '../../constants/theme';
 import { useSettings } from '../../context/SettingsContext';
+import { detailFor } from './detail';
 import { MapCanvas } from './MapCanvas';
 import { MapCredit } from './MapCredit';
-import { roadStrokes, routeStrokes, turnStrokes } from './strokes';
+import { pinAt, placePins } from './pins';
+import { useStrokeLayers } from './useStrokeLayers';
 
 const NONE = [];
 
 /**
  * The map of every screen. It fills its parent.
  *
- * - `segments`, `picks` (`numbered` by default), `selected`, `failedId`: the roads.
+ * - `segments`, `picks` (`numbered` by default), `selected`, `failedId`: the roads. `stretch`: a
+ *   part of the selected one, as coordinates.
  * - `routeLine`, `isStale`: the route, as coordinates. `turnLine`: its next turn.
- * - `markers`: `{ kind, lat, lng, heading }`, of kind origin, destination, position or rider.
+ * - `markers`: `{ kind, lat, lng, text, heading, onPress }`, of the kinds in MapMarker.
  * - `focus`: `{ bounds }`, or `{ centre, heading, zoom }`. The map holds it until the rider moves
  *   the map, and goes there again when given a new object.
  * - `cover`: how much of the `top`, `bottom` and `left` is hidden by other things.
- * - `onSelect(segment or null)`, `onViewChange({ bounds, centre, byRider })`, `onRiderMove()`.
+ * - `onSelect(segment or null)`, `onViewChange({ bounds, centre, zoom, byRider })`, `onRiderMove()`.
  */
-export function RoadMap(props) {
-  const { segments = NONE, picks = NONE, numbered = true, selected, failedId } = props;
-  const { routeLine, isStale, turnLine, markers = NONE, focus, cover, interactive = true } = props;
+export function RoadMap({ segments = NONE, picks = NONE, markers = NONE, ...props }) {
+  const { numbered = true, focus, cover, interactive = true } = props;
   const { onSelect, onViewChange, onRiderMove } = props;
   const { mapStyle } = useSettings().settings;
   const [releasedFocus, setReleasedFocus] = useState(null);
+  const [detail, setDetail] = useState(null);
   const isRiderMoving = useRef(false);
 
-  // Three layers, so that marking one road leaves the hundred found ones as they are.
-  const found = useMemo(() => segments.flatMap((segment) => roadStrokes(segment)), [segments]);
-  const route = useMemo(
-    () => (routeLine?.length > 1 ? routeStrokes(routeLine, isStale) : NONE),
-    [routeLine, isStale],
-  );
-  const marked = useMemo(() => {
-    const strokes = picks.flatMap((pick) =>
-      roadStrokes(pick, pick.id === failedId ? 'failed' : 'picked'),
-    );
-    return selected ? [...strokes, ...roadStrokes(selected, 'selected')] : strokes;
-  }, [picks, failedId, selected]);
-
-  const topmost = useMemo(
-    () => (turnLine ? [...marked, ...turnStrokes(turnLine)] : marked),
-    [marked, turnLine],
-  );
-
-  const orderMarkers = useMemo(
-    () =>
-      picks.map(({ geometry }, index) => ({
-        ...toPoint(midpointOf(geometry)),
-        kind: 'order',
-        text: index + 1,
-      })),
-    [picks],
+  const layers = useStrokeLayers({ ...props, segments, picks }, detail);
+  const pins = placePins(numbered ? picks : NONE, markers, detail?.metresPerPoint).map((pin) =>
+    pin.road && onSelect ? { ...pin, onPress: () => onSelect(pin.road) } : pin,
   );
 
   const { top = 0, bottom = 0, left = 0 } = cover ?? {};
   const padding = useMemo(() => ({ top, bottom, left, right: 0 }), [top, bottom, left]);
 
-  // The nearest road within a fingertip wins, so that a thin line is easy to tap.
-  const tap = (coordinate, metresPerPoint) =>
-    onSelect?.(
-      nearestSegment([...picks, ...segments], coordinate, (metresPerPoint * sizes.touch) / 2),
-    );
+  // A pin, or else the nearest road, within a fingertip wins, so that a thin line is easy to tap.
+  function tap(coordinate, metresPerPoint) {
+    const pressable = pins.filter(({ onPress }) => onPress);
+    const pin = pinAt(pressable, coordinate, metresPerPoint);
+    const reachM = (metresPerPoint * sizes.touch) / 2;
+    if (pin) pin.onPress();
+    else onSelect?.(nearestSegment([...picks, ...segments], coordinate, reachM));
+  }
 
   function riderMoves() {
     isRiderMoving.current = true;
@@ -73,6 +55,8 @@ export function RoadMap(props) {
   }
 
   function settle(view) {
+    const next = detailFor(view, detail);
+    if (next !== detail) setDetail(next);
     onViewChange?.({ ...view, byRider: isRiderMoving.current });
     isRiderMoving.current = false;
   }
@@ -80,8 +64,8 @@ export function RoadMap(props) {
   return (
     <View style={styles.map}>
       <MapCanvas
-        layers={{ found, route, marked: topmost }}
-        markers={numbered ? [...orderMarkers, ...markers] : markers}
+        layers={layers}
+        markers={pins}
         satellite={mapStyle === 'satellite'}
         focus={focus === releasedFocus ? null : focus}
         padding={padding}

@@ -7,6 +7,9 @@ import { serverUrl } from '../../api/serverUrl';
 import { marginOf } from './framing';
 import { webMapStyle } from './webMapStyle';
 
+// MapLibre's tiles are twice the size of Google's, so its zoom levels are one lower.
+const ZOOM_GAP = 1;
+
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
 /** A north-up map, or null in a browser that has no WebGL. */
@@ -21,6 +24,7 @@ export function createMap(container, interactive, label) {
       dragRotate: false,
       touchPitch: false,
       maxZoom: 18,
+      fadeDuration: 0,
     });
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
@@ -35,8 +39,7 @@ export function goTo(map, focus, padding, duration) {
   const { top, bottom, left } = padding;
   if (!focus.bounds) {
     const { centre, heading = 0, zoom } = focus;
-    // MapLibre's tiles are twice the size of Google's, so its zoom levels are one lower.
-    const camera = { center: centre, bearing: heading, zoom: zoom - 1 };
+    const camera = { center: centre, bearing: heading, zoom: zoom - ZOOM_GAP };
     map.easeTo({ ...camera, offset: [left / 2, (top - bottom) / 2], duration });
     return;
   }
@@ -51,11 +54,20 @@ export function goTo(map, focus, padding, duration) {
 
 export function viewOf(map, { top, bottom, left }) {
   const { clientWidth: width, clientHeight: height } = map.getContainer();
-  const southWest = map.unproject([left, height - bottom]);
-  const northEast = map.unproject([width, top]);
+  // During a ride the map is turned, so any corner may be the furthest in a direction.
+  const corners = [left, width].flatMap((x) =>
+    [top, height - bottom].map((y) => map.unproject([x, y])),
+  );
+  const [lngs, lats] = ['lng', 'lat'].map((axis) => corners.map((corner) => corner[axis]));
   const { lat, lng } = map.unproject([(left + width) / 2, (top + height - bottom) / 2]);
   return {
-    bounds: normaliseBounds([southWest.lng, southWest.lat, northEast.lng, northEast.lat]),
+    bounds: normaliseBounds([
+      Math.min(...lngs),
+      Math.min(...lats),
+      Math.max(...lngs),
+      Math.max(...lats),
+    ]),
     centre: { lat, lng: wrapDegrees(lng) },
+    zoom: map.getZoom() + ZOOM_GAP,
   };
 }

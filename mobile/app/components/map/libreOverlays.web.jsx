@@ -2,9 +2,10 @@
 import { Marker } from 'maplibre-gl';
 import { useEffect, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
+import { toCoordinate } from '../../../../core/geometry.js';
 import { hasTip, MapMarker } from './MapMarker';
 import { isSameStroke } from './strokes';
-import { BASE_ROAD_LAYERS, STROKE_LAYERS } from './webMapStyle';
+import { BASE_ROAD_LAYERS, PIN_ROOM, STROKE_LAYERS } from './webMapStyle';
 
 const toFeature = ({ line, ...properties }) => ({
   type: 'Feature',
@@ -45,6 +46,22 @@ export function PlacedMarker({ map, kind, text, lat, lng, heading }) {
     return () => marker.remove();
   }, [marker, map]);
   return createPortal(<MapMarker kind={kind} text={text} />, marker.getElement());
+}
+
+const PIN_SIZE = { width: 30, height: 40 };
+
+/** Pins lie over the map, so a blank picture in the place of each keeps town names out of the way. */
+export function PinRoom({ map, markers }) {
+  useEffect(() => {
+    const data = new Uint8Array(PIN_SIZE.width * PIN_SIZE.height * 4);
+    if (!map.hasImage(PIN_ROOM)) map.addImage(PIN_ROOM, { ...PIN_SIZE, data });
+  }, [map]);
+
+  const spots = JSON.stringify(markers.filter(({ kind }) => kind !== 'rider').map(toCoordinate));
+  useEffect(() => {
+    map.getSource(PIN_ROOM).setData({ type: 'MultiPoint', coordinates: JSON.parse(spots) });
+  }, [map, spots]);
+  return null;
 }
 
 export function Imagery({ map, tileUrl }) {

@@ -1,6 +1,7 @@
 import { baseMapColors as colors, palette } from '../../constants/theme';
 
 export const STROKE_LAYERS = ['found', 'route', 'marked'];
+export const PIN_ROOM = 'pin-room';
 export const BASE_ROAD_LAYERS = ['road-edges', 'roads'];
 
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' };
@@ -92,7 +93,9 @@ const placeLabels = {
     'text-font': ['Poppins_500Medium'],
     'text-size': ['match', ['get', 'kind'], 'city', 14, 'town', 12, 11],
     'text-max-width': 8,
-    'text-padding': 14,
+    'text-padding': 10,
+    'text-variable-anchor': ['center', 'top', 'left', 'right'],
+    'text-radial-offset': 1.2,
     'symbol-sort-key': ['get', 'rank'],
   },
   paint: {
@@ -102,13 +105,20 @@ const placeLabels = {
   },
 };
 
+const pinRoom = {
+  id: PIN_ROOM,
+  type: 'symbol',
+  source: PIN_ROOM,
+  layout: { 'icon-image': PIN_ROOM, 'icon-anchor': 'bottom', 'icon-allow-overlap': true },
+};
+
 /** The web map: this server's road tiles, then the app's strokes, then town names. */
 export const webMapStyle = (serverUrl) => ({
   version: 8,
   sources: {
     base: { type: 'vector', tiles: [`${serverUrl}/tiles/{z}/{x}/{y}.mvt`], maxzoom: 14 },
     ...Object.fromEntries(
-      STROKE_LAYERS.map((id) => [
+      [...STROKE_LAYERS, PIN_ROOM].map((id) => [
         id,
         { type: 'geojson', data: { type: 'FeatureCollection', features: [] }, promoteId: 'key' },
       ]),
@@ -120,5 +130,6 @@ export const webMapStyle = (serverUrl) => ({
     roadLayer('roads', byClass(colors.motorway, colors.majorRoad, colors.road, colors.road), 0),
     ...STROKE_LAYERS.map(strokeLayer),
     placeLabels,
+    pinRoom,
   ],
 });
