@@ -74,7 +74,7 @@ describe('with real extracts', { skip: skipWithoutExtracts() }, () => {
   test('a killed import leaves the old region whole, and the next adds an unsorted one', async () => {
     const dataFolder = await importedDataFolder([ANDORRA]);
     const env = { TWISTY_DATA: dataFolder };
-    for (const moment of [/Building routing tiles/, /Saving/]) {
+    for (const moment of [/Building routing tiles/, /Switching/]) {
       const doomed = spawnTwisty(['import', HARRISBURG], env);
       await doomed.printed(moment);
       await sleep(100); // Into the step's work.

@@ -1,4 +1,6 @@
+import { pipeline } from 'node:stream/promises';
 import pg from 'pg';
+import { from as copyFrom } from 'pg-copy-streams';
 import { UserError } from '../errors.js';
 import { runTransaction } from './transaction.js';
 
@@ -41,8 +43,9 @@ export async function openPostgres(connectionString) {
     let loss;
     const noteLoss = (error) => (loss ??= error);
     client.on('error', noteLoss);
-    async function query(sql, params) {
+    async function query(sql, params, input) {
       try {
+        if (input) return await pipeline([input], client.query(copyFrom(sql)));
         return [await client.query(sql, params)].flat().at(-1).rows;
       } catch (error) {
         // SQLSTATE classes 08 and 57P: the connection failed, or the server is shutting down.
@@ -61,6 +64,18 @@ export async function openPostgres(connectionString) {
   return {
     query: (sql, params) => withConnection((query) => query(sql, params)),
     transaction: (work) => withConnection((query) => runTransaction(query, work)),
+    copy: (target, rows) => withConnection((query) => query(`COPY ${target} FROM STDIN`, [], rows)),
+    withLock: (name, work) =>
+      withConnection(async (query) => {
+        const sql = 'SELECT pg_try_advisory_lock(hashtext($1)) AS taken';
+        const [{ taken }] = await query(sql, [name]);
+        try {
+          return await work(taken);
+        } finally {
+          // A lost connection has given up its lock already.
+          await query('SELECT pg_advisory_unlock_all()').catch(() => {});
+        }
+      }),
     close: () => pool.end(),
   };
 }

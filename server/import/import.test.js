@@ -149,7 +149,8 @@ describeOnBothDatabases('an import', (db) => {
     await assert.rejects(run([east]).finally(unlock), /Another import is running/);
 
     async function step(label, work) {
-      if (label === 'Saving') await db.query(`UPDATE current_tiles SET name = 'elsewhere'`);
+      if (label.startsWith('Switching'))
+        await db.query(`UPDATE current_tiles SET name = 'elsewhere'`);
       return quiet.step(label, work);
     }
     await assert.rejects(run([east], {}, { ...quiet, step }), /Another import changed/);

@@ -1,9 +1,15 @@
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { mkdir, readdir, rm, statfs } from 'node:fs/promises';
 import path from 'node:path';
 import { tryFileLock } from '../db/fileLock.js';
 import { UserError } from '../errors.js';
 import { importPaths } from './dataFolder.js';
 import { currentTileSet, listRegions } from './regions.js';
+import { dropStagedTables } from './staging.js';
+import { createWorkers } from './workers.js';
+
+/** With less room than this, a failure is put down to the disk. */
+const FULL_DISK_BYTES = 2 ** 20;
+const DATABASE_DISK_FULL = '53100';
 
 const remove = (file) => rm(file, { recursive: true, force: true });
 
@@ -14,41 +20,65 @@ async function removeAllBut(folder, keep) {
   }
 }
 
-/** Removes the files that the database does not name: an old import's, or a failed one's. */
-async function sweep(db, paths, { sparePrevious }) {
+/** Removes the files and tables that the database does not name: an old import's, or a failed one's. */
+async function sweep(db, paths, spareTileSet) {
   await remove(paths.scratch);
   const regions = await listRegions(db);
   await removeAllBut(
     paths.extracts,
     regions.map(({ id }) => paths.extract(id)),
   );
-  const tileSets = [await currentTileSet(db), sparePrevious].filter(Boolean);
+  const tileSets = [await currentTileSet(db), spareTileSet].filter(Boolean);
   await removeAllBut(paths.tileSets, tileSets.map(paths.tileSet));
+  await dropStagedTables(db);
 }
 
-/** Runs `work({ db, paths, progress, tileSet, regions })` as the data folder's only import, and tidies up. */
-export async function withImportSession({ db, settings, progress }, work) {
-  const paths = importPaths(settings.dataFolder);
-  const unlock = tryFileLock(paths.lock);
-  if (!unlock) {
-    throw new UserError(`Another import is running in ${settings.dataFolder}. Wait for it to end.`);
-  }
+/** A full disk shows in many ways: the tile builder, which maps its files, dies of SIGBUS. */
+async function explain(error, { dataFolder, databaseUrl }) {
+  const { bavail, bsize } = await statfs(dataFolder);
+  const isOurs = ['ENOSPC', 'EDQUOT'].includes(error.code) || bavail * bsize < FULL_DISK_BYTES;
+  if (!isOurs && error.code !== DATABASE_DISK_FULL) return error;
+  const disk = isOurs || !databaseUrl ? dataFolder : 'the database';
+  return new UserError(
+    `The disk that holds ${disk} is full. An import needs about ten times the extracts' size.`,
+    { cause: error },
+  );
+}
+
+async function runSession({ db, settings, progress }, paths, work) {
+  for (const folder of [paths.extracts, paths.tileSets]) await mkdir(folder, { recursive: true });
+  const tileSet = await currentTileSet(db);
+  const regions = await listRegions(db);
+  const threads = createWorkers('thread');
+  // Servers on PostgreSQL run through an import, and may be midway through a route on the old tiles.
+  const tidy = () => sweep(db, paths, settings.databaseUrl && tileSet);
   try {
-    await remove(paths.scratch);
-    for (const folder of [paths.scratch, paths.extracts, paths.tileSets]) {
-      await mkdir(folder, { recursive: true });
-    }
-    const tileSet = await currentTileSet(db);
-    const regions = await listRegions(db);
-    // Servers on PostgreSQL run through an import, and may be midway through a route on the old tiles.
-    const tidy = () => sweep(db, paths, { sparePrevious: settings.databaseUrl && tileSet });
-    try {
-      await work({ db, paths, progress, tileSet, regions });
-    } catch (error) {
-      await tidy().catch(() => {});
-      throw error;
-    }
     await tidy();
+    await mkdir(paths.scratch);
+    await work({ db, paths, progress, tileSet, regions, threads }).finally(threads.end);
+  } catch (error) {
+    const explained = await explain(error, settings);
+    await tidy().catch(() => {});
+    throw explained;
+  }
+  await tidy();
+}
+
+/**
+ * Runs `work({ db, paths, progress, tileSet, regions, threads })` as the only import into the data
+ * folder and the database, and tidies up before and after.
+ */
+export async function withImportSession(context, work) {
+  const { db, settings } = context;
+  const paths = importPaths(settings.dataFolder);
+  const busy = (where) => new UserError(`Another import is running ${where}. Wait for it to end.`);
+  const unlock = tryFileLock(paths.lock);
+  if (!unlock) throw busy(`in ${settings.dataFolder}`);
+  try {
+    await db.withLock('twisty import', (isTaken) => {
+      if (!isTaken) throw busy('on this database');
+      return runSession(context, paths, work);
+    });
   } finally {
     unlock();
   }

@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { statSync } from 'node:fs';
 import path from 'node:path';
-import { getHeapStatistics } from 'node:v8';
-import { boundsOf } from '../../core/bounds.js';
 import { drawBasemap } from '../basemap/drawBasemap.js';
 import { saveBasemap } from '../basemap/store.js';
 import { findSegments } from '../catalogue/findSegments.js';
@@ -13,68 +10,106 @@ import { findPlaces } from '../places/findPlaces.js';
 import { savePlaces } from '../places/store.js';
 import { buildTiles } from '../routing/tiles/buildTiles.js';
 import { keepRideable } from '../routing/tiles/rideable.js';
-import { currentTileSet, saveRegions } from './regions.js';
+import { syncFolderToDisk } from '../syncToDisk.js';
+import { AREAS } from './areas.js';
+import { buildArea } from './cells/buildArea.js';
+import { splitMap } from './cells/splitMap.js';
+import { currentTileSet, saveRegions, saveReplaced } from './regions.js';
+import { withSegmentTotals } from './segmentTotals.js';
+import { createStaging } from './staging.js';
+import { createWorkers } from './workers.js';
 
-const HEAP_BYTES_PER_MAP_BYTE = 4;
-
-/** Node cannot raise its own limit, and would fail hours into the work. */
-function warnOfSmallHeap(files, note) {
-  const bytes = files.reduce((sum, file) => sum + statSync(file).size, 0) * HEAP_BYTES_PER_MAP_BYTE;
-  if (bytes <= getHeapStatistics().heap_size_limit) return;
-  const setting = `NODE_OPTIONS=--max-old-space-size=${Math.ceil(bytes / 2 ** 20)}`;
-  note(`A map this large may outgrow Node's heap. It is safer to start again with ${setting}`);
+/** The path of one plain file that holds all the regions. */
+async function mergeRegions(regions, { paths, progress }) {
+  if (regions.length === 1 && regions[0].isPlain) return paths.extract(regions[0].id);
+  const map = path.join(paths.scratch, 'merged.osm.pbf');
+  const extracts = regions.map(({ id, isPlain, footprint }, i) => {
+    const interiors = regions
+      .slice(i + 1)
+      .map((newer) => newer.footprint.interiorBeside(footprint));
+    const overruledBy = (at) => i + 1 + interiors.findLastIndex((interior) => interior.covers(at));
+    return { path: paths.extract(id), isPlain, newestAt: overruledBy };
+  });
+  await progress.step('Merging the map', (options) => mergeExtracts(extracts, map, options));
+  return map;
 }
 
-function withSegmentTotals(region, segments) {
-  const own = segments.filter(({ geometry }) => region.footprint.covers(geometry[0]));
-  const corners = own.flatMap(({ geometry }) => {
-    const [west, south, east, north] = boundsOf(geometry);
-    return [
-      [west, south],
-      [east, north],
-    ];
-  });
-  return { ...region, segmentCount: own.length, bbox: own.length ? boundsOf(corners) : null };
+/** Builds the tiles and the areas' tables side by side. The first failure stops the rest. */
+async function buildAll(roadFile, tileFolder, context) {
+  const stop = new AbortController();
+  const { signal } = stop;
+  const whenTilesAreBuilt = context
+    .step('Building routing tiles', (options) =>
+      buildTiles(roadFile, tileFolder, { ...options, signal }),
+    )
+    .then(() => tileFolder);
+  const { call, end } = createWorkers('process');
+  const parts = [
+    whenTilesAreBuilt,
+    ...AREAS.map((area) => buildArea(area, { ...context, call, whenTilesAreBuilt })),
+  ];
+  try {
+    await Promise.all(parts);
+  } finally {
+    stop.abort();
+    await end();
+    await Promise.allSettled(parts);
+  }
 }
 
 /**
  * Makes the catalogue, places, base map and routing tiles of all the regions as one map, so that roads cross
  * their borders. Nothing that a server reads changes until the one commit at the end.
  */
-export async function rebuild(regions, { db, paths, progress, tileSet: previousTileSet }) {
+export async function rebuild(regions, replaced, session) {
+  const { db, paths, progress, tileSet: previousTileSet } = session;
   const { step, note } = progress;
-  const map = path.join(paths.scratch, 'merged.osm.pbf');
+  const [roadFile, spillFolder, rowFolder] = ['roads.osm.pbf', 'cells', 'rows'].map((name) =>
+    path.join(paths.scratch, name),
+  );
   const tileSet = randomUUID();
   const tileFolder = paths.tileSet(tileSet);
   const sample = regions.some((region) => region.sample);
 
-  const files = regions.map(({ id }) => paths.extract(id));
-  warnOfSmallHeap(files, note);
-  await step('Merging the map', () => mergeExtracts(files, map));
-  await step('Building routing tiles', (options) => buildTiles(map, tileFolder, options));
-  const found = await step('Finding twisty roads', (options) => findSegments(map, options));
-  const segments = await step('Checking them with the router', (options) =>
-    keepRideable(found, { ...options, tileFolder }),
+  const map = await mergeRegions(regions, session);
+  await step('Reading the map', (options) =>
+    splitMap(map, { ...options, areas: AREAS, spillFolder, roadFile, call: session.threads.call }),
   );
-  const places = await step('Finding places', () => findPlaces(map));
-  const basemap = await step('Drawing the base map', () => drawBasemap(map));
-  const totals = regions.map((region) => withSegmentTotals(region, segments));
+  await session.threads.end();
 
-  await step('Saving', (options) =>
-    db.transaction(async (tx) => {
-      // The file lock does not reach an import from another machine.
-      await tx.query(`SELECT pg_advisory_xact_lock(hashtext('twisty import'))`);
+  const staging = createStaging({ db, rowFolder, step });
+  await buildAll(roadFile, tileFolder, { db, staging, step, spillFolder, rowFolder, sample });
+
+  // Areas that are not yet built by cell: each of these lines goes when its area joins AREAS.
+  const oldSaves = [];
+  const found = await step('Finding twisty roads', (options) => findSegments(map, options));
+  const segments = await step('Checking them', () => keepRideable(found, { tileFolder }));
+  oldSaves.push((tx) => saveSegments(tx, segments, { sample }));
+
+  const places = await step('Finding places', () => findPlaces(map));
+  oldSaves.push((tx) => savePlaces(tx, places));
+
+  const basemap = await step('Drawing the base map', () => drawBasemap(map));
+  oldSaves.push((tx) => saveBasemap(tx, basemap));
+
+  for (const folder of [tileFolder, paths.extracts]) await syncFolderToDisk(folder);
+
+  let totals;
+  await step('Switching to the new map', () =>
+    staging.switchOver(async (tx) => {
+      // The import's lock goes with its connection, which may have been lost.
       if ((await currentTileSet(tx)) !== previousTileSet) {
         throw new UserError('Another import changed the database meanwhile. Run this one again.');
       }
-      await saveSegments(tx, segments, { ...options, sample });
-      await savePlaces(tx, places);
-      await saveBasemap(tx, basemap);
+      for (const save of oldSaves) await save(tx);
+      const [{ isStaged }] = await tx.query(
+        `SELECT to_regclass('staged_segments') IS NOT NULL AS "isStaged"`,
+      );
+      totals = await withSegmentTotals(regions, tx, isStaged ? 'staged_segments' : 'segments');
+      await saveReplaced(tx, replaced);
       await saveRegions(tx, totals, tileSet);
     }),
   );
-  // The embedded database has no background worker to do this.
-  await db.query('VACUUM ANALYZE');
 
   for (const { name, segmentCount } of totals) {
     note(`${name}: ${segmentCount.toLocaleString('en')} twisty segments.`);

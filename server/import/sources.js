@@ -6,11 +6,16 @@ import { unescape } from 'node:querystring';
 import { pipeline } from 'node:stream/promises';
 import { UserError } from '../errors.js';
 
+const STALL_MS = 30_000;
 const FILE_FAULTS = { ENOENT: 'does not exist', EISDIR: 'is a folder, not a file' };
 
 export const isUrl = (source) => /^https?:\/\//i.test(source) && URL.canParse(source);
 
-/** The source for a message: a URL's query or user may be a secret. */
+/** Tells one download from another, and keeps no secret. Null for a path. */
+export const digestOfUrl = (source) =>
+  isUrl(source) ? createHash('sha256').update(source).digest('hex') : null;
+
+/** The source to show or store: a URL's query or user may be a secret. */
 export function describeSource(source) {
   if (!isUrl(source)) return source;
   const { origin, pathname } = new URL(source);
@@ -39,14 +44,18 @@ export async function regionIdOf(file) {
   return hash.digest('hex').slice(0, 16);
 }
 
-export async function download(url, file, { onProgress }) {
+export async function download(url, file, { onProgress, stallMs = STALL_MS }) {
+  const stall = new AbortController();
+  const reason = new Error(`the server sent nothing for ${stallMs / 1000} s`);
+  const timer = setTimeout(() => stall.abort(reason), stallMs);
   try {
-    const response = await fetch(url);
+    const response = await fetch(url, { signal: stall.signal });
     if (!response.ok) throw new Error(`the server answered ${response.status}`);
     const size = Number(response.headers.get('content-length'));
     let received = 0;
     async function* counted(chunks) {
       for await (const chunk of chunks) {
+        timer.refresh();
         received += chunk.length;
         if (size) onProgress(Math.min(1, received / size));
         yield chunk;
@@ -57,5 +66,7 @@ export async function download(url, file, { onProgress }) {
     const cause = (error.cause?.message || error.cause?.code) ?? error.message;
     const shown = describeSource(url);
     throw new UserError(`Could not download ${shown}: ${cause.replaceAll(url, shown)}.`);
+  } finally {
+    clearTimeout(timer);
   }
 }

@@ -3,16 +3,15 @@
 import { promisify } from 'node:util';
 import { deflate } from 'node:zlib';
 import { PbfWriter } from 'pbf';
+import { toUnits } from './units.js';
 
 /** What osmium puts in one block. It keeps a block far below the format's 32 MiB. */
 export const OBJECTS_PER_BLOCK = 8000;
 
-const UNITS_PER_DEGREE = 1e7;
 const MEMBER_TYPES = { node: 0, way: 1, relation: 2 };
 const compress = promisify(deflate);
 
 const deltas = (values) => values.map((value, i) => value - (i ? values[i - 1] : 0));
-const toUnits = (degrees) => Math.round(degrees * UNITS_PER_DEGREE);
 
 function encode(write) {
   const pbf = new PbfWriter();
@@ -35,13 +34,14 @@ async function frame(type, content) {
   return Buffer.concat([headerLength, header, blob]);
 }
 
-export const encodeHeaderBlock = () =>
+export const encodeHeaderBlock = ({ timeS } = {}) =>
   frame(
     'OSMHeader',
     encode((pbf) => {
       pbf.writeStringField(4, 'OsmSchema-V0.6');
       pbf.writeStringField(4, 'DenseNodes');
       pbf.writeStringField(16, 'twisty');
+      if (timeS) pbf.writeVarintField(32, timeS);
     }),
   );
 
@@ -89,7 +89,7 @@ function writeRelations(group, relations, stringId) {
 const GROUP_WRITERS = { nodes: writeNodes, ways: writeWays, relations: writeRelations };
 
 /** One block of objects of one kind: 'nodes', 'ways' or 'relations'. */
-export function encodeDataBlock(kind, objects) {
+function encodeDataBlock(kind, objects) {
   const stringIds = new Map();
   const stringId = (text) => {
     if (!stringIds.has(text)) stringIds.set(text, stringIds.size + 1);
@@ -104,4 +104,13 @@ export function encodeDataBlock(kind, objects) {
     pbf.writeBytesField(2, group);
   });
   return frame('OSMData', block);
+}
+
+/** Any number of objects of one kind, as blocks to add to a file. */
+export async function encodeObjects(kind, objects) {
+  const blocks = [];
+  for (let start = 0; start < objects.length; start += OBJECTS_PER_BLOCK) {
+    blocks.push(encodeDataBlock(kind, objects.slice(start, start + OBJECTS_PER_BLOCK)));
+  }
+  return Buffer.concat(await Promise.all(blocks));
 }

@@ -1,6 +1,7 @@
-import { constants, copyFile, mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { trackDeletions } from './deletions.js';
 import { OBJECTS_PER_BLOCK } from './encodeBlocks.js';
-import { isSorted, mergeRuns, splitIntoRuns } from './sortedRuns.js';
+import { mergeRuns, splitIntoRuns } from './sortedRuns.js';
 import { restoreClippedRefs } from './restoreClippedRefs.js';
 import { KINDS, writeBatches } from './writeExtract.js';
 
@@ -21,7 +22,7 @@ async function findDisputedNodes(runs) {
   return disputed;
 }
 
-async function* mergedBatches(runs, sourcesOfDisputed) {
+async function* mergedBatches(runs, sourcesOfDisputed, { deletions, onProgress } = {}) {
   const resolve = {
     nodes(copies) {
       const sources = sourcesOfDisputed.get(copies[0].object.id);
@@ -40,10 +41,14 @@ async function* mergedBatches(runs, sourcesOfDisputed) {
     relations: (copies) => copies.at(-1).object,
   };
 
-  for (const kind of KINDS) {
+  for (const [pass, kind] of KINDS.entries()) {
+    const shares = runs.map(() => 0);
+    const watched = runs.map((run, i) => ({ ...run, onProgress: (share) => (shares[i] = share) }));
     let objects = [];
-    for await (const groups of mergeRuns(runs, kind)) {
+    for await (const groups of mergeRuns(watched, kind)) {
+      onProgress?.((pass + Math.min(...shares)) / KINDS.length);
       for (const copies of groups) {
+        if (deletions?.isDeleted(kind, copies.at(-1))) continue;
         if (objects.push(resolve[kind](copies)) < OBJECTS_PER_BLOCK) continue;
         yield { kind, objects };
         objects = [];
@@ -54,8 +59,8 @@ async function* mergedBatches(runs, sourcesOfDisputed) {
 }
 
 /** Sorts a file into no more runs than can be read at once. */
-async function fewRuns(path, prefix, runSize) {
-  const paths = await splitIntoRuns(path, prefix, runSize);
+async function fewRuns(extract, prefix, runSize) {
+  const paths = await splitIntoRuns(extract, prefix, runSize);
   // Only neighbours merge, and in place, so that the later of two copies still wins.
   for (let at = 0; paths.length > MAX_OPEN_RUNS; at = at + 2 < paths.length ? at + 1 : 0) {
     const parts = paths.slice(at, at + Math.min(MAX_OPEN_RUNS, paths.length - MAX_OPEN_RUNS + 1));
@@ -69,28 +74,29 @@ async function fewRuns(path, prefix, runSize) {
 }
 
 /**
- * Writes the extracts as one file, sorted by kind and id, with each object once. Where they
- * overlap, the later path wins, but a way that it clipped at its border is made whole again.
- * Memory does not grow with the files: an unsorted one is sorted on disk, in runs of `runSize`.
+ * Writes extracts, oldest first, as one plain file: sorted by kind and id, with each object once, no
+ * negative ids and no nodes kept in ways. Where they overlap the newer wins, but a way that it clipped
+ * at its border is made whole again. Memory does not grow with the files.
+ *
+ * An extract is a path, or `{ path, isPlain, newestAt }`. One that is not known to be plain is sorted
+ * on disk, in runs of `runSize`. For `newestAt`, see trackDeletions.
  */
-export async function mergeExtracts(paths, outputPath, { runSize } = {}) {
-  const sorted = [];
-  for (const path of paths) sorted.push(await isSorted(path));
-  if (paths.length === 1 && sorted[0]) {
-    return copyFile(paths[0], outputPath, constants.COPYFILE_FICLONE);
-  }
-
+export async function mergeExtracts(given, outputPath, { runSize, onProgress } = {}) {
+  const extracts = given.map((one, source) => ({ ...(one.path ? one : { path: one }), source }));
   // Beside the output, since the system's temporary folder is often small, or held in memory.
   const folder = await mkdtemp(`${outputPath}.sorting-`);
+  const deletions = trackDeletions(extracts, `${folder}/nodes`);
   try {
     const runs = [];
-    for (const [source, path] of paths.entries()) {
-      const parts = sorted[source] ? [path] : await fewRuns(path, `${folder}/${source}`, runSize);
+    for (const extract of extracts) {
+      const { source, path, isPlain } = extract;
+      const parts = isPlain ? [path] : await fewRuns(extract, `${folder}/${source}`, runSize);
       runs.push(...parts.map((part) => ({ source, path: part })));
     }
-    const disputed = paths.length > 1 ? await findDisputedNodes(runs) : new Map();
-    await writeBatches(outputPath, mergedBatches(runs, disputed));
+    const disputed = extracts.length > 1 ? await findDisputedNodes(runs) : new Map();
+    await writeBatches(outputPath, mergedBatches(runs, disputed, { deletions, onProgress }));
   } finally {
+    deletions.close();
     await rm(folder, { recursive: true, force: true });
   }
 }

@@ -9,7 +9,10 @@ import { PbfReader } from 'pbf';
 const MAX_BLOB_HEADER_BYTES = 64 * 1024;
 export const MAX_BLOB_BYTES = 32 * 1024 * 1024;
 
+/** The format lets a writer add blobs of its own, and asks readers to skip them. */
+const KNOWN_TYPES = ['OSMHeader', 'OSMData'];
 const BLOBS_INFLATING_AHEAD = 4;
+const TRUNCATED = 'is truncated. Download it again.';
 const OTHER_COMPRESSIONS = { 4: 'LZMA', 5: 'bzip2', 6: 'LZ4', 7: 'Zstandard' };
 const CONVERT = 'Convert it with `osmium cat FILE -o region.osm.pbf`.';
 const WRONG_FORMATS = [
@@ -27,7 +30,7 @@ const inflateAsync = promisify(inflate);
 
 async function readExactly(file, position, length) {
   const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(length), 0, length, position);
-  if (bytesRead < length) throw new FormatFault('is truncated. Download it again.');
+  if (bytesRead < length) throw new FormatFault(TRUNCATED);
   return buffer;
 }
 
@@ -71,22 +74,46 @@ async function unpack(bytes) {
   throw new Error('a block has no data');
 }
 
+/** Yields `{type, start, dataStart, end}` for each blob in a range of bytes, reading only headers. */
+async function* blobsIn(file, [from, to]) {
+  for (let start = from; start < to;) {
+    const headerSize = (await readExactly(file, start, 4)).readUInt32BE();
+    if (headerSize > MAX_BLOB_HEADER_BYTES) throw new Error('bad block header');
+    const { type, size } = decodeBlobHeader(await readExactly(file, start + 4, headerSize));
+    const dataStart = start + 4 + headerSize;
+    if (dataStart + size > to) throw new FormatFault(TRUNCATED);
+    yield { type, start, dataStart, end: dataStart + size };
+    start = dataStart + size;
+  }
+}
+
+/** Divides a file into ranges `[from, to]` of whole blobs, each of at least `bytes` but the last. */
+export async function blobRanges(path, bytes) {
+  const file = await open(path);
+  try {
+    await checkSignature(file);
+    const ranges = [[0, 0]];
+    for await (const { type, start, end } of blobsIn(file, [0, (await file.stat()).size])) {
+      if (type === 'OSMData' && start - ranges.at(-1)[0] >= bytes) ranges.push([start, end]);
+      ranges.at(-1)[1] = end;
+    }
+    return ranges;
+  } finally {
+    await file.close();
+  }
+}
+
 /** Yields `{type, data, share}` per blob, where `share` is how much of the file has been read. */
-export async function* readBlobs(path) {
+export async function* readBlobs(path, range) {
   const file = await open(path);
   try {
     const { size } = await file.stat();
     await checkSignature(file);
     const ahead = [];
-    for (let position = 0; position < size;) {
-      const headerSize = (await readExactly(file, position, 4)).readUInt32BE();
-      if (headerSize > MAX_BLOB_HEADER_BYTES) throw new Error('bad block header');
-      const header = decodeBlobHeader(await readExactly(file, position + 4, headerSize));
-      position += 4 + headerSize;
-      const packed = await readExactly(file, position, header.size);
-      position += header.size;
-      const share = position / size;
-      const blob = unpack(packed).then((data) => ({ type: header.type, data, share }));
+    for await (const { type, dataStart, end } of blobsIn(file, range ?? [0, size])) {
+      if (!KNOWN_TYPES.includes(type)) continue;
+      const packed = await readExactly(file, dataStart, end - dataStart);
+      const blob = unpack(packed).then((data) => ({ type, data, share: end / size }));
       blob.catch(() => {}); // Its failure is thrown when its turn comes.
       ahead.push(blob);
       if (ahead.length > BLOBS_INFLATING_AHEAD) yield ahead.shift();

@@ -1,6 +1,6 @@
 import { UserError } from '../errors.js';
-import { decodeBlock, decodeRequiredFeatures } from './decodeBlock.js';
-import { FormatFault, readBlobs } from './readBlobs.js';
+import { decodeBlock, decodeHeader } from './decodeBlock.js';
+import { blobRanges, FormatFault, readBlobs } from './readBlobs.js';
 
 const EVERYTHING = { nodes: true, ways: true, relations: true };
 const KNOWN_FEATURES = ['OsmSchema-V0.6', 'DenseNodes', 'LocationsOnWays'];
@@ -11,7 +11,7 @@ const SYSTEM_FAULTS = {
 };
 
 function checkFeatures(header) {
-  for (const feature of decodeRequiredFeatures(header)) {
+  for (const feature of decodeHeader(header).requiredFeatures) {
     if (feature === 'HistoricalInformation') {
       throw new FormatFault('is a history file. Use an extract of the current map.');
     }
@@ -27,6 +27,19 @@ function causeOf(error) {
   return `is damaged (${error.message}). Download it again.`;
 }
 
+const faultIn = (name, error) => new UserError(`${name} ${causeOf(error)}`, { cause: error });
+
+/** Ranges of about so many bytes, which readExtract can read apart from each other. */
+export const rangesOf = (path, bytes, name = path) =>
+  blobRanges(path, bytes).catch((error) => {
+    throw faultIn(name, error);
+  });
+
+/** When a file's data was current, in seconds since 1970, or 0 where its header does not say. */
+export async function readStatedTime(path) {
+  for await (const { data } of readBlobs(path)) return decodeHeader(data).timeS;
+}
+
 /**
  * Reads an .osm.pbf file in its own order, holding only a few blocks at a time. Yields each block
  * as `{nodes: [{id, lng, lat, tags}], ways: [{id, refs, tags}], relations: [{id, members, tags}]}`,
@@ -37,22 +50,28 @@ function causeOf(error) {
  *
  *     for await (const { ways } of readExtract(path, { select: { ways: { keys: ['highway'] } } }))
  *
+ * The nodes' filter may add `each(id, lng, lat)`, which sees every node at little cost. The ways'
+ * may ask for `times`, which adds each way's `timeS`, and `locations`, which adds to the block
+ * `wayNodes`: the nodes that a file written with LocationsOnWays keeps in its ways. `onSkip` is
+ * called for each group of a kind that was left out.
+ *
  * `onProgress` gets the share of the file read, 0 to 1. A bad file throws a UserError, which calls
  * it by `name`.
  */
-export async function* readExtract(path, { select = EVERYTHING, onProgress, name = path } = {}) {
+export async function* readExtract(path, options = {}) {
+  const { select = EVERYTHING, range, onProgress, name = path } = options;
   try {
     let hasData = false;
-    for await (const { type, data, share } of readBlobs(path)) {
+    for await (const { type, data, share } of readBlobs(path, range)) {
       if (type === 'OSMHeader') checkFeatures(data);
-      else if (type === 'OSMData') {
+      else {
         hasData = true;
         yield decodeBlock(data, select);
-      } else throw new Error('a block is of no known type');
+      }
       onProgress?.(share);
     }
     if (!hasData) throw new FormatFault('is empty: it has a header, but no map data.');
   } catch (error) {
-    throw new UserError(`${name} ${causeOf(error)}`, { cause: error });
+    throw faultIn(name, error);
   }
 }

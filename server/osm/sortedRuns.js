@@ -4,30 +4,56 @@ import { KINDS, writeExtract } from './writeExtract.js';
 
 /** In objects and their members: about 100 MB of memory. */
 const RUN_SIZE = 500_000;
+/** Far above the ids that OpenStreetMap gives out. */
+const LOCAL_IDS = 2 ** 40;
 
-export async function isSorted(path) {
-  let [sorted, lastKind, lastId] = [true, 0, -Infinity];
-  // The reader asks about each id in turn. Wanting none of them saves building the objects.
-  const watch = (kind) => ({
-    has(id) {
-      if (kind < lastKind || (kind === lastKind && id <= lastId)) sorted = false;
-      lastKind = kind;
-      lastId = id;
-      return false;
-    },
-  });
-  const select = Object.fromEntries(KINDS.map((kind, i) => [kind, { ids: watch(i) }]));
-  const blocks = readExtract(path, { select });
-  while (sorted && !(await blocks.next()).done);
-  await blocks.return();
-  return sorted;
+/**
+ * Watches whether ids are positive and in order. Its `nodes`, `ways` and `relations` serve as the `ids`
+ * of a reader's filters, and want no object. `append` takes the `result` for the next part of a file.
+ */
+export function createOrderCheck() {
+  const result = { isSorted: true, first: null, lastKind: 0, lastId: 0 };
+  function see(kind, id) {
+    result.first ??= [kind, id];
+    const isInOrder = kind === result.lastKind ? id > result.lastId : kind > result.lastKind;
+    if (!isInOrder || id <= 0) result.isSorted = false;
+    result.lastKind = kind;
+    result.lastId = id;
+    return false;
+  }
+  function append({ isSorted, first, lastKind, lastId }) {
+    if (!first) return;
+    see(...first);
+    Object.assign(result, { isSorted: result.isSorted && isSorted, lastKind, lastId });
+  }
+  const watchers = KINDS.map((kind, i) => [kind, { has: (id) => see(i, id) }]);
+  return { ...Object.fromEntries(watchers), result, append };
+}
+
+/** Editors number new objects down from 0 in every file. This gives each file a range of its own. */
+function renumber({ nodes, ways, relations }, source) {
+  const own = (id) => (id > 0 ? id : LOCAL_IDS * (source + 1) - id);
+  for (const object of [...nodes, ...ways, ...relations]) {
+    object.id = own(object.id);
+    object.refs &&= object.refs.map(own);
+    for (const member of object.members ?? []) member.ref = own(member.ref);
+  }
+}
+
+/** A file's blocks, after the nodes that it keeps in its ways: those have no tags, and must not win. */
+async function* allBlocks(path) {
+  const select = { ways: { all: true, locations: true } };
+  for await (const { wayNodes } of readExtract(path, { select })) {
+    yield { nodes: wayNodes, ways: [], relations: [] };
+  }
+  yield* readExtract(path);
 }
 
 const lastOfEachId = (objects) =>
   objects.sort((a, b) => a.id - b.id).filter(({ id }, i) => id !== objects[i + 1]?.id);
 
-/** Rewrites an unsorted file as runs whose paths start with `prefix`, and returns those paths. */
-export async function splitIntoRuns(path, prefix, runSize = RUN_SIZE) {
+/** Rewrites any file as runs whose paths start with `prefix`, and returns those paths. */
+export async function splitIntoRuns({ path, source }, prefix, runSize = RUN_SIZE) {
   const paths = [];
   let blocks = [];
   let size = 0;
@@ -37,7 +63,8 @@ export async function splitIntoRuns(path, prefix, runSize = RUN_SIZE) {
     await writeExtract(paths.at(-1), Object.fromEntries(run));
     [blocks, size] = [[], 0];
   }
-  for await (const block of readExtract(path)) {
+  for await (const block of allBlocks(path)) {
+    renumber(block, source);
     blocks.push(block);
     size += block.nodes.length;
     for (const { refs } of block.ways) size += 1 + refs.length / 4;
@@ -59,12 +86,12 @@ async function refill(cursor, kind) {
 }
 
 /**
- * Yields the objects of one kind from runs `{source, path}`, by id, in arrays of groups.
+ * Yields the objects of one kind from runs `{source, path, onProgress?}`, by id, in arrays of groups.
  * A group is every copy `{source, object}` of one id, in the order of the runs.
  */
 export async function* mergeRuns(runs, kind) {
-  const cursors = runs.map(({ source, path }) => {
-    const blocks = readExtract(path, { select: { [kind]: true } });
+  const cursors = runs.map(({ source, path, onProgress }) => {
+    const blocks = readExtract(path, { select: { [kind]: true }, onProgress });
     return { source, blocks, objects: [], next: 0 };
   });
   try {

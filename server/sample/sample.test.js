@@ -8,7 +8,7 @@ import { toCoordinate } from '../../core/geometry.js';
 import { MAX_SEARCH_RESULTS } from '../../core/limits.js';
 import { countByBand } from '../../core/score.js';
 import { findSegments } from '../catalogue/findSegments.js';
-import { isSorted } from '../osm/sortedRuns.js';
+import { isSorted } from '../osm/testing/isSorted.js';
 import { findPlaces } from '../places/findPlaces.js';
 import { worldCities } from '../places/worldCities.js';
 import { scratchExtractPath } from '../testing/madeUpMap.js';

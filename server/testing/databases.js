@@ -34,10 +34,8 @@ export function describeOnBothDatabases(name, suite) {
       let opening;
       const opened = () => (opening ??= open());
       before(opened);
-      suite({
-        query: async (sql, params) => (await opened()).query(sql, params),
-        transaction: async (work) => (await opened()).transaction(work),
-      });
+      const later = (method) => [method, async (...args) => (await opened())[method](...args)];
+      suite(Object.fromEntries(['query', 'transaction', 'copy', 'withLock'].map(later)));
       after(async () => (await opened()).close());
     });
   }

@@ -10,7 +10,7 @@ import { writeSampleExtract } from '../../sample/index.js';
 import { ANDORRA, HARRISBURG, LIECHTENSTEIN, skipWithoutExtracts } from '../../testing/extracts.js';
 import { tempFolder } from '../../testing/folders.js';
 import { buildRoute } from './buildRoute.js';
-import { buildTiles } from '../tiles/buildTiles.js';
+import { buildTilesOf } from '../../testing/areas.js';
 import { openEngine } from '../valhalla/engine.js';
 import { allOrders } from './search/orders.js';
 import { keepRideable } from '../tiles/rideable.js';
@@ -22,7 +22,7 @@ import { requestFor } from '../testing/scenes.js';
 async function openRegion(writeMap, start) {
   const [map, tileFolder] = [join(tempFolder(), 'map.osm.pbf'), tempFolder()];
   await writeMap(map);
-  await buildTiles(map, tileFolder);
+  await buildTilesOf(map, tileFolder);
   const found = await findSegments(map);
   const segments = await keepRideable(found, { tileFolder });
   const origin = start ?? toPoint(segments[0].geometry[0]);

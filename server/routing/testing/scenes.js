@@ -6,7 +6,7 @@ import { waypointsFor } from '../../../core/waypoints.js';
 import { tempFolder } from '../../testing/folders.js';
 import { madeUpMap } from '../../testing/madeUpMap.js';
 import { buildRoute } from '../planning/buildRoute.js';
-import { buildTiles } from '../tiles/buildTiles.js';
+import { buildTilesOf } from '../../testing/areas.js';
 import { openEngine } from '../valhalla/engine.js';
 
 const world = madeUpMap();
@@ -16,7 +16,7 @@ let tiles;
 
 export async function tilesOf(map) {
   const folder = tempFolder();
-  await buildTiles(await map.save(), folder);
+  await buildTilesOf(await map.save(), folder);
   return folder;
 }
 

@@ -1,12 +1,13 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { UserError } from '../../errors.js';
 import { valhallaConfig } from '../valhalla/valhallaConfig.js';
 import { valhallaProgram } from '../valhalla/valhallaPackage.js';
 
+const BUILDER = 'valhalla_build_tiles';
 /** Lines of the tile builder's log, and roughly how much of its work is done at each. */
 const MILESTONES = [
   ['Parsing ways', 0.1],
@@ -22,9 +23,10 @@ const MILESTONES = [
 ];
 const NO_ROADS = /with 0 routable ways|Filtered (\d+) directededges out of \1$/;
 
-async function runProgram(name, config, extractPath, onLine = () => {}) {
-  const args = [valhallaProgram(name), '-i', JSON.stringify(config), resolve(extractPath)];
+async function runBuilder(config, roadFile, { onLine, signal }) {
+  const args = [valhallaProgram(BUILDER), '-i', JSON.stringify(config), resolve(roadFile)];
   const child = fork(new URL('./tether.js', import.meta.url), args, { execArgv: [], silent: true });
+  signal?.addEventListener('abort', () => child.kill());
   const complaints = [];
   createInterface(child.stdout).on('line', onLine);
   createInterface(child.stderr).on('line', (line) => {
@@ -33,24 +35,22 @@ async function runProgram(name, config, extractPath, onLine = () => {}) {
   });
   const [code] = await once(child, 'close');
   if (code === 0) return;
-  const cause = complaints.join('; ') || `${name} ended with code ${code}`;
+  const cause = complaints.join('; ') || `${BUILDER} ended with code ${code}`;
   const hint = cause.includes('SIGKILL') ? ' The machine may have run out of memory.' : '';
   throw new UserError(`The routing tiles could not be built: ${cause}.${hint}`);
 }
 
 /**
- * Builds routing tiles from one sorted extract into a folder of their own.
- * `onProgress` gets the share of the work that is done, from 0 to 1.
+ * Builds routing tiles from a file of routable roads into a folder of their own.
+ * `onProgress` gets the share of the work that is done, from 0 to 1, and `signal` stops it.
  */
-export async function buildTiles(extractPath, tileFolder, { onProgress = () => {} } = {}) {
+export async function buildTiles(roadFile, tileFolder, { onProgress = () => {}, signal } = {}) {
   const config = valhallaConfig(resolve(tileFolder));
-  // Borders tell the router which side of the road a country drives on.
-  const borders = resolve(tileFolder, 'borders.sqlite');
-  config.mjolnir.admin = borders;
+  // Each way states its driving side, since most extracts lack the borders that would tell it.
+  config.mjolnir.data_processing = { use_admin_db: false };
   config.logging = { type: 'std_out', color: false };
 
   await mkdir(tileFolder, { recursive: true });
-  await runProgram('valhalla_build_admins', config, extractPath);
   let done = 0;
   let hasRoads = true;
   function follow(line) {
@@ -59,10 +59,9 @@ export async function buildTiles(extractPath, tileFolder, { onProgress = () => {
     if (NO_ROADS.test(line)) hasRoads = false;
   }
   // With no roads, the builder crashes in one of several ways that say nothing of the cause.
-  await runProgram('valhalla_build_tiles', config, extractPath, follow).catch((error) => {
+  await runBuilder(config, roadFile, { onLine: follow, signal }).catch((error) => {
     if (hasRoads) throw error;
   });
   if (!hasRoads) throw new UserError('The map holds no roads that a motor vehicle may use.');
-  await rm(borders, { force: true });
   onProgress(1);
 }

@@ -1,0 +1,4 @@
+import workerpool from 'workerpool';
+import { callExport } from './workers.js';
+
+workerpool.worker({ callExport });
