@@ -1,4 +1,4 @@
-import Alea from 'alea';
+import { randomLcg } from 'd3-random';
 import { createMapBuilder } from '../osm/mapBuilder.js';
 import { drawClimbs } from './drawClimbs.js';
 import { drawRoad } from './drawRoad.js';
@@ -9,7 +9,7 @@ import { BENDS, ISLAND_NAME, PASSES, ROUTES, TOWNS } from './island.js';
 import { fromKm, toLngLat } from './site.js';
 
 /** Chosen by eye. Another may leave a road no room, or knot a shore: the tests tell. */
-const SEED = 9;
+const SEED = 11;
 const MAX_DRAWINGS = 20;
 /** A tunnel starts so many points out of town. */
 const PORTAL = 4;
@@ -43,7 +43,7 @@ const isFast = ({ tags }) => tags.highway === 'motorway' || tags.highway === 'tr
 
 /** The whole island, in a map builder. The same every time. */
 export function drawIsland() {
-  const drawing = { ground: createGround(), random: new Alea(SEED) };
+  const drawing = { ground: createGround(), random: randomLcg(SEED) };
   const map = createMapBuilder();
   const addWay = (line, tags) => map.addWay(line.map(toLngLat), tags);
   const addRoad = (line, tags) => addWay(line, { surface: 'asphalt', ...tags });
