@@ -41,7 +41,6 @@ test('Android asks for what guidance needs with the screen off, and nothing more
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
   assert.deepEqual(asked.sort(), [
-    'ACCESS_BACKGROUND_LOCATION',
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
     'FOREGROUND_SERVICE',

@@ -80,7 +80,7 @@ module.exports = {
         locationAlwaysPermission: WHILE_RIDING,
         motionUsagePermission: neverAskedFor('motion data'),
         isIosBackgroundLocationEnabled: true,
-        isAndroidBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: false,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: './assets/mark.png',
       },
