@@ -22,8 +22,8 @@ export const MAX_PLACE_TEXT_LENGTH = 200;
 
 export const MAX_SHARED_BYTES = 256 * 1024;
 
-/** The origin, each pick's midpoint and the destination. */
-export const MAX_FORECAST_POINTS = MAX_PICKS + 2;
+/** The origin, each pick's midpoint, the stops and the destination. */
+export const MAX_FORECAST_POINTS = MAX_PICKS + MAX_STOPS + 2;
 export const MAX_FORECAST_DAYS_AHEAD = 14;
 
 export const MIN_FEEDBACK_LENGTH = 10;

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { describe, test } from 'node:test';
+import { editPlan, roadStop } from '../core/draft.js';
+import { metresBetween } from '../core/geometry.js';
 import { decodeLine } from '../core/polyline.js';
-import { shareLinkFor } from '../core/share.js';
+import { readSharedRoute, shareLinkFor } from '../core/sharing/payload.js';
+import { zigzagRoad } from '../core/testing/savedRoutes.js';
 import { ANDORRA, skipWithoutExtracts } from '../server/testing/extracts.js';
 import {
   ANDORRA_LA_VELLA,
@@ -112,17 +115,22 @@ describe('saved routes', { skip: skipWithoutChromium() || skipWithoutExtracts() 
     await app.context.grantPermissions(['geolocation', 'clipboard-read', 'clipboard-write']);
     await pickBest(app, 5);
     await openBuilder(app);
-    await app.toggle('Optimise order').click();
-    await app.toggle('Avoid tolls').click();
     const route = await build(app);
     await saveAs(app, 'Cols/“Andorrà” 🏍');
     await app.button('Back').click();
     await openSaved(app, 'Cols/“Andorrà” 🏍');
     await app.button('Share').click();
-    await app.text(/sees its start point/).waitFor();
-    await app.button(/^Copy link/).click();
-    await app.text('Link copied').waitFor();
-    const link = await app.page.evaluate(() => navigator.clipboard.readText());
+    await app
+      .text(/^Your own position is left out. It starts and ends at Andorra la Vella/)
+      .waitFor();
+    const copyLink = async () => {
+      await app.button(/^Copy link/).click();
+      await app.text('Link copied').waitFor();
+      return app.page.evaluate(() => navigator.clipboard.readText());
+    };
+    assert.ok(metresBetween(readSharedRoute(await copyLink()).start, ANDORRA_LA_VELLA) > 20);
+    await app.toggle('Share my exact position').click();
+    const link = await copyLink();
     const file = await download(app, /^Route file/);
     const gpx = await download(app, /^GPX file/);
     assert.deepEqual([file.name, gpx.name], ['Cols“Andorrà” 🏍.twisty', 'Cols“Andorrà” 🏍.gpx']);
@@ -134,11 +142,15 @@ describe('saved routes', { skip: skipWithoutChromium() || skipWithoutExtracts() 
     const rebuilt = await build(byLink);
     assert.deepEqual([rebuilt.name, rebuilt.polyline], ['Cols/“Andorrà” 🏍', route.polyline]);
 
+    const byMail = await openApp(t, { address: link.replace('#', '%23').replace('=', '%253D') });
+    await statusIs(byMail, 'Draft');
+    assert.equal(byMail.page.url(), `${app.server.url}/`);
+
     const byFile = await openApp(t, { at: { lat: 42.57, lng: 1.6 } });
     await byFile.tab('Routes').click();
     await byFile.button('Import').click();
-    await upload(byFile, 'track.gpx', Buffer.from('<gpx/>'));
-    await byFile.text(/isn't a Twisty route/).waitFor();
+    await upload(byFile, 'track.gpx', Buffer.from(gpx.text.padEnd(3e6)));
+    await byFile.text(/^This is a GPX file/).waitFor();
     await upload(byFile, 'route.txt', Buffer.from(`\ufeff${file.text}`, 'utf16le'));
     assert.equal((await build(byFile)).polyline, route.polyline);
   });
@@ -146,8 +158,9 @@ describe('saved routes', { skip: skipWithoutChromium() || skipWithoutExtracts() 
   test('an import waits while offline, survives a restart, and asks before replacing picks', async (t) => {
     const app = await openApp(t, AT_HOME);
     const mine = await planRoundTrip(app, 2);
-    const segments = [mine.segments[1], { id: 'ad-gone', name: 'Old Pass' }];
-    const theirs = { ...mine, name: 'Theirs', segments, segmentIds: segments.map(({ id }) => id) };
+    const gone = zigzagRoad(500, { name: 'Old Pass' });
+    const stops = [mine.segments[1], gone].map((segment) => roadStop(segment));
+    const theirs = editPlan({ ...(await app.stored('draft')), name: 'Theirs' }, { stops });
 
     await app.context.setOffline(true);
     await app.page.goto(shareLinkFor(theirs, `${app.server.url}/`));
@@ -179,17 +192,24 @@ describe('saved routes', { skip: skipWithoutChromium() || skipWithoutExtracts() 
     assert.match(log, /GET \/segments 200/);
     assert.doesNotMatch(log, /bbox|42\.\d{4}/);
     await app.button('Send').click();
-    await app.text('1 message is waiting to be sent').waitFor();
+    await app.text(/^1 message is queued/).waitFor();
 
     await quitThenReconnect(app);
-    const answered = app.page.waitForResponse(/\/feedback$/);
+    const replies = [];
+    app.page.on('response', (reply) => reply.url().endsWith('/feedback') && replies.push(reply));
     await app.page.goto(app.server.url);
-    const reply = await answered;
-    const sent = reply.request().postDataJSON();
+    await app.text('Thanks. Your feedback was sent.').waitFor();
+    // Both would send it again if it were still queued.
+    await app.context.setOffline(true);
+    await app.context.setOffline(false);
+    await app.page.reload();
+    await mapAtRest(app);
+
+    const sent = replies.map((reply) => [reply.status(), reply.request().postDataJSON()]);
     assert.deepEqual(
-      [reply.status(), sent.message, sent.log],
-      [200, 'More hairpins, please.', log],
+      sent.map(([status, body]) => [status, body.message, body.log]),
+      [[200, 'More hairpins, please.', log]],
     );
-    await eventually(async () => assert.equal(await app.stored(`feedback/${sent.id}`), undefined));
+    assert.equal(await app.stored(`feedback/${sent[0][1].id}`), undefined);
   });
 });

@@ -92,9 +92,10 @@ test('any name gives well-formed XML with the same waypoints', () => {
 });
 
 test('coordinates are plain decimals within the range that GPX allows', () => {
-  const polyline = encodeLine([[180, 0.00001]]);
-  assert.match(
-    gpxOf({ ...builtRoute(), build: { polyline } }),
-    /<trkpt lat="0.00001" lon="-180.00000"\/>/,
-  );
+  const route = builtRoute();
+  route.build.polyline = encodeLine([
+    [180, 0.00001],
+    [179, 0],
+  ]);
+  assert.match(gpxOf(route), /<trkpt lat="0.00001" lon="-180.00000"\/>/);
 });

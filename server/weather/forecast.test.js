@@ -79,7 +79,7 @@ test('made-up weather is labelled, and given only inside the loaded sample regio
 test('a bad request names its field', async () => {
   const forecast = await forecastWith({ sample: true });
   assert.equal((await forecast([])).error.field, 'points');
-  assert.equal((await forecast(Array(28).fill(SAMPLE_TOWN))).error.field, 'points');
+  assert.equal((await forecast(Array(38).fill(SAMPLE_TOWN))).error.field, 'points');
   assert.equal((await forecast([{ lat: 91, lng: 0 }])).error.field, 'points.0.lat');
   assert.equal((await forecast([SAMPLE_TOWN], '2027-02-30T09:00:00Z')).error.field, 'time');
 });

@@ -1,6 +1,10 @@
 import { createContext, useContext, useMemo } from 'react';
 import { z } from 'zod';
-import { readSharedRoute, sharedRouteSchema } from '../../../core/share.js';
+import {
+  PAYLOAD_UPGRADES,
+  readSharedRoute,
+  sharedRouteSchema,
+} from '../../../core/sharing/payload.js';
 import { readTextFile } from '../sharing/files';
 import { defineRecord } from '../storage/record';
 import { useStoredState } from '../storage/useStoredState';
@@ -9,6 +13,9 @@ import { newId } from '../utils/newId';
 const importsRecord = defineRecord(
   'imports',
   z.array(z.object({ id: z.string(), shared: sharedRouteSchema, isHeld: z.boolean() })),
+  PAYLOAD_UPGRADES.map(
+    (upgrade) => (entries) => entries.map((entry) => ({ ...entry, shared: upgrade(entry.shared) })),
+  ),
 );
 
 const ImportsContext = createContext(null);

@@ -18,6 +18,7 @@ export function ImportScreen({ navigation }) {
   const [problems, setProblems] = useState({});
 
   async function take(kind, choose) {
+    setProblems({});
     try {
       const source = await choose();
       if (!source) return;
@@ -40,7 +41,10 @@ export function ImportScreen({ navigation }) {
           label={t('importing.linkLabel')}
           value={text}
           error={problems.link}
-          onChangeText={setText}
+          onChangeText={(typed) => {
+            setText(typed);
+            setProblems({});
+          }}
           style={styles.link}
         />
         <Button

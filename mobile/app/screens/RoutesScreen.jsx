@@ -8,17 +8,16 @@ import { Icon } from '../components/Icon';
 import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { RouteRow } from '../components/routes/RouteRow';
+import { UnsavedDraft } from '../components/routes/UnsavedDraft';
 import { useDeleteRoute } from '../components/routes/useDeleteRoute';
 import { WaitingImports } from '../components/routes/WaitingImports';
 import { Row } from '../components/Row';
 import { spacing } from '../constants/theme';
-import { useImports } from '../context/ImportsContext';
 import { useRoutes } from '../context/RoutesContext';
 
 export function RoutesScreen({ navigation }) {
   const { t } = useTranslation();
   const { summaries, unreadableIds, status, refresh } = useRoutes();
-  const { waiting } = useImports();
   const deleteRoute = useDeleteRoute();
 
   const whenEmpty = {
@@ -71,7 +70,12 @@ export function RoutesScreen({ navigation }) {
       <FlatList
         data={summaries}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={waiting.length > 0 ? <WaitingImports /> : null}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <WaitingImports />
+            <UnsavedDraft />
+          </View>
+        }
         ListEmptyComponent={whenEmpty[status] || null}
         ListFooterComponent={unreadable || null}
         renderItem={({ item }) => (
@@ -91,6 +95,7 @@ export function RoutesScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter },
+  header: { gap: spacing.md },
   empty: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,9 +1,10 @@
 // How links and files leave and reach a browser.
 import { setStringAsync } from 'expo-clipboard';
+import { holdsShareCode } from '../../../core/sharing/shareCode.js';
 
 const DOWNLOAD_GRACE_MS = 60_000;
 
-export const linkBases = { web: location.origin + location.pathname };
+export const linkBases = { web: `${location.origin}/` };
 
 export async function sendLink(link) {
   if (!(await setStringAsync(link))) throw new Error('The browser refused the clipboard');
@@ -19,15 +20,15 @@ export async function sendFile({ name, text, mimeType }) {
 export const fileAt = ({ file }) => file;
 
 export function watchArrivals(onArrival) {
-  function takeFragment() {
-    const { hash, pathname, search } = location;
-    if (!/route/i.test(hash)) return;
+  // Mail may have escaped the #, which puts the code into the path.
+  function takeAddress() {
+    const text = location.href;
+    if (!holdsShareCode(text)) return;
     // Left in the address, the route would be imported again at every reload.
-    history.replaceState(history.state, '', pathname + search);
-    // A browser escapes the spaces that a chat app put into the link.
-    onArrival({ text: new URLSearchParams(`text=${hash}`).get('text') });
+    history.replaceState(history.state, '', '/');
+    onArrival({ text });
   }
-  takeFragment();
-  addEventListener('hashchange', takeFragment);
-  return () => removeEventListener('hashchange', takeFragment);
+  takeAddress();
+  addEventListener('hashchange', takeAddress);
+  return () => removeEventListener('hashchange', takeAddress);
 }

@@ -1,23 +1,39 @@
 import { useNavigationState } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createDraft } from '../../../core/draft.js';
-import { importSharedRoute } from '../../../core/share.js';
+import { roadsOf } from '../../../core/route.js';
+import { findSharedRoads, importSharedRoute } from '../../../core/sharing/importRoute.js';
 import { useConnection } from '../hooks/useConnection';
 import { useImports } from '../context/ImportsContext';
 import { useMessages } from '../context/MessagesContext';
 import { useServices } from '../context/ServicesContext';
 import { useOpenInBuilder } from '../hooks/useOpenInBuilder';
-import { useRetries } from '../hooks/useRetries';
 import { describeFailure } from '../utils/format';
 import { newId } from '../utils/newId';
 import { describeRefusal } from './describeRefusal';
 import { watchArrivals } from './device';
 
+/** A server that was down gives no sign when it is back. */
+const RETRY_MS = 30_000;
+
+/** The query for this server's records of a waiting import's roads. */
+export function useSharedRoads(entry) {
+  const { catalogue } = useServices();
+  const { isOnline } = useConnection();
+  return useQuery({
+    queryKey: ['sharedRoads', entry?.id],
+    queryFn: () => findSharedRoads(entry.shared, catalogue),
+    enabled: Boolean(entry) && isOnline,
+    staleTime: Infinity,
+    refetchInterval: ({ state }) => !state.data && RETRY_MS,
+  });
+}
+
 /** Takes in the links and files that open the app, and turns each waiting import into a draft. */
 export function useSharedRoutes() {
   const { t } = useTranslation();
-  const { catalogue } = useServices();
   const { isOnline } = useConnection();
   const { toast, confirm } = useMessages();
   const { waiting, receive, change, discard } = useImports();
@@ -37,33 +53,27 @@ export function useSharedRoutes() {
     if (offlineName) toast(t('importing.offline', { name: offlineName }));
   }, [offlineName, toast, t]);
 
-  // The reply is acted on in an effect, which sees whether its import is still wanted.
-  const [found, setFound] = useState(null);
-  const isFound = Boolean(next) && found?.id === next.id;
-
-  useRetries(!isFound && next?.id, () =>
-    catalogue.byIds(next.shared.segmentIds).then(
-      ({ segments }) =>
-        setFound((known) => (known?.id === next.id ? known : { id: next.id, segments })),
-      ({ code, message }) => {
-        const failure = { code, message };
-        if (!next.failure) {
-          toast(t('importing.kept', { name: next.shared.name, why: describeFailure(failure) }), {
-            tone: 'error',
-          });
-        }
-        change(next.id, { failure });
-      },
-    ),
+  const { data: found, error } = useSharedRoads(next);
+  const explain = useEffectEvent(() =>
+    toast(t('importing.kept', { name: next.shared.name, why: describeFailure(error) }), {
+      tone: 'error',
+    }),
   );
+  // Once for each import, however often it is tried.
+  const explainedId = useRef(null);
+  useEffect(() => {
+    if (!error || explainedId.current === next.id) return;
+    explainedId.current = next.id;
+    explain();
+  }, [error, next]);
 
   const open = useEffectEvent(async () => {
     const { id, shared } = next;
     const empty = createDraft({ id: newId(), now: new Date().toISOString() });
-    const { draft, missingNames } = importSharedRoute(empty, shared, found.segments);
+    const { draft, missingNames } = importSharedRoute(empty, shared, found);
     const missing = { count: missingNames.length, names: missingNames.join(', ') };
 
-    if (draft.plan.stops.length === 0) {
+    if (roadsOf(draft.plan).length === 0) {
       discard(id);
       inform(t('importing.cannotOpen'), t('importing.allMissing', missing));
     } else if (await openInBuilder(draft)) {
@@ -74,9 +84,9 @@ export function useSharedRoutes() {
       change(id, { isHeld: true });
       toast(t('importing.heldToast', { name: shared.name }));
     }
-    setFound(null);
   });
+  const readyId = found && !isRiding && next.id;
   useEffect(() => {
-    if (isFound && !isRiding) open();
-  }, [isFound, isRiding]);
+    if (readyId) open();
+  }, [readyId]);
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useConnection } from '../../hooks/useConnection';
 import { useImports } from '../../context/ImportsContext';
+import { useSharedRoads } from '../../sharing/useSharedRoutes';
 import { describeFailure } from '../../utils/format';
 import { Chip } from '../Chip';
 import { Group } from '../Group';
@@ -13,12 +14,13 @@ export function WaitingImports() {
   const { t } = useTranslation();
   const { isOnline } = useConnection();
   const { waiting, change, discard } = useImports();
+  const { error, refetch } = useSharedRoads(waiting.find(({ isHeld }) => !isHeld));
   if (waiting.length === 0) return null;
 
-  function stateOf({ isHeld, failure }) {
+  function stateOf({ isHeld }) {
     if (isHeld) return t('importing.held');
     if (!isOnline) return t('importing.whenOnline');
-    return failure ? describeFailure(failure) : t('importing.opening');
+    return error ? describeFailure(error) : t('importing.opening');
   }
 
   return (
@@ -33,6 +35,9 @@ export function WaitingImports() {
                 label={t('importing.open')}
                 onPress={() => change(entry.id, { isHeld: false })}
               />
+            )}
+            {!entry.isHeld && isOnline && error && (
+              <Chip icon="refresh" label={t('common.retry')} onPress={() => refetch()} />
             )}
             <Chip icon="close" label={t('importing.discard')} onPress={() => discard(entry.id)} />
           </View>
