@@ -1,6 +1,9 @@
 // Which parts of a line run along road that other lines have covered, in either direction.
 import { distanceM, toPlane } from './geometry.js';
 
+/** Two lines that were drawn from one road lie this close, even after rounding. */
+export const SAME_LINE_M = 5;
+
 const STEP_M = 10;
 const CELL_M = 40;
 /** The cosine of 35°. */
@@ -22,7 +25,7 @@ function walk(line, origin, visit) {
     for (; atM < passedM + edgeM; atM += STEP_M) {
       const share = (atM - passedM) / edgeM;
       const [x, y] = [from.x + spanX * share, from.y + spanY * share];
-      visit({ x, y, east: spanX / span, north: spanY / span, atM, next: undefined });
+      visit({ x, y, east: spanX / span, north: spanY / span, atM, order: 0, next: undefined });
     }
     passedM += edgeM;
     from = to;
@@ -30,14 +33,14 @@ function walk(line, origin, visit) {
   return passedM;
 }
 
-/** Dots by place. `has` finds one that lies beside and parallel to a dot, laid before `beforeM`. */
+/** Dots by place. `has` finds one that lies beside and parallel to a dot, and comes `before`. */
 function createGrid(withinM) {
   const cells = new Map();
-  function inCell(cell, dot, beforeM) {
+  function inCell(cell, dot, before) {
     for (let other = cells.get(cell); other; other = other.next) {
       const [x, y] = [dot.x - other.x, dot.y - other.y];
       if (
-        other.atM < beforeM &&
+        other.order < before &&
         Math.abs(x * other.north - y * other.east) <= withinM &&
         Math.abs(x * other.east + y * other.north) <= 0.7 * STEP_M &&
         Math.abs(dot.east * other.east + dot.north * other.north) >= PARALLEL
@@ -48,16 +51,17 @@ function createGrid(withinM) {
     return false;
   }
   return {
-    add(dot) {
+    add(dot, order) {
+      dot.order = order;
       const cell = cellOf(dot.x, dot.y);
       dot.next = cells.get(cell);
       cells.set(cell, dot);
     },
-    has(dot, beforeM = Infinity) {
+    has(dot, before) {
       for (let corner = 0; corner < 4; corner++) {
         const x = dot.x + CELL_M * ((corner & 1) - 0.5);
         const y = dot.y + CELL_M * ((corner >> 1) - 0.5);
-        if (inCell(cellOf(x, y), dot, beforeM)) return true;
+        if (inCell(cellOf(x, y), dot, before)) return true;
       }
       return false;
     },
@@ -79,16 +83,15 @@ function stretchesWhere(line, origin, holds) {
 export const lengthOfStretches = (stretches) =>
   stretches.reduce((sum, [fromM, toM]) => sum + toM - fromM, 0);
 
-/** The road that some lines cover, to `withinM` (up to 15) on either side. More can be added. */
+/** The road that some lines cover, to `withinM` (up to 15) on either side. */
 export function createTrail(lines, withinM) {
   const grid = createGrid(withinM);
-  let origin;
-  const add = (line) => void walk(line, (origin ??= line[0]), grid.add);
-  lines.forEach(add);
+  const origin = lines[0]?.[0];
+  lines.forEach((line, index) => walk(line, origin, (dot) => grid.add(dot, index)));
   return {
-    add,
-    /** The stretches of a line, as [fromM, toM], that run along the trail. */
-    stretchesOf: (line) => (origin ? stretchesWhere(line, origin, (dot) => grid.has(dot)) : []),
+    /** The stretches of a line, as [fromM, toM], that run along the first `count` of the lines. */
+    stretchesOf: (line, count = lines.length) =>
+      count > 0 ? stretchesWhere(line, origin, (dot) => grid.has(dot, count)) : [],
   };
 }
 
@@ -96,7 +99,7 @@ export function createTrail(lines, withinM) {
 export function retracedStretches(line, withinM, gapM) {
   const grid = createGrid(withinM);
   return stretchesWhere(line, line[0], (dot) => {
-    grid.add(dot);
+    grid.add(dot, dot.atM);
     return grid.has(dot, dot.atM - gapM);
   });
 }

@@ -57,9 +57,9 @@ describe('POST /route', () => {
     const [, entry, exit, other] = trip.waypoints;
     const bad = [
       [[origin], 'waypoints'],
-      [[origin, entry, origin], 'waypoints'],
+      [[origin, entry, origin], 'waypoints.1.segmentId'],
       [[origin, ...Array(26).fill([entry, exit]).flat(), origin], 'waypoints'],
-      [[origin, origin, origin, origin], 'waypoints.1.segmentId'],
+      [Array(13).fill(origin), 'waypoints'],
       [[origin, entry, other, origin], 'waypoints.2.segmentId'],
       [[entry, exit], 'waypoints.0.segmentId'],
       [[origin, { lat: 91, lng: 0 }], 'waypoints.1.lat'],
@@ -124,7 +124,7 @@ describe('with VALHALLA_URL', () => {
     for (const request of [trip, requestFor({ origin, picks: [cutOff] })]) {
       assert.deepEqual(await remote.post(request), await post(request));
     }
-    assert.equal(remote.valhalla.paths.size, 4);
+    assert.equal(remote.valhalla.paths.size, 3);
   });
 
   test('a server that is down or broken is unavailable, and no road is blamed', async (t) => {
@@ -134,6 +134,9 @@ describe('with VALHALLA_URL', () => {
       (request) => request.socket.destroy(),
       (_, response) => response.writeHead(502).end('<h1>Bad Gateway</h1>'),
       (_, response) => response.end('{"hello":"world"}'),
+      (_, response) => response.end('[]'),
+      (_, response) => response.end('null'),
+      (_, response) => response.writeHead(400).end('{"error_code":166,"error":"Too far"}'),
       (_, response) => response.writeHead(404).end('{"error_code":106,"error":"Try any of"}'),
     ];
     for (const fault of faults) {

@@ -1,68 +1,70 @@
 // Joins a tour's legs into the reply of POST /route.
-import { lineLengthM, measureLine } from '../../../core/geometry.js';
+import { edgeAt, lineLengthM, measureLine } from '../../../core/geometry.js';
 import { encodeLine } from '../../../core/polyline.js';
+import { repeatedLengthM } from '../../../core/rideMeasures.js';
 import { twistyShareOf } from '../../../core/waypoints.js';
-import { reversesAt } from '../valhalla/leg.js';
-import { toManeuvers } from './maneuvers.js';
+import { moves } from '../valhalla/leg.js';
+import { maneuversFor } from './maneuvers.js';
+import { noticesFor } from './notices.js';
 
-const MIN_LEG_M = 1;
 const round = (degrees) => Math.round(degrees * 1e5) / 1e5;
 
-function noticesFor({ picks, rides, legs }, { avoidHighways, avoidTolls }) {
-  const flags = {
-    ...(avoidHighways && { highway: 'highway' }),
-    ...(avoidTolls && { toll: 'toll' }),
-    unpaved: 'rough',
-    ferry: 'ferry',
-  };
-  const notices = Object.entries(flags).flatMap(([code, flag]) => {
-    const holds = (leg) => leg.steps.some((step) => step[flag]);
-    const pick = picks[rides.findIndex(holds)];
-    if (pick) return [{ code, segmentId: pick.segment.id }];
-    return legs.some(holds) ? [{ code }] : [];
-  });
-  const seasonal = picks.filter(({ segment }) => segment.seasonal);
-  return [
-    ...notices,
-    ...seasonal.map(({ segment }) => ({ code: 'seasonal', segmentId: segment.id })),
-  ];
+/** The legs that go anywhere, and where the roads and the places lie among their coordinates. */
+function layOut(parts) {
+  const laid = { legs: [], roads: [], stopsAt: [] };
+  let count = 0;
+  for (const { leg, road, to } of parts) {
+    if (road) {
+      laid.roads.push({ ...road, first: count, last: count + leg.line.length - 1 });
+      laid.stopsAt.push(...road.calls.map((alongM) => count + edgeAt(leg.marks, alongM)));
+    }
+    if (road || moves(leg)) {
+      laid.legs.push(leg);
+      count += leg.line.length;
+    }
+    if (to?.kind === 'place') laid.stopsAt.push(Math.max(0, count - 1));
+  }
+  if (count === 0) laid.legs.push(parts[0].leg);
+  return laid;
 }
 
-export function describeTour(tour, options) {
-  // A link of no length has no direction to depart in.
-  const moving = tour.legs.filter((leg) => leg.lengthM >= MIN_LEG_M || tour.rides.includes(leg));
-  const legs = moving.length > 0 ? moving : tour.legs;
-  const exact = { line: legs.flatMap((leg) => leg.line) };
-  exact.marks = measureLine(exact.line);
+export async function describeTour(tour, trip) {
+  const { legs, roads, stopsAt } = layOut(tour.parts);
   // Distances are measured along the line as the app will decode it.
-  const line = exact.line.map(([lng, lat]) => [round(lng), round(lat)]);
+  const line = legs.flatMap((leg) => leg.line.map(([lng, lat]) => [round(lng), round(lat)]));
   const marks = measureLine(line);
-
-  const steps = [];
-  const spans = [];
-  let start = 0;
-  for (const leg of legs) {
-    for (const step of leg.steps) {
-      const at = start + step.begin_shape_index;
-      steps.push({ ...step, at, reverses: reversesAt(exact, exact.marks[at]) });
-    }
-    const end = start + leg.line.length - 1;
-    if (tour.rides.includes(leg)) spans.push({ startM: marks[start], endM: marks[end] });
-    start = end + 1;
-  }
+  const { heading } = trip.origin;
+  const asking = Promise.all([
+    maneuversFor(trip.engine, legs, { line, marks, heading, stopsAt }),
+    noticesFor(tour, trip),
+  ]);
 
   const distanceM = marks.at(-1);
   const distinct = line.filter((_, i) => i === 0 || marks[i] > marks[i - 1]);
-  const picked = tour.picks.map(({ segment, line: part, resumed }) =>
+  const picked = roads.map(({ segment, line: part, resumed }) =>
     resumed ? { lengthM: lineLengthM(part) } : segment,
   );
-  return {
+  const figures = {
     polyline: encodeLine(distinct.length > 1 ? distinct : [line[0], line[0]]),
     distanceM,
     durationS: Math.round(tour.durationS),
     twistyShare: twistyShareOf(picked, distanceM),
-    segments: spans.map((span, i) => ({ id: tour.picks[i].segment.id, ...span })),
-    notices: noticesFor(tour, options),
-    maneuvers: toManeuvers(steps, { line, marks }),
+    repeatedM: Math.round(repeatedLengthM(distinct)),
+  };
+  const [maneuvers, notices] = await asking;
+  return {
+    ...figures,
+    turnArounds: maneuvers
+      .filter(({ type }) => type === 'turn-around')
+      .map(({ location, atM }) => ({ ...location, atM })),
+    segments: roads.map(({ id, first, last, reversed }) => ({
+      id,
+      startM: marks[first],
+      endM: marks[last],
+      reversed,
+    })),
+    stops: stopsAt.map((at) => ({ atM: marks[at] })),
+    notices,
+    maneuvers,
   };
 }

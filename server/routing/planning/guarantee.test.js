@@ -269,7 +269,7 @@ describe('a road is never skipped silently', () => {
 
   test('a destination that cannot be reached blames no segment', async () => {
     const { refusal } = await attempt({ origin, destination: cutOffSpot, picks: [sound] });
-    assert.deepEqual([refusal.code, refusal.details], ['no_route', undefined]);
+    assert.deepEqual([refusal.code, refusal.details], ['destination_cut_off', undefined]);
   });
 
   test('a start or a destination over 2 km from any road has its own refusal', async () => {

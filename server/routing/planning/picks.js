@@ -27,39 +27,39 @@ function positionOf(waypoint, line, marks) {
   return offM > ON_SEGMENT_M ? nearerEndM : alongM;
 }
 
-/** A ring is always ridden the way that its geometry runs, past its seam if need be. */
-function roundRing(line, marks, fromM, toM) {
+/** Round a ring the way that its line runs, past its seam if need be. */
+function roundRing(line, entry, exit) {
+  const marks = measureLine(line);
   const lengthM = marks.at(-1);
+  const [fromM, toM] = [entry, exit].map((end) => positionOf(end, line, marks) % lengthM);
   if (toM - fromM > SAME_PLACE_M) return sliceLine(line, fromM, toM, marks);
   const toSeam = sliceLine(line, fromM, lengthM, marks);
   return toM > 0 ? [...toSeam, ...sliceLine(line, 0, toM, marks).slice(1)] : toSeam;
 }
 
 /**
- * The part of a segment between an entry and an exit. `line` runs the way that it was asked for,
- * or the legal way. `reversible` says whether the optimiser may enter it from the other end.
+ * The part of a segment between an entry and an exit, as `{ line, reversed, resumed }`. The line
+ * runs the way that it was asked for, or the legal way.
  */
-export function pickBetween(segment, entry, exit) {
-  const { geometry, oneWay } = segment;
-  const marks = measureLine(geometry);
-  const lengthM = marks.at(-1);
-  const ends = [entry, exit].map((waypoint) => positionOf(waypoint, geometry, marks));
+export function partBetween({ geometry, oneWay }, entry, exit) {
   if (isRing(geometry)) {
-    const [fromM, toM] = ends.map((alongM) => alongM % lengthM);
-    const line = roundRing(geometry, marks, fromM, toM);
-    return { segment, line, reversible: false, resumed: !isRing(line) };
+    const reversed = !oneWay && Boolean(entry.reversed);
+    const line = roundRing(reversed ? geometry.toReversed() : geometry, entry, exit);
+    return { line, reversed, resumed: !isRing(line) };
   }
 
+  const marks = measureLine(geometry);
+  const lengthM = marks.at(-1);
+  let [fromM, toM] = [entry, exit].map((waypoint) => positionOf(waypoint, geometry, marks));
   // An entry equal to its exit asks for the whole road, from the end nearer to it.
-  if (Math.abs(ends[0] - ends[1]) < SAME_PLACE_M) {
-    ends[0] = ends[0] > lengthM / 2 ? lengthM : 0;
-    ends[1] = lengthM - ends[0];
+  if (Math.abs(fromM - toM) < SAME_PLACE_M) {
+    fromM = fromM > lengthM / 2 ? lengthM : 0;
+    toM = lengthM - fromM;
   }
-  const line = sliceLine(geometry, Math.min(...ends), Math.max(...ends), marks);
-  const backwards = !oneWay && ends[0] > ends[1];
-  const resumed = Math.abs(ends[0] - ends[1]) < lengthM;
-  if (backwards) line.reverse();
-  return { segment, line, backwards, reversible: !oneWay && !resumed, resumed };
+  const line = sliceLine(geometry, Math.min(fromM, toM), Math.max(fromM, toM), marks);
+  const reversed = !oneWay && fromM > toM;
+  if (reversed) line.reverse();
+  return { line, reversed, resumed: Math.abs(fromM - toM) < lengthM };
 }
 
 /** How far into a line a point lies, if it is on the line within `slackM` of the start; else 0. */

@@ -22,6 +22,7 @@ const dual = scene((map) => {
 const straight = scene((map) => {
   map.road(map.line([-9000, 0], [9000, 0]), { name: 'Long Road' });
   map.road(map.line([9000, 0], [9000, 4000], [-9000, 4000], [-9000, 0]), { name: 'Far Loop' });
+  map.road(map.line([9000, 0], [9500, 0]));
   return { ...map, pick: segmentOn(map.line([0, 0], [1500, 0])) };
 });
 
@@ -139,7 +140,9 @@ describe('a half-ridden road', () => {
 
   test('is resumed backwards too', async () => {
     const rest = restOf({ ...road, geometry: road.geometry.toReversed() }, 1000);
-    const route = await build({ waypoints: [destination, ...rest.ends, rest.ends[1]] });
+    const route = await build({
+      waypoints: [destination, ...rest.ends, toPoint(rest.geometry.at(-1))],
+    });
     assertRides(route, [rest]);
     assertNear(route.segments[0].startM, 2000, 10);
   });

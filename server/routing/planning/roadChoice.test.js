@@ -137,7 +137,7 @@ describe('avoiding tolls and highways', () => {
     test(`${option} takes a 40 km detour, and says so where there is none`, async () => {
       const plain = await build(withDetour);
       assert.ok(plain.distanceM < 10_000);
-      assert.deepEqual(plain.notices, []);
+      assert.deepEqual(plain.notices, code === 'toll' ? [{ code }] : []);
       const avoiding = await build({ ...withDetour, [option]: true });
       assert.ok(avoiding.distanceM > 80_000);
       assert.deepEqual(avoiding.notices, []);

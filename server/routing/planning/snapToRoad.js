@@ -1,13 +1,15 @@
-// Where a start or a destination meets the road.
+// Where a start, a stop or a destination meets the road.
 import { measureLine, projectOnLine, toCoordinate, turnDeg } from '../../../core/geometry.js';
 import { MAX_DISTANCE_TO_ROAD_M } from '../../../core/limits.js';
 import { decodeLine } from '../../../core/polyline.js';
-import { localHeading, VALHALLA_PRECISION } from '../valhalla/leg.js';
+import { localHeading, pinAt, VALHALLA_PRECISION } from '../valhalla/leg.js';
+import { MAX_REACH } from '../valhalla/valhallaConfig.js';
 import { roadsNear } from './roadsNear.js';
 
 const SEARCH_RADIUS_M = 200;
 const MOVING_RADIUS_M = 60;
 const SAME_WAY_DEG = 70;
+const SCRAP_REACH = 50;
 const PAVED = new Set(['paved_smooth', 'paved', 'paved_rough']);
 
 /** How many metres further off a road counts as, for being a poor place to begin or end. */
@@ -33,11 +35,7 @@ function movingHandicapM(candidate, heading) {
   return (turn > SAME_WAY_DEG ? 30 : turn / 10) + Math.min(10, handicapM(candidate));
 }
 
-/**
- * The best place on a road for a waypoint, as `{ coordinate, heading }`, or null where no road is
- * near. The heading is the road's, and is there only for a rider who is moving along it.
- */
-export async function snapToRoad(engine, waypoint) {
+async function bestRoadNear(engine, waypoint, leastReach) {
   const [lon, lat] = toCoordinate(waypoint);
   const isMoving = waypoint.heading !== undefined;
   const location = {
@@ -46,6 +44,7 @@ export async function snapToRoad(engine, waypoint) {
     radius: isMoving ? MOVING_RADIUS_M : SEARCH_RADIUS_M,
     search_cutoff: MAX_DISTANCE_TO_ROAD_M,
     node_snap_tolerance: 0,
+    minimum_reachability: leastReach,
   };
   // Beyond the radius only the nearest road is returned, which may be a track beside a street.
   const streetsOnly = { ...location, search_filter: { min_road_class: 'residential' } };
@@ -67,5 +66,30 @@ export async function snapToRoad(engine, waypoint) {
   return {
     coordinate: [best.correlated_lon, best.correlated_lat],
     heading: runsAlong ? best.heading : undefined,
+    offM: best.distance,
   };
+}
+
+/** The size of the network that a coordinate on a road lies in, counted up to MAX_REACH. */
+export async function reachAt(engine, coordinate) {
+  const location = { ...pinAt(coordinate), search_cutoff: 2, minimum_reachability: MAX_REACH };
+  return Math.max(0, ...(await roadsNear(engine, location)).map(({ reach }) => reach));
+}
+
+/**
+ * The best place on a road for a waypoint, as `{ coordinate, heading, offM }`, or null where no
+ * road is near. The heading is the road's, and is there only for a rider who is moving along it.
+ */
+export async function snapToRoad(engine, waypoint) {
+  let best = null;
+  let bestReach = -1;
+  // A cut-off pocket of roads gives way to any network nearby that is twice its size.
+  while (bestReach < MAX_REACH) {
+    const leastReach = best ? Math.min(MAX_REACH, 2 * bestReach + 1) : SCRAP_REACH;
+    const spot = await bestRoadNear(engine, waypoint, leastReach);
+    const reach = spot ? await reachAt(engine, spot.coordinate) : -1;
+    if (reach <= bestReach) break;
+    [best, bestReach] = [spot, reach];
+  }
+  return best;
 }

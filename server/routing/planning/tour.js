@@ -1,70 +1,135 @@
-// Plans the legs for picks in a given order. What one order has worked out, the next reuses.
+// Plans the legs for stops in a given order. What one order has worked out, the next reuses.
 import { distanceM } from '../../../core/geometry.js';
-import { createLegFinder } from './goodRoads.js';
-import { endHeading, startHeading } from '../valhalla/leg.js';
-import { comeHome, planLink } from './links.js';
+import { endHeading, moves, startHeading } from '../valhalla/leg.js';
+import { CLOSED_S, penaltiesOn } from './costPolicy.js';
+import { createLinkFinder } from './links.js';
+import { memo } from './memo.js';
 import { trimToEnds } from './picks.js';
+import { createReconsiderer } from './reconsider.js';
+import { cutOff, unrideable } from './refusals.js';
 import { rideRoad } from './rideRoad.js';
+import { callOnTheWay, isRoad } from './stops.js';
+import { createTurner } from './turning.js';
 
 const ROUND_TRIP_GAP_M = 50;
-const MAX_SEAM_M = 5;
+const MAX_CLOSURE_ROUNDS = 6;
 
-const entryOf = (ride) => ({ coordinate: ride.line[0], heading: startHeading(ride), ride });
-const exitOf = (ride) => ({ coordinate: ride.line.at(-1), heading: endHeading(ride), ride });
-
-const joins = ({ leg, from, to }) =>
-  distanceM(leg.line[0], from.coordinate) < MAX_SEAM_M &&
-  distanceM(leg.line.at(-1), to.coordinate) < MAX_SEAM_M;
-
-function remember(cache, key, compute) {
-  if (!cache.has(key)) cache.set(key, compute());
-  return cache.get(key);
-}
+const leaving = (stop, ride) =>
+  ride ? { coordinate: ride.line.at(-1), heading: endHeading(ride), ride } : stop;
+const reaching = (stop, ride) =>
+  ride
+    ? { coordinate: ride.line[0], heading: startHeading(ride), ride }
+    : { coordinate: stop.coordinate };
 
 /**
- * Returns `planTour(picks)`. A tour has a `ride` along each pick, and one more link than rides:
- * `legs` holds both in riding order. Where there is none, it is `{ failed, culprit }`.
+ * Returns `{ planTour, rideAlong, linkBetween }`. `planTour(stops)` gives `{ refusal }` or
+ * `{ tour }`. A tour's `parts` are in riding order, each `{ leg, startS }`. One that rides a pick
+ * also has its `road`, and a link has its `index` and the stop that it leads `to`. The others lead
+ * to a place to turn around, and back.
  */
-export function createTourPlanner(engine, { origin, finish, options }) {
-  const findLeg = createLegFinder(engine, options);
-  const isRoundTrip = distanceM(origin.coordinate, finish.coordinate) < ROUND_TRIP_GAP_M;
-  const rides = new Map();
-  const links = new Map();
+export function createTourPlanner(trip) {
+  const { engine, origin, finish, options, closures } = trip;
+  const findLink = createLinkFinder(engine, options);
+  const turner = createTurner(trip);
+  const reconsider = createReconsiderer({
+    turner,
+    isTwisty: options.links === 'twisty',
+    isRoundTrip: distanceM(origin.coordinate, finish.coordinate) < ROUND_TRIP_GAP_M,
+  });
+  const rideOf = memo(
+    (id, line) => rideRoad(engine, line),
+    (id, line) => `${id} ${line[0]} ${line[1]} ${line.at(-1)}`,
+  );
 
-  function rideAlong(pick, i, picks) {
-    const line = trimToEnds(pick.line, {
-      origin: i === 0 && origin,
-      finish: i === picks.length - 1 && finish,
-      resumed: pick.resumed,
-    });
-    const key = `${pick.segment.id} ${line[0]} ${line.at(-1)}`;
-    return remember(rides, key, () => rideRoad(engine, line));
+  /** The leg along a road, or null. `ends` are the trip's ends that it lies next to. */
+  const rideAlong = ({ id, line, resumed }, ends) =>
+    rideOf(id, trimToEnds(line, { ...ends, resumed }));
+
+  /** The first choice of leg between two stops or ends of the trip, or null. */
+  async function linkBetween(...ends) {
+    const rides = await Promise.all(ends.map((end) => isRoad(end) && rideAlong(end)));
+    if (rides.includes(null)) return null;
+    return (await findLink(leaving(ends[0], rides[0]), reaching(ends[1], rides[1])))?.leg ?? null;
   }
 
-  const linkBetween = (before, after) =>
-    remember(
-      remember(links, before, () => new Map()),
-      after,
-      () => planLink(findLeg, before ? exitOf(before) : origin, after ? entryOf(after) : finish),
-    );
+  async function withTurns(parts) {
+    let facing = [origin.heading, true];
+    const turns = parts.map(({ leg }) => {
+      const turn = turner.before(leg, ...facing);
+      if (moves(leg)) facing = [endHeading(leg), false];
+      return turn;
+    });
+    return (await Promise.all(turns)).flatMap((turn, i) => [
+      ...(turn?.legs ?? []).map((leg) => ({ leg })),
+      parts[i],
+    ]);
+  }
 
-  return async function planTour(picks) {
-    const ridden = await Promise.all(picks.map(rideAlong));
-    if (ridden.includes(null)) return { failed: true, culprit: picks[ridden.indexOf(null)] };
-
-    const joined = await Promise.all(
-      [...ridden, undefined].map((ride, i) => linkBetween(ridden[i - 1], ride)),
+  /** `shut` holds, for each link, the penalties that keep it off closed roads. */
+  async function join(path, rides, shut) {
+    const links = await Promise.all(
+      shut.map(async (penalties, i) => {
+        const [from, to] = [leaving(path[i], rides[i]), reaching(path[i + 1], rides[i + 1])];
+        return { from, to, ...(await findLink(from, to, penalties)) };
+      }),
     );
-    const broken = joined.findIndex((link) => !link || !joins(link));
-    if (broken >= 0) {
-      return { failed: true, culprit: picks[broken] ?? (isRoundTrip ? picks.at(-1) : undefined) };
+    if (links.some(({ leg }) => !leg)) return { broken: links.map(({ leg }) => !leg) };
+    const legs = await reconsider(links, rides.filter(Boolean));
+    const parts = await withTurns(
+      legs.flatMap((leg, index) => {
+        const [to, ride] = [path[index + 1], rides[index + 1]];
+        return [{ leg, index, to }, ...(ride ? [{ leg: ride, road: to }] : [])];
+      }),
+    );
+    let durationS = 0;
+    for (const part of parts) {
+      part.startS = durationS;
+      durationS += part.leg.durationS;
     }
+    return { parts, durationS };
+  }
 
-    const legs = ridden.flatMap((ride, i) => [joined[i].leg, ride]);
-    const last = joined.at(-1);
-    const goesHome = isRoundTrip && picks.length > 0;
-    legs.push(goesHome ? await comeHome(findLeg, last, legs.slice(0, -1)) : last.leg);
-    const durationS = legs.reduce((sum, leg) => sum + leg.durationS, 0);
-    return { picks, rides: ridden, links: joined.map(({ leg }) => leg), legs, durationS };
-  };
+  /** Whether a road is closed depends on when the rider gets there, which only a tour can tell. */
+  async function joinOnOpenRoads(path, rides) {
+    const shut = path.slice(1).map(() => []);
+    const tried = new Set();
+    let joined = await join(path, rides, shut);
+    for (let round = 0; joined.parts && round < MAX_CLOSURE_ROUNDS; round++) {
+      const triedBefore = tried.size;
+      for (const { leg, index, startS } of joined.parts.filter(({ to }) => to)) {
+        const faults = closures
+          .on(leg, startS)
+          .map(({ stretch }) => ({ stretch, costS: CLOSED_S }));
+        if (faults.length === 0 || tried.has(index + leg.shape)) continue;
+        tried.add(index + leg.shape);
+        shut[index] = [...shut[index], ...penaltiesOn(leg, faults)];
+      }
+      const next = tried.size > triedBefore && (await join(path, rides, shut));
+      if (!next.parts) break;
+      joined = next;
+    }
+    return joined;
+  }
+
+  async function planTour(stops) {
+    const path = [origin, ...callOnTheWay(stops), finish];
+    const endsBeside = (i) => ({
+      origin: i === 1 && origin,
+      finish: i === path.length - 2 && finish,
+    });
+    const rides = await Promise.all(
+      path.map((stop, i) => (isRoad(stop) ? rideAlong(stop, endsBeside(i)) : null)),
+    );
+    const lost = path.find((stop, i) => isRoad(stop) && !rides[i]);
+    if (lost) return unrideable(lost);
+
+    const { broken, parts, durationS } = await joinOnOpenRoads(path, rides);
+    if (broken) return cutOff(engine, path, broken);
+    const legs = parts.map(({ leg }) => leg);
+    const links = parts.filter(({ to }) => to).map(({ leg }) => leg);
+    const lengthM = legs.reduce((sum, leg) => sum + leg.lengthM, 0);
+    return { tour: { stops, parts, legs, links, rides: rides.slice(1, -1), durationS, lengthM } };
+  }
+
+  return { planTour, rideAlong, linkBetween };
 }

@@ -1,7 +1,13 @@
+// What each request tells Valhalla about the vehicle and the rider's wishes. Gravel, fords and
+// private roads need no word here: policy/routerTags.js has marked them in the tiles.
+
 const HOUR_S = 3600;
 
-/** What a request tells Valhalla about the vehicle and the rider's wishes. */
-export const costingFor = ({ avoidHighways, avoidTolls } = {}, barred = {}) => ({
+/**
+ * `curvature`, from 0.5 to 1, is the liking for bends. With `needsHighway`, motorways that the
+ * rider avoids are only very dear, and not barred.
+ */
+export const costingFor = ({ avoidHighways, avoidTolls, needsHighway, curvature } = {}) => ({
   costing: 'motorcycle',
   costing_options: {
     motorcycle: {
@@ -12,22 +18,17 @@ export const costingFor = ({ avoidHighways, avoidTolls } = {}, barred = {}) => (
       private_access_penalty: HOUR_S,
       // The default of ten minutes would be added at every open European border.
       country_crossing_cost: 60,
+      // Straight road costs several times more here, and so do turning off and side streets.
+      ...(curvature && {
+        use_curvature: curvature,
+        use_highways: 0.25,
+        alley_penalty: 300,
+        maneuver_penalty: 20,
+      }),
       // A stronger dislike would also send the rider off trunk roads and through side streets.
-      ...(avoidHighways && { use_highways: 0.35 }),
-      ...(avoidTolls && { use_tolls: 0, toll_booth_penalty: HOUR_S }),
-      exclude_highways: Boolean(barred.avoidHighways),
-      exclude_tolls: Boolean(barred.avoidTolls),
+      ...(avoidHighways && !curvature && { use_highways: 0.35 }),
+      ...(avoidHighways && (needsHighway ? { use_highways: 0 } : { exclude_highways: true })),
+      ...(avoidTolls && { use_tolls: 0, toll_booth_penalty: 2 * HOUR_S }),
     },
   },
 });
-
-/** Costings from the strictest, which bars all that the rider avoids, to one that bars nothing. */
-export function costingsFor(options) {
-  const { avoidHighways, avoidTolls } = options;
-  const bars = [
-    ...(avoidHighways || avoidTolls ? [options] : []),
-    ...(avoidHighways && avoidTolls ? [{ avoidTolls }, { avoidHighways }] : []),
-    {},
-  ];
-  return bars.map((barred) => costingFor(options, barred));
-}

@@ -4,15 +4,15 @@ import { loadValhalla } from './valhallaPackage.js';
 
 /** Each call by its name in Valhalla's Node.js package. */
 const ACTIONS = {
-  route: { path: 'route', isReply: (body) => body.trip },
+  route: { path: 'route', isReply: (body) => body.trip?.legs?.[0]?.shape },
   matrix: { path: 'sources_to_targets', isReply: (body) => body.sources_to_targets?.durations },
-  locate: { path: 'locate', isReply: Array.isArray },
+  locate: { path: 'locate', isReply: (body) => body[0]?.edges !== undefined },
   traceAttributes: { path: 'trace_attributes', isReply: (body) => body.edges },
   expansion: { path: 'expansion', isReply: (body) => body.features },
 };
 
-/** Too many locations, too many shape points, too far: faults of the server's config, not a road's. */
-const SERVER_LIMITS = new Set([150, 153, 154]);
+/** Too many locations, points or edges, or too far: faults of the server's config, not a road's. */
+const SERVER_LIMITS = new Set([150, 151, 152, 153, 154, 157, 166, 167, 234]);
 
 /** Valhalla understood the request and has no answer to it. `code` is its own error number. */
 export class EngineRefusal extends Error {

@@ -67,6 +67,9 @@ function splitAtReversals(step, { line, marks }) {
 export const headingAt = ({ line, marks }, alongM, spanM = HEADING_SPAN_M) =>
   headingDeg(coordinateAt(line, alongM - spanM, marks), coordinateAt(line, alongM + spanM, marks));
 
+/** A shorter leg has no direction. */
+export const moves = (leg) => leg.lengthM >= 1;
+
 export const localHeading = (leg, alongM) => headingAt(leg, alongM, REVERSAL_SPAN_M);
 export const startHeading = (leg) => localHeading(leg, 0);
 export const endHeading = (leg) => localHeading(leg, leg.lengthM);
@@ -78,3 +81,7 @@ export function reversesAt({ line, marks }, alongM) {
   const before = coordinateAt(line, alongM - spanM, marks);
   return distanceM(before, coordinateAt(line, alongM + spanM, marks)) < spanM / 8;
 }
+
+/** The distances along a leg at which it turns around. */
+export const turnsAroundAt = (leg) =>
+  leg.steps.map((step) => leg.marks[step.begin_shape_index]).filter((atM) => reversesAt(leg, atM));

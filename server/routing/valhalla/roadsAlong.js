@@ -2,6 +2,7 @@
 // does not tell a junction from a bend with a driveway.
 import { distanceM, projectOnEdge } from '../../../core/geometry.js';
 import { decodeLine, encodeLine } from '../../../core/polyline.js';
+import { HAZARD_ATTRIBUTES, hazardsOn } from '../../policy/routerTags.js';
 import { costingFor } from './costing.js';
 import { orNull, reversesAt, VALHALLA_PRECISION } from './leg.js';
 
@@ -9,6 +10,8 @@ const SAME_SPOT_M = 0.2;
 const VIA_M = 5;
 const ATTRIBUTES = [
   'shape',
+  'edge.roundabout',
+  ...HAZARD_ATTRIBUTES,
   ...['names', 'road_class', 'traversability', 'begin_shape_index'].map((name) => `edge.${name}`),
   ...['driveability', 'road_class', 'use'].map((name) => `node.intersecting_edge.${name}`),
 ];
@@ -26,6 +29,7 @@ const MOTOR_USES = /road|ramp|turn_channel|track|alley|driveway|culdesac|living_
 
 /** The higher, the less important. */
 const rankOf = (edge) => CLASSES.indexOf(edge.road_class);
+export const RANKS = Object.fromEntries(CLASSES.map((name, rank) => [name, rank]));
 
 const sideRanksOf = (node) =>
   (node?.intersecting_edges ?? [])
@@ -70,17 +74,15 @@ async function trace(engine, { line, vias }, from, to) {
       names: edge.names ?? [],
       rank: rankOf(edge),
       oneWay: edge.traversability !== 'both',
+      roundabout: Boolean(edge.roundabout),
+      hazards: hazardsOn(edge),
       sideRanks: sideRanksOf(reply.edges[i - 1]?.end_node),
     });
   }
   return roads;
 }
 
-/**
- * The road from each junction to the next, or null where the router cannot say. `at` is its first
- * index in the leg's line, and `sideRanks` rank the other roads that meet there.
- */
-export async function roadsAlong(engine, leg) {
+async function traceLeg(engine, leg) {
   if (leg.lengthM === 0) return null;
   // A walk along the roads cannot turn round in the middle of one.
   const turns = leg.steps
@@ -89,4 +91,15 @@ export async function roadsAlong(engine, leg) {
   const cuts = [...new Set([0, ...turns, leg.line.length - 1])];
   const parts = await Promise.all(cuts.slice(1).map((to, i) => trace(engine, leg, cuts[i], to)));
   return parts.includes(null) ? null : parts.flat();
+}
+
+const traces = new WeakMap();
+
+/**
+ * The road from each junction to the next, or null where the router cannot say. `at` is its first
+ * index in the leg's line, and `sideRanks` rank the other roads that meet there.
+ */
+export function roadsAlong(engine, leg) {
+  if (!traces.has(leg)) traces.set(leg, traceLeg(engine, leg));
+  return traces.get(leg);
 }

@@ -1,0 +1,45 @@
+// Roads that are shut: by date, as the map says, or because a rider has found them so.
+import { boundsOf, boundsOverlap } from '../../../core/bounds.js';
+import { lineLengthM } from '../../../core/geometry.js';
+import { createTrail, lengthOfStretches, SAME_LINE_M } from '../../../core/trail.js';
+import { isClosedAt } from '../../policy/dates.js';
+import { memo } from './memo.js';
+
+/** A leg that shares less than this with a longer closure only passes its end. */
+const TOUCH_M = 25;
+
+/**
+ * Returns `on(leg, startS)`: the stretches of a leg that are shut when the rider gets there, as
+ * `{ code, stretch }`, for a leg that begins so many seconds after the departure.
+ */
+export function createClosures({ dated, reported, departure }) {
+  const all = [
+    ...dated.map((closure) => ({ code: 'closed', line: closure.geometry, closure })),
+    ...reported.map((line) => ({ code: 'closed_road_used', line })),
+  ].map((one) => ({ ...one, box: boundsOf(one.line) }));
+
+  const metBy = memo((leg) => {
+    const box = boundsOf(leg.line);
+    const near = all.filter((one) => boundsOverlap(box, one.box));
+    const trail = near.length > 0 && createTrail([leg.line], SAME_LINE_M);
+    function isRidden({ line }) {
+      const sharedM = lengthOfStretches(trail.stretchesOf(line));
+      return sharedM > 0 && sharedM >= Math.min(TOUCH_M, lineLengthM(line) / 2);
+    }
+    return near.filter(isRidden).flatMap((one) =>
+      createTrail([one.line], SAME_LINE_M)
+        .stretchesOf(leg.line)
+        .map((stretch) => ({ ...one, stretch })),
+    );
+  });
+
+  return {
+    on(leg, startS) {
+      const timeAt = (atM) =>
+        Date.parse(departure) + 1000 * (startS + (leg.durationS * atM) / leg.lengthM);
+      return metBy(leg).filter(
+        ({ closure, stretch }) => !closure || stretch.some((m) => isClosedAt(closure, timeAt(m))),
+      );
+    },
+  };
+}

@@ -1,0 +1,37 @@
+// What a rider minds on a link, beyond what the router's own costing knows. Each thing is a fault:
+// a `stretch` of a leg, as [fromM, toM], and the `costS` that it adds to the riding time. The same
+// faults tell the router what to keep off, and judge what it then offers.
+import { sliceLine } from '../../../core/geometry.js';
+import { encodeLine } from '../../../core/polyline.js';
+import { VALHALLA_PRECISION } from '../valhalla/leg.js';
+
+/** How many times its riding time a road counts for, when it is ridden a second time. */
+export const PICK_AGAIN = 2.5;
+export const ROAD_AGAIN = 1.3;
+/** What turning around counts for, against riding on round a loop. */
+export const TURN_AROUND_S = 120;
+/** The detour that is worth taking round one closed stretch. */
+export const CLOSED_S = 3 * 3600;
+
+/** A shorter repeat is not worth a detour. */
+const MIN_REPEAT_M = 300;
+const CLEAR_OF_JUNCTION_M = 7;
+
+const ridingS = (leg, fromM, toM) => Math.max(0.1, (leg.durationS * (toM - fromM)) / leg.lengthM);
+
+export const repeatFaults = (leg, stretches, times) =>
+  stretches
+    .filter(([fromM, toM]) => toM - fromM > MIN_REPEAT_M)
+    .map((stretch) => ({ stretch, costS: (times - 1) * ridingS(leg, ...stretch) }));
+
+/** Faults of a leg as the router's `linear_cost_factors`, which hold in that leg's direction. */
+export const penaltiesOn = (leg, faults) =>
+  faults.map(({ stretch: [startM, endM], costS }) => {
+    // Valhalla can lose a penalty that runs exactly from junction to junction.
+    const shortM = Math.min(CLEAR_OF_JUNCTION_M, (endM - startM) / 4);
+    const [fromM, toM] = [startM + shortM, endM - shortM];
+    return {
+      shape: encodeLine(sliceLine(leg.line, fromM, toM, leg.marks), VALHALLA_PRECISION),
+      factor: 1 + costS / ridingS(leg, fromM, toM),
+    };
+  });

@@ -1,0 +1,73 @@
+// A second look at a tour's links, once it is known what each repeats and where it turns around.
+import { createTrail, SAME_LINE_M } from '../../../core/trail.js';
+import { endHeading, moves, turnsAroundAt } from '../valhalla/leg.js';
+import { penaltiesOn, PICK_AGAIN, repeatFaults, ROAD_AGAIN, TURN_AROUND_S } from './costPolicy.js';
+import { memo } from './memo.js';
+
+const AT_END_M = 20;
+
+/**
+ * Returns `reconsider(links, rides)`, which gives a leg for each link. A link is what `findLink`
+ * gave, with its ends `from` and `to`.
+ */
+export function createReconsiderer({ turner, isTwisty, isRoundTrip }) {
+  const trailOf = memo((ride) => createTrail([ride.line], SAME_LINE_M));
+
+  /**
+   * A turn at either end adds to the cost of the road that it repeats. Where it repeats next to
+   * none, the router is given a heading at that end instead.
+   */
+  async function judge(leg, { from, to, repeatsIn }) {
+    const rides = [from.ride, to.ride].filter(Boolean);
+    const faults = [
+      ...rides.flatMap((ride) =>
+        repeatFaults(leg, trailOf(ride).stretchesOf(leg.line), PICK_AGAIN),
+      ),
+      ...repeatFaults(leg, repeatsIn(leg), ROAD_AGAIN),
+    ];
+    const ends = [
+      { ...from, atM: 0, turn: turner.before(leg, from.heading, from.kind === 'origin') },
+      { ...to, atM: leg.lengthM, turn: turner.after(leg, to.heading) },
+    ];
+    // Within its limit, a twisty link's time is no burden.
+    let burdenS = (isTwisty ? 0 : leg.durationS) + TURN_AROUND_S * turnsAroundAt(leg).length;
+    for (const { costS } of faults) burdenS += costS;
+    const headings = [];
+    for (const [i, { atM, turn, heading }] of ends.entries()) {
+      if (!turn) continue;
+      const { costS } = await turn;
+      burdenS += costS;
+      const repeat = faults.find(({ stretch }) => Math.abs(stretch[i] - atM) < AT_END_M);
+      if (repeat) repeat.costS += costS;
+      else headings[i] = heading;
+    }
+    return { faults, headings, burdenS };
+  }
+
+  /** Asks once more for a link that has faults, with those made dear, and keeps the better leg. */
+  async function betterLeg(link) {
+    const { leg, limitS, again } = link;
+    const { faults, headings, burdenS } = await judge(leg, link);
+    if (faults.length + headings.length === 0) return leg;
+    const rival = await again(penaltiesOn(leg, faults), headings);
+    if (!rival || rival.shape === leg.shape || rival.durationS > limitS) return leg;
+    return (await judge(rival, link)).burdenS < burdenS ? rival : leg;
+  }
+
+  return function reconsider(links, rides) {
+    // Every twisty link minds the picks and the links before it. Of direct ones, the way home does.
+    const minds = (i) => isTwisty || (isRoundTrip && i === links.length - 1);
+    const lines = [...rides, ...links.slice(0, -1).map(({ leg }) => leg)].map(({ line }) => line);
+    const trail = minds(links.length - 1) && createTrail(lines, SAME_LINE_M);
+    return Promise.all(
+      links.map((link, i) => {
+        const arrival = link.from.kind === 'place' && links[i - 1].leg;
+        return betterLeg({
+          ...link,
+          ...(arrival && moves(arrival) && { from: { heading: endHeading(arrival) } }),
+          repeatsIn: (leg) => (minds(i) ? trail.stretchesOf(leg.line, rides.length + i) : []),
+        });
+      }),
+    );
+  };
+}

@@ -1,0 +1,52 @@
+// From a request to the trip that it asks for.
+import { decodeLine } from '../../../core/polyline.js';
+import { readWaypoints } from '../../../core/waypoints.js';
+import { createClosures } from './closures.js';
+import { partBetween } from './picks.js';
+import { offRoad } from './refusals.js';
+import { snapToRoad } from './snapToRoad.js';
+import { roadStopBetween } from './stops.js';
+import { createTourPlanner } from './tour.js';
+
+/**
+ * Takes a valid request and what `loadKnown` gave for it. Returns `{ refusal }`, or `{ trip }`:
+ * `{ engine, origin, stops, finish, options, closures }` and the functions of a tour planner.
+ */
+export async function openTrip(engine, request, { segments, closures: dated = [] }) {
+  const { waypoints, closed = [], links, avoidHighways, avoidTolls } = request;
+  const segmentOf = (wanted) => segments.find(({ id }) => id === wanted);
+  const { start, stops, finish } = readWaypoints(waypoints);
+  const isLoop =
+    start.lat === finish.lat && start.lng === finish.lng && start.heading === undefined;
+  const asked = [
+    { kind: 'origin', point: start },
+    ...stops,
+    ...(isLoop ? [] : [{ kind: 'destination', point: finish }]),
+  ];
+  const path = await Promise.all(
+    asked.map(async (stop) =>
+      stop.point
+        ? { ...stop, ...(await snapToRoad(engine, stop.point)) }
+        : roadStopBetween(segmentOf(stop.id), stop.entry, stop.exit),
+    ),
+  );
+  const lost = path.find(({ point, coordinate }) => point && !coordinate);
+  if (lost) return offRoad(lost);
+  if (isLoop) path.push(path[0]);
+
+  const reported = closed.flatMap(({ polyline, segmentId, entry, exit }) => {
+    if (polyline) return [decodeLine(polyline)];
+    const segment = segmentOf(segmentId);
+    return segment ? [partBetween(segment, entry, exit).line] : [];
+  });
+  const departure = request.departure ?? new Date().toISOString();
+  const trip = {
+    engine,
+    origin: path[0],
+    stops: path.slice(1, -1),
+    finish: path.at(-1),
+    options: { links, avoidHighways, avoidTolls, departure },
+    closures: createClosures({ dated, reported, departure }),
+  };
+  return { trip: { ...trip, ...createTourPlanner(trip) } };
+}
