@@ -13,7 +13,7 @@ const SAMPLE_TOWN = centreOf(SAMPLE_BOUNDS);
 const TIME = '2027-06-05T11:00:00+02:00';
 
 async function forecastWith({ weatherUrl = null, sample = false }) {
-  const regions = { list: async () => [{ sample }] };
+  const regions = { list: async () => [{ sample, bbox: SAMPLE_BOUNDS }] };
   const weather = createForecaster({ settings: { weatherUrl }, regions });
   const app = await testApp(weatherEndpoints, { weather });
   return async (points, time = TIME) => {

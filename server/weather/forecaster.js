@@ -1,11 +1,13 @@
-import { boundsOverlap } from '../../core/bounds.js';
+import { boundsAround, boundsOverlap } from '../../core/bounds.js';
 import { ApiError } from '../errors.js';
-import { SAMPLE_BOUNDS } from '../sample/site.js';
 import { askOpenMeteo } from './openMeteo.js';
 import { sampleReading } from './sampleWeather.js';
 
 const unavailable = (message) => new ApiError(503, 'weather_unavailable', message);
-const inSample = ({ lat, lng }) => boundsOverlap(SAMPLE_BOUNDS, [lng, lat, lng, lat]);
+
+/** A region's box holds its twisty roads, and a town can lie outside that. */
+const SAMPLE_MARGIN_M = 50_000;
+const isNear = ({ bbox }, point) => boundsOverlap(bbox, boundsAround(point, SAMPLE_MARGIN_M));
 
 // An error's message may quote the request, and so the rider's positions.
 const logFault = (error) =>
@@ -23,7 +25,8 @@ export function createForecaster({ settings, regions }) {
       }
       return { readings, sample: false };
     }
-    if (points.every(inSample) && (await regions.list()).some(({ sample }) => sample)) {
+    const island = (await regions.list()).find(({ sample }) => sample);
+    if (island && points.every((point) => isNear(island, point))) {
       return { readings: points.map(sampleReading), sample: true };
     }
     throw unavailable('This server has no weather source.');
