@@ -2,7 +2,6 @@ import etag from '@fastify/etag';
 import { z } from 'zod';
 import { labelsOf } from './labels.js';
 import { seaOf } from './seas.js';
-import { findLayers } from './store.js';
 import { encodeLayers, MAX_ZOOM } from './vectorTile.js';
 
 const TILE_TYPE = 'application/vnd.mapbox-vector-tile';
@@ -23,6 +22,12 @@ const schema = {
     204: z.null().describe('Nothing to draw here.'),
   },
 };
+
+async function findLayers(db, { z, x, y }) {
+  const sql = 'SELECT layers FROM map_tiles WHERE z = $1 AND x = $2 AND y = $3';
+  const [row] = await db.query(sql, [z, x, y]);
+  return row?.layers ?? new Uint8Array(0);
+}
 
 export function basemapEndpoints(app, { db }) {
   app.register(async (tiles) => {

@@ -5,7 +5,7 @@ const style = (layer, className, minZoom, isArea = false) => ({
   minZoom,
   isArea,
 });
-const road = (className, minZoom) => style('roads', className, minZoom);
+const road = (className, minZoom) => ({ ...style('roads', className, minZoom), isForMotors: true });
 
 const ISLAND = style('water', 'island', 3, true);
 const LAKE = style('water', 'lake', 8, true);
@@ -14,7 +14,7 @@ const RIVER = style('water', 'river', 9);
 /** In drawing order. */
 const ROADS = new Map([
   ['service', road('local', 14)],
-  ['pedestrian', road('local', 13)],
+  ['pedestrian', style('roads', 'local', 13)],
   ['living_street', road('local', 12)],
   ['residential', road('local', 12)],
   ['road', road('local', 11)],
@@ -34,7 +34,7 @@ const ROADS = new Map([
 export const STYLES = [ISLAND, LAKE, RIVER, ...ROADS.values()];
 export const STYLED_KEYS = ['highway', 'waterway', 'natural'];
 
-export function styleOf({ refs, tags }) {
+export function styleOf(tags, refs) {
   if (tags.highway) {
     const isClutter = tags.area === 'yes' || /^(driveway|parking_aisle)$/.test(tags.service);
     return isClutter ? undefined : ROADS.get(tags.highway);

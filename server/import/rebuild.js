@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import { drawBasemap } from '../basemap/drawBasemap.js';
-import { saveBasemap } from '../basemap/store.js';
 import { findSegments } from '../catalogue/findSegments.js';
 import { saveSegments } from '../catalogue/store.js';
 import { UserError } from '../errors.js';
 import { mergeExtracts } from '../osm/mergeExtracts.js';
-import { findPlaces } from '../places/findPlaces.js';
-import { savePlaces } from '../places/store.js';
 import { buildTiles } from '../routing/tiles/buildTiles.js';
 import { keepRideable } from '../routing/tiles/rideable.js';
 import { syncFolderToDisk } from '../syncToDisk.js';
@@ -85,12 +81,6 @@ export async function rebuild(regions, replaced, session) {
   const found = await step('Finding twisty roads', (options) => findSegments(map, options));
   const segments = await step('Checking them', () => keepRideable(found, { tileFolder }));
   oldSaves.push((tx) => saveSegments(tx, segments, { sample }));
-
-  const places = await step('Finding places', () => findPlaces(map));
-  oldSaves.push((tx) => savePlaces(tx, places));
-
-  const basemap = await step('Drawing the base map', () => drawBasemap(map));
-  oldSaves.push((tx) => saveBasemap(tx, basemap));
 
   for (const folder of [tileFolder, paths.extracts]) await syncFolderToDisk(folder);
 

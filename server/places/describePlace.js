@@ -1,13 +1,15 @@
 import { feature } from '@rapideditor/country-coder';
-import subdivisions from 'iso-3166-2';
+import { iso31662 } from 'iso-3166';
+import { isLandmark } from './importance.js';
 import { wordsOf } from './searchText.js';
 
 const NUMBER_FIRST = ['US', 'CA', 'GB', 'IE', 'FR', 'LU', 'MC', 'AU', 'NZ', 'ZA', 'IN', null];
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+const regionNames = new Map(iso31662.map(({ code, name }) => [code, name]));
 
 const countryName = ({ country }) => country && countryNames.of(country);
 const regionName = ({ region, country }) =>
-  region && country ? subdivisions.subdivision(country, region)?.name : region;
+  region && country ? regionNames.get(`${country}-${region}`) : region;
 
 const wordsByArea = new Map();
 
@@ -31,7 +33,7 @@ export const whereWords = (place) =>
   place.town ? [...wordsOf(place.town), ...areaWords(place)] : areaWords(place);
 
 function detailOf(place) {
-  const town = place.town && (place.kind === 'street' ? place.town : `Near ${place.town}`);
+  const town = place.town && (isLandmark(place) ? `Near ${place.town}` : place.town);
   return [town, regionName(place), countryName(place)].filter(Boolean).join(', ');
 }
 

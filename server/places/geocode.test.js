@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import fc from 'fast-check';
 import { toCoordinate } from '../../core/geometry.js';
+import { MAX_PLACE_QUERY_LENGTH } from './endpoints.js';
 import { describeOnBothDatabases } from '../testing/databases.js';
 import { madeUpMap } from '../testing/madeUpMap.js';
-import { findPlaces } from './findPlaces.js';
 import { gazetteerOf } from './testing/gazetteer.js';
 
 // In the Austrian Alps, far from any bundled city.
@@ -26,6 +26,19 @@ map.place(map.at(-2700, 0), 'x'.repeat(255), { place: 'hamlet' });
 for (const north of [100, 4100, 5600]) street('Färberstraße', north);
 street('Färberstraße', 150);
 street('Weg des 17. Juni', 300, { ref: 'L 237' });
+street('Doktor-Rehbein-Straße', 500);
+street('улица Мира', 550);
+street('Тверская улица', 600);
+street('Brunnen Gasse', 650);
+street('Kapellenweg', 700);
+street('富士スバルライン', 750);
+street('河口湖 大橋', 800);
+map.place(map.at(-9000, 0), '甲府市', { place: 'village' });
+for (const east of [-9000, 0])
+  map.road(map.line([east, 90], [east + 50, 90]), { name: '中央通り' });
+map.addNode(map.at(3000, 3300), { mountain_pass: 'yes', name: 'Gurkapass' });
+map.addNode(map.at(3000, 3600), { mountain_pass: 'yes', name: 'Zirmer Joch / Passo del Cirmolo' });
+street('Zirmerjochweg', 850);
 street('Geheimpfad', 400, { highway: 'footway' });
 house('Färberstraße', '12', 20, 110);
 house('Färberstraße', '12 A', 40, 110);
@@ -44,7 +57,7 @@ for (let i = 0; i < 700; i++) {
   map.place(map.at(east, north), `Zz${i.toString(26).replace(/\d/g, (d) => 'qrstuvwxyz'[d])}x`);
   map.road(map.line([east, north + 10], [east + 50, north + 10]), { name: 'Allerweltsweg' });
 }
-const places = [...(await findPlaces(await map.save()))];
+const extract = await map.save();
 
 const HOME = 'Großmühlau, Austria';
 const TYPED_FORMS = {
@@ -58,13 +71,29 @@ const TYPED_FORMS = {
     'Molinone',
     'Großmühlau, Österreich',
     '6458 Großmühlau',
+    ...['Grossmülhau', 'Grosmühlau', 'Grossmühllau', 'Krossmühlau'],
   ],
   "Sant Jordi de l'Estany | Near Großmühlau, Austria": [
     'sant jordi de l’estany',
     'St. Jordi Estany',
     'jordi de l est',
   ],
-  'Wildgams Joch | Near Großmühlau, Austria': ['wildg', 'Wildgams-Joch'],
+  'Wildgams Joch | Near Großmühlau, Austria': ['wildg', 'Wildgams-Joch', 'Wildgamsjoch'],
+  'Gurkapass | Near Großmühlau, Austria': ['Gurka Pass', 'gurka pa', 'Col de Gurka', 'Port Gurka'],
+  'Zirmer Joch / Passo del Cirmolo | Near Großmühlau, Austria': [
+    'Zirmerjoch',
+    'Zirmer Pass',
+    'Cirmolo Pass',
+    'Coll del Cirmolo',
+  ],
+  [`Doktor-Rehbein-Straße | ${HOME}`]: ['Dr.-Rehbein-Straße', 'dr rehbeinstr', 'Doktor Rehb'],
+  [`улица Мира | ${HOME}`]: ['ул. Мира', 'Мира ул.', 'ulitsa mira'],
+  [`Тверская улица | ${HOME}`]: ['ул. Тверская', 'Тверская ул'],
+  [`Brunnen Gasse | ${HOME}`]: ['Brunnengasse'],
+  [`Kapellenweg | ${HOME}`]: ['Kapellen Weg', 'Kapellen-Weg Großmühlau', 'Kapelenweg'],
+  [`富士スバルライン | ${HOME}`]: ['富士スバルライン', '富士 スバルライン', 'スバルライン'],
+  [`河口湖 大橋 | ${HOME}`]: ['河口湖大橋'],
+  '中央通り | 甲府市, Austria': ['甲府市中央通り', '甲府市 中央通り'],
   'Долгово | Near Großmühlau, Austria': ['долгово', 'dolgovo'],
   [`Färberstraße | ${HOME}`]: [
     'farberstrasse',
@@ -72,6 +101,7 @@ const TYPED_FORMS = {
     'Färberstr.',
     'färberstra',
     'Färberstraße 999',
+    'Färberstrase',
   ],
   [`Färberstraße 12 | ${HOME}`]: [
     'Färberstraße 12',
@@ -79,6 +109,8 @@ const TYPED_FORMS = {
     '12 färb',
     'färberstr.12',
     'Färberstraße Nr. 12',
+    'Fäbrerstraße 12',
+    'Färberstraße 12, Großmühlua',
     '12 Färberstraße, Apt. 4B',
     'Färberstraße 12, Großmühlau',
     'Großmühlau, Färberstraße 12',
@@ -97,7 +129,7 @@ const TYPED_FORMS = {
 
 describeOnBothDatabases('place search', (db) => {
   let gazetteer;
-  before(async () => (gazetteer = await gazetteerOf(db, places)));
+  before(async () => (gazetteer = await gazetteerOf(db, extract)));
 
   for (const [expected, forms] of Object.entries(TYPED_FORMS)) {
     test(`finds ${expected} however it is typed`, async () => {
@@ -131,7 +163,9 @@ describeOnBothDatabases('place search', (db) => {
   });
 
   test('finds any one of 700 streets of one name, by its town or by being near', async () => {
-    const streets = places.filter(({ name, town }) => name === 'Allerweltsweg' && /^Zz/.test(town));
+    const streets = gazetteer.places.filter(
+      ({ name, town }) => name === 'Allerweltsweg' && /^Zz/.test(town),
+    );
     assert.equal(streets.length, 700);
     for (const { town, placeId, lat, lng } of [streets[0], streets[350], streets[699]]) {
       const [byTown] = await gazetteer.search(`allerweltsweg ${town}`, near(0, 0));
@@ -147,6 +181,7 @@ describeOnBothDatabases('place search', (db) => {
     for (const text of ['Paris, TX', 'paris texas', 'Paris, Texas, USA']) {
       assert.equal(await gazetteer.first(text, '48.85,2.35'), texas, text);
     }
+    assert.equal(await gazetteer.first('Barcelnoa, Spain'), 'Barcelona | Spain');
     assert.equal(await gazetteer.first('sao paulo'), 'São Paulo | Brazil');
     assert.equal(await gazetteer.first('saint louis mo'), 'St. Louis | Missouri, United States');
     assert.equal(await gazetteer.first('lond'), 'London | England, United Kingdom');
@@ -201,7 +236,7 @@ describeOnBothDatabases('place search', (db) => {
   test('refuses a bad request by its field', async () => {
     const bad = [
       {},
-      { q: 'a'.repeat(201) },
+      { q: 'a'.repeat(MAX_PLACE_QUERY_LENGTH + 1) },
       ...['91,0', '1', 'a,b', ','].map((at) => ({ q: 'a', near: at })),
     ];
     for (const query of bad) {
@@ -211,8 +246,10 @@ describeOnBothDatabases('place search', (db) => {
     }
   });
 
-  test('a later save replaces the places, and the world cities need none', async () => {
-    const emptied = await gazetteerOf(db, []);
+  test('a later import replaces the places, and the world cities need none', async () => {
+    const bare = madeUpMap();
+    bare.road(bare.line([0, 0], [100, 0]));
+    const emptied = await gazetteerOf(db, await bare.save());
     assert.deepEqual(await emptied.lines('Großmühlau'), []);
     assert.equal(await emptied.first('innsbruck'), 'Innsbruck | Austria');
   });

@@ -1,117 +1,74 @@
 import { metresBetween } from '../../core/geometry.js';
+import { MAX_PLACE_TEXT_LENGTH } from '../../core/limits.js';
 import { placeAtCoordinates } from './coordinates.js';
-import { describePlace, whereWords } from './describePlace.js';
-import { reachM } from './importance.js';
-import { bestOf, HOUSE_IN_OTHER_TOWN, scoreMatch, scoreNearTown } from './rankPlaces.js';
-import { readingsOf } from './readings.js';
-import { areAmong, keyOf, prefixesOf } from './searchText.js';
-import { findMatches, LANDMARKS, STREETS } from './store.js';
-import { worldCityNames } from './worldCities.js';
+import { describePlace } from './describePlace.js';
+import { findByName } from './findByName.js';
+import { importanceOf, isLandmark, SETTLEMENT_KINDS } from './importance.js';
+import { plainWordOf } from './plainWords.js';
+import { bestOf, isConvincing, scoreAround, SLIP } from './rankPlaces.js';
+import { typedWordsOf } from './readings.js';
+import { mendSlip } from './slips.js';
+import { findLargest, findNearest } from './store.js';
 
 const MAX_RESULTS = 8;
-const MAX_TOWNS_PER_READING = 5;
-const MAX_TOWN_NAME_WORDS = 5;
-/** Spare matches, for those that the rest of the text then rules out. */
-const MATCHES_PER_LOOKUP = 12;
-const MATCHES_PER_LOOKUP_WITH_WHERE = 40;
+const NEAREST_TOWN_M = 30_000;
+/** The centre of a hamlet may be someone's door. */
+const MIN_TOWN_IMPORTANCE = importanceOf(100);
 
-/** Runs each distinct look-up once, and returns the matches for each list of look-ups. */
-async function lookUp(db, lists, numbers) {
-  const distinct = new Map(lists.flat().map((lookup) => [JSON.stringify(lookup), lookup]));
-  const rows = await findMatches(db, [...distinct.values()], numbers);
-  const found = new Map([...distinct.keys()].map((id, i) => [id, rows[i]]));
-  const citiesFor = await worldCityNames();
-  return lists.map((lookups) =>
-    lookups.flatMap((lookup) => [
-      ...found.get(JSON.stringify(lookup)),
-      ...(lookup.tier === LANDMARKS && !lookup.isLocal ? citiesFor(lookup.prefix) : []),
-    ]),
-  );
+async function findDespiteSlip(db, text, near) {
+  const wordLists = typedWordsOf(text);
+  const results = await findByName(db, wordLists, near);
+  if (results.some(isConvincing)) return results;
+  const guesses = await findByName(db, await mendSlip(db, wordLists[0]), near);
+  return [...results, ...guesses.map((guess) => ({ ...guess, score: guess.score + SLIP }))];
 }
 
-/** Looks both everywhere and round `near`, so that neither the large nor the near is missed. */
-function lookupsFor(prefixes, tiers, near, count) {
-  const scopes = near ? [false, true] : [false];
-  return prefixes.flatMap((prefix) =>
-    tiers.flatMap((tier) => scopes.map((isLocal) => ({ prefix, tier, near, isLocal, count }))),
-  );
+async function findNearestOf(db, kinds, near) {
+  return near ? findNearest(db, near, { kinds, count: MAX_RESULTS }) : [];
 }
 
-/** For each reading, the settlements that its `where` may name: "Vaduz", or "Lemoyne PA". */
-async function findTowns(db, readings, near) {
-  const guesses = readings.flatMap((reading) =>
-    reading.where.slice(0, MAX_TOWN_NAME_WORDS).map((_, i) => {
-      const [name, area] = [reading.where.slice(0, i + 1), reading.where.slice(i + 1)];
-      const prefixes = area.length > 0 || reading.isNameLast ? [keyOf(name)] : prefixesOf(name);
-      return { reading, prefixes, town: { name, key: keyOf(name), where: area, skipped: 0 } };
-    }),
-  );
-  const lists = guesses.map(({ prefixes }) =>
-    lookupsFor(prefixes, [LANDMARKS], near, MATCHES_PER_LOOKUP),
-  );
-  const found = await lookUp(db, lists);
-  const towns = new Map(readings.map((reading) => [reading, []]));
-  for (const [i, { reading, town }] of guesses.entries()) {
-    for (const match of found[i]) {
-      if (town.where.length > 0 && !areAmong(town.where, whereWords(match.place), true)) continue;
-      towns.get(reading).push({ place: match.place, score: scoreMatch(match, town, near) });
-    }
+/** "Hotel Ordino" is a hotel of that name, one that is just called Ordino, or any hotel there. */
+async function findBesidePlainWord(db, { kinds, rest }, near) {
+  const results = await findDespiteSlip(db, rest, near);
+  const landmarks = results.filter(({ place, isWhole }) => isWhole && isLandmark(place));
+  const town = bestOf(landmarks, 1)[0]?.place;
+  const around = await findNearestOf(db, kinds, town);
+  return [
+    ...results.filter(({ place }) => kinds.includes(place.kind)),
+    ...around
+      .filter((place) => metresBetween(place, town) < NEAREST_TOWN_M)
+      .map((place) => ({ place, score: scoreAround(place, town, near) })),
+  ];
+}
+
+async function geocode(db, pasted, near) {
+  const spot = placeAtCoordinates(pasted);
+  if (spot) return [spot];
+
+  const text = pasted.slice(0, MAX_PLACE_TEXT_LENGTH);
+  const plain = plainWordOf(text);
+  if (plain && !plain.rest) {
+    const nearest = await findNearestOf(db, plain.kinds, near ?? (await findLargest(db)));
+    return nearest.map((place) => describePlace(place));
   }
-  return readings.map((reading) =>
-    bestOf(towns.get(reading), MAX_TOWNS_PER_READING).map(({ place }) => place),
-  );
+  const results = await Promise.all([
+    findDespiteSlip(db, text, near),
+    plain ? findBesidePlainWord(db, plain, near) : [],
+  ]);
+  return bestOf(results.flat(), MAX_RESULTS).map(({ place, house }) => describePlace(place, house));
 }
 
-function lookupsOfReading({ name, key, where, number, isNameLast }, towns, near) {
-  const prefixes = isNameLast ? prefixesOf(name) : [key];
-  const tiers = number ? [STREETS] : [LANDMARKS, STREETS];
-  const count = where.length > 0 ? MATCHES_PER_LOOKUP_WITH_WHERE : MATCHES_PER_LOOKUP;
-  const inTown = ({ lng, lat }) =>
-    lookupsFor(prefixes, tiers, { lng, lat }, MATCHES_PER_LOOKUP).filter(({ isLocal }) => isLocal);
-  return [...lookupsFor(prefixes, tiers, near, count), ...towns.flatMap(inTown)];
+async function nearestTown(db, near) {
+  const wanted = { kinds: SETTLEMENT_KINDS, minImportance: MIN_TOWN_IMPORTANCE, count: 1 };
+  const [town] = await findNearest(db, near, wanted);
+  return town && metresBetween(town, near) <= NEAREST_TOWN_M ? describePlace(town) : null;
 }
 
 /**
- * The matches that lie where a reading says. Of those with one name, the best fit comes first:
- * for Triesen, its own Landstrasse beats the house with the right number in Triesenberg.
+ * `geocode(text, near?)` gives the places that text may mean, best first. `nearestTown(near)` gives
+ * the centre of an imported town or village, or null.
  */
-function resultsOfReading(reading, matches, towns, near) {
-  const { where, number, isNameLast } = reading;
-  const results = [];
-  const bestFits = new Map();
-  for (const match of matches) {
-    const { place, key } = match;
-    // In "CG-3" and "Route 66", the number is part of the name.
-    if (number && key.startsWith(reading.key) && /\d/.test(key[reading.key.length])) continue;
-    const known = where.length > 0 ? whereWords(place) : [];
-    const isAround = (town) =>
-      town.placeId !== place.placeId && metresBetween(place, town) < 2000 + 2 * reachM(town);
-    const town = place.isImported && towns.find(isAround);
-    const fit = [areAmong(where, known), areAmong(where, known, !isNameLast), !!town].indexOf(true);
-    if (fit < 0) continue;
-    bestFits.set(key, Math.min(fit, bestFits.get(key) ?? fit));
-    const score = scoreMatch(match, reading, near) + (fit === 2 ? scoreNearTown(place, town) : 0);
-    results.push({ place, score, house: place.numbers?.[number], key, fit });
-  }
-  return results.flatMap((result) => {
-    if (result.fit === bestFits.get(result.key)) return result;
-    return result.house ? { ...result, score: result.score + HOUSE_IN_OTHER_TOWN } : [];
-  });
-}
-
-async function geocode(db, text, near) {
-  const spot = placeAtCoordinates(text);
-  if (spot) return [spot];
-
-  const readings = readingsOf(text);
-  const towns = await findTowns(db, readings, near);
-  const numbers = [...new Set(readings.map(({ number }) => number).filter(Boolean))];
-  const lists = readings.map((reading, i) => lookupsOfReading(reading, towns[i], near));
-  const found = await lookUp(db, lists, numbers);
-
-  const results = readings.flatMap((one, i) => resultsOfReading(one, found[i], towns[i], near));
-  return bestOf(results, MAX_RESULTS).map(({ place, house }) => describePlace(place, house));
-}
-
-/** `geocode(text, near?)` gives the places that text may mean, best first. */
-export const createPlaces = (db) => ({ geocode: (text, near) => geocode(db, text, near) });
+export const createPlaces = (db) => ({
+  geocode: (text, near) => geocode(db, text, near),
+  nearestTown: (near) => nearestTown(db, near),
+});

@@ -7,7 +7,7 @@ const NEIGHBOUR_CELL_DEG = 0.002;
 const MAX_STREET_SPREAD_M = 20_000;
 const OFFSETS = [0, -1, 1].flatMap((east) => [0, -1, 1].map((north) => [east, north]));
 
-const cellOf = ({ lng, lat }, [east, north] = [0, 0]) =>
+const cellOf = ({ lng, lat }, [east, north] = OFFSETS[0]) =>
   (Math.floor(lng / NEIGHBOUR_CELL_DEG) + east) * 1e5 +
   Math.floor(lat / NEIGHBOUR_CELL_DEG) +
   north;
@@ -54,30 +54,22 @@ function toStreet({ where, parts }) {
   };
 }
 
-function* streetsOfOneName(parts, whereIs) {
+/**
+ * Gathers the pieces of road and the addresses of one name into a street for each town. Each has
+ * `where`, the settlement that it most likely belongs to.
+ */
+export function* groupStreets(parts) {
   const statedTownOf = statedTowns(parts);
   const [byTown, townKeys] = [new Map(), new Map()];
   for (const part of parts) {
-    const stated = statedTownOf(part);
-    const guess = stated ? null : whereIs(part);
-    const town = stated || guess.town;
+    const town = statedTownOf(part) || part.where.town;
     if (!townKeys.has(town)) townKeys.set(town, keyOf(wordsOf(town ?? '')));
     const townKey = townKeys.get(town);
     if (!byTown.has(townKey)) byTown.set(townKey, []);
     const groups = byTown.get(townKey);
     const group = groups.findLast((one) => metresBetween(one.parts[0], part) < MAX_STREET_SPREAD_M);
     if (group) group.parts.push(part);
-    else groups.push({ where: { ...(guess ?? whereIs(part)), town }, parts: [part] });
+    else groups.push({ where: { ...part.where, town }, parts: [part] });
   }
   for (const groups of byTown.values()) yield* groups.map(toStreet);
-}
-
-/** Gathers pieces of road and single addresses into one street for each name and town. */
-export function* groupStreets(parts, whereIs) {
-  const byKey = new Map();
-  for (const part of parts) {
-    if (!byKey.has(part.key)) byKey.set(part.key, []);
-    byKey.get(part.key).push(part);
-  }
-  for (const sameName of byKey.values()) yield* streetsOfOneName(sameName, whereIs);
 }

@@ -4,8 +4,14 @@ import { metresBetween } from '../../core/geometry.js';
 import { keyOf, wordsOf } from './searchText.js';
 
 export const PASS_IMPORTANCE = 2.7;
+export const DESTINATION_IMPORTANCE = 2;
 export const STREET_IMPORTANCE = 1.5;
-const SETTLEMENT_KINDS = ['city', 'town', 'village'];
+/** Fuel, food and lodging. */
+export const SERVICE_IMPORTANCE = 1.4;
+export const SETTLEMENT_KINDS = ['city', 'town', 'village'];
+
+/** Whether the map shows its name, and text may say that something else is there. */
+export const isLandmark = ({ kind }) => kind === 'pass' || SETTLEMENT_KINDS.includes(kind);
 
 export const importanceOf = (population) => Math.min(7.5, Math.log10(Math.max(30, population)));
 

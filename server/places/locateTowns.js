@@ -3,51 +3,69 @@ import { metresBetween, toCoordinate } from '../../core/geometry.js';
 import { isSameSettlement, reachM } from './importance.js';
 import { indexPoints } from './pointIndex.js';
 
-const MAX_TOWN_DISTANCE_M = 30_000;
+export const MAX_TOWN_DISTANCE_M = 30_000;
 const CANDIDATES = 6;
+/** About 200 m. What lies in one square shares a town, which saves most of the look-ups. */
+const SQUARE_DEG = 0.002;
 
 const remoteness = (point, town) => metresBetween(point, town) / reachM(town);
 const leastRemote = (point, towns) =>
   towns.reduce((a, b) => (remoteness(point, b) < remoteness(point, a) ? b : a), towns[0]);
+const nearby = (index, point) => index.nearest(point, CANDIDATES, MAX_TOWN_DISTANCE_M);
+const citiesNear = (cities, point, country) =>
+  nearby(cities, point).filter((city) => city.country === country && !city.isDistrict);
+const countryAt = (point) => iso1A2Code(toCoordinate(point), { level: 'territory' });
+
+/** A landmark with its `country` and `region`, and with what its twin among `cities` knows. */
+export function situate(place, cities) {
+  const twin = nearby(cities, place).find((city) => isSameSettlement(city, place));
+  const country = twin?.country ?? countryAt(place);
+  const isTown = twin?.isDistrict === false;
+  return {
+    ...place,
+    country,
+    region: country ? (twin ?? citiesNear(cities, place, country)[0])?.region : place.isIn,
+    importance: isTown && !place.hasPopulation ? twin.importance : place.importance,
+    isPostal: place.isPostal || isTown,
+  };
+}
 
 /**
- * Says where each landmark is: sets its `country`, `region` and nearby `town`. Returns a function
- * from a point to the settlement that it most likely belongs to: `{ town, region, country }`.
+ * From situated landmarks and an index of bundled cities: `townNear(landmark)` names the town near
+ * a village or pass, and `whereIs(point)` gives the settlement that a point most likely belongs to,
+ * as `{ town, region, country }`.
  */
-export function locateTowns(landmarks, world) {
-  const cityNear = (point, country) =>
-    world
-      .nearest(point, CANDIDATES, MAX_TOWN_DISTANCE_M)
-      .filter((city) => city.country === country && !city.isDistrict);
-
-  for (const place of landmarks) {
-    const twin = world
-      .nearest(place, CANDIDATES, MAX_TOWN_DISTANCE_M)
-      .find((city) => isSameSettlement(city, place));
-    place.country = twin?.country ?? iso1A2Code(toCoordinate(place), { level: 'territory' });
-    place.region = place.country
-      ? ((twin ?? cityNear(place, place.country)[0])?.region ?? null)
-      : place.isIn;
-    if (twin && !twin.isDistrict && !place.hasPopulation) place.importance = twin.importance;
-    place.isPostal ||= twin?.isDistrict === false;
-  }
-
-  const towns = indexPoints(landmarks.filter(({ kind }) => kind === 'city' || kind === 'town'));
-  for (const place of landmarks.filter(({ kind }) => kind === 'village' || kind === 'pass')) {
-    const nearby = towns.nearest(place, CANDIDATES, MAX_TOWN_DISTANCE_M);
-    place.town = nearby.find(({ country }) => country === place.country)?.name ?? null;
-  }
-
+export function locateTowns(landmarks, cities) {
+  const isTown = ({ kind }) => kind === 'city' || kind === 'town';
+  const towns = indexPoints(landmarks.filter(isTown));
   const postal = indexPoints(landmarks.filter(({ isPostal }) => isPostal));
-  return function whereIs(point) {
-    const nearby = postal.nearest(point, CANDIDATES, MAX_TOWN_DISTANCE_M);
-    let town = leastRemote(point, nearby);
+
+  function settlementAt(point) {
+    const around = nearby(postal, point);
+    let town = leastRemote(point, around);
     // An extract often holds roads of a town whose centre lies beyond its edge.
     if (!town || remoteness(point, town) > 1) {
-      const country = iso1A2Code(toCoordinate(point), { level: 'territory' });
-      const inCountry = nearby.filter((other) => other.country === country);
-      town = leastRemote(point, [...inCountry, ...cityNear(point, country)]) ?? town ?? { country };
+      const country = countryAt(point);
+      const inCountry = around.filter((other) => other.country === country);
+      const candidates = [...inCountry, ...citiesNear(cities, point, country)];
+      town = leastRemote(point, candidates) ?? town ?? { country };
     }
     return { town: town.name ?? null, region: town.region ?? null, country: town.country };
+  }
+
+  const bySquare = new Map();
+  return {
+    townNear: (place) =>
+      isTown(place)
+        ? null
+        : nearby(towns, place).find(({ country }) => country === place.country)?.name,
+    whereIs({ lng, lat }) {
+      const [east, north] = [Math.round(lng / SQUARE_DEG), Math.round(lat / SQUARE_DEG)];
+      const square = east * 1e5 + north;
+      if (!bySquare.has(square)) {
+        bySquare.set(square, settlementAt({ lng: east * SQUARE_DEG, lat: north * SQUARE_DEG }));
+      }
+      return bySquare.get(square);
+    },
   };
 }

@@ -22,13 +22,20 @@ const POINTS = {
 /** Enough to put it after the typed town's own street. It stays, as some towns are guesses. */
 export const HOUSE_IN_OTHER_TOWN = POINTS.houseMissing - POINTS.houseFound - 1;
 
+/** For a name that is one slip from what was typed. */
+export const SLIP = -2;
+
+/** Whether a result is so likely that no slip need be looked for. */
+export const isConvincing = ({ place, score, isWhole }) =>
+  score >= 2 || (isWhole && place.isImported);
+
 /** Costs 0.4 at 5 km, 1.7 at 100 km and 4 at 10,000 km. */
 const distanceCost = (place, near) =>
   near ? 1.25 * Math.log10(1 + metresBetween(place, near) / 5000) : 0;
 
 export function scoreMatch({ key, isInner, place }, reading, near) {
   let score = place.importance - distanceCost(place, near);
-  if (key === reading.key) score += POINTS.wholeName;
+  if (key === reading.key || key === reading.passKey) score += POINTS.wholeName;
   else if (key.startsWith(reading.key)) score += POINTS.wholeWord;
   if (isInner) score += POINTS.midName;
   if (place.isImported) score += POINTS.imported;
@@ -44,6 +51,15 @@ export function scoreMatch({ key, isInner, place }, reading, near) {
 
 /** For a place that lies near the typed town, but is filed under another. */
 export const scoreNearTown = (place, town) => POINTS.onlyNearTown - distanceCost(place, town);
+
+/** For a hotel near the town in "hotel Ordino". One with that very name comes first. */
+export const scoreAround = (place, town, near) =>
+  place.importance +
+  POINTS.imported +
+  POINTS.wholeName +
+  POINTS.whereWord -
+  distanceCost(place, town) -
+  distanceCost(town, near);
 
 /** The best `count` of results `{ place, score }`, each place once. */
 export function bestOf(results, count) {

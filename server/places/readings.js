@@ -1,4 +1,11 @@
-import { isGeneric, keyOf, numberKeyOf, wordsOf } from './searchText.js';
+import {
+  isGeneric,
+  keyOf,
+  numberKeyOf,
+  passKeyOf,
+  unspacedWordsOf,
+  wordsOf,
+} from './searchText.js';
 
 const MAX_WORDS = 14;
 const MAX_NUMBER_GUESSES = 4;
@@ -22,26 +29,35 @@ function numberGuesses(words) {
     };
     guess(i, 1);
     if (isNumberSuffix(words[i + 1])) guess(i, 2);
-    if (/^[a-z]$/.test(words[i - 1] ?? '')) guess(i - 1, 2);
+    if (/^([a-z]|km)$/.test(words[i - 1] ?? '')) guess(i - 1, 2);
   }
   return [{ number: null, rest: words }, ...guesses.slice(0, MAX_NUMBER_GUESSES)];
 }
 
+/** The words of typed text. Where its script has no spaces, also with each place for one. */
+export function typedWordsOf(text) {
+  const words = unspacedWordsOf(text)?.slice(0, MAX_WORDS) ?? [];
+  const spaced = words.map((_, i) => words.toSpliced(i, 0, ' ').join(''));
+  return [...new Set([text, ...spaced.map((one) => one.trim())])].map((one) =>
+    wordsOf(one.replace(NOT_ON_THE_MAP, ' ')).slice(0, MAX_WORDS),
+  );
+}
+
 /**
- * Every way to read typed text as `{ name, where, number }`: the words of a name, the words before
+ * Every way to read typed words as `{ name, where, number }`: the words of a name, the words before
  * or after it that say where it is, and a house number. The data decides which reading is right.
  * Only the part that comes last may be half typed.
  */
-export function readingsOf(text) {
+export function readingsOf(words) {
   const readings = new Map();
-  const words = wordsOf(text.replace(NOT_ON_THE_MAP, ' ')).slice(0, MAX_WORDS);
   for (const { number, rest } of numberGuesses(words)) {
     const add = (name, others, isNameLast) => {
       const where = others.filter((word) => !isPostcode(word));
       if (where.some(isNumber) || (others.length > 0 && name.every(isNumber))) return;
       if (where.length > 0 && name.length === 1 && isGeneric(name)) return;
       const skipped = others.length - where.length;
-      const reading = { name, key: keyOf(name), where, number, skipped, isNameLast };
+      const passKey = number ? null : passKeyOf(name);
+      const reading = { name, key: keyOf(name), passKey, where, number, skipped, isNameLast };
       readings.set(JSON.stringify(reading), reading);
     };
     for (let cut = rest.length; cut > 0; cut--) {

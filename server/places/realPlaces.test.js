@@ -5,14 +5,20 @@ import { openEmbeddedDatabase } from '../testing/databases.js';
 import { ANDORRA, HARRISBURG, LIECHTENSTEIN, skipWithoutExtracts } from '../testing/extracts.js';
 import { scratchExtractPath } from '../testing/madeUpMap.js';
 import { describePlace } from './describePlace.js';
-import { findPlaces } from './findPlaces.js';
 import { gazetteerOf } from './testing/gazetteer.js';
 
 const PA = 'Pennsylvania, United States';
 const TYPED_FORMS = {
   'Sant Julià de Lòria | Andorra': ['SANT JULIA DE LORIA', 'st julia', 'sant julià loria andorra'],
   'Soldeu | Near Canillo, Andorra': ['soldeu', 'Soldeu, Andorra'],
-  "Port d'Envalira | Near Canillo, Andorra": ['envalira', 'port d’envalira', 'port envali'],
+  "Port d'Envalira | Near Canillo, Andorra": [
+    'envalira',
+    'port d’envalira',
+    'port envali',
+    'Envalira Pass',
+    'Col d’Envalira',
+  ],
+  'Ordino | Andorra': ['Ordnio', 'Odrino', 'Ordinno'],
   'Avinguda Meritxell | Andorra la Vella, Andorra': ['av meritxell', 'Avinguda de Meritxell'],
   'Städtle 37 | Vaduz, Liechtenstein': [
     'Städtle 37',
@@ -34,12 +40,12 @@ const TYPED_FORMS = {
 };
 
 describe('place search on real extracts', { skip: skipWithoutExtracts() }, () => {
-  let db, places, gazetteer;
+  let db, gazetteer;
   before(async () => {
     const merged = scratchExtractPath();
     await mergeExtracts([ANDORRA, LIECHTENSTEIN, HARRISBURG], merged);
-    [db, places] = await Promise.all([openEmbeddedDatabase(), findPlaces(merged)]);
-    gazetteer = await gazetteerOf(db, places);
+    db = await openEmbeddedDatabase();
+    gazetteer = await gazetteerOf(db, merged);
   });
   after(() => db.close());
 
@@ -61,7 +67,7 @@ describe('place search on real extracts', { skip: skipWithoutExtracts() }, () =>
   });
 
   test('a result, typed back as it is shown, is among the first three', async () => {
-    const shown = [...places]
+    const shown = gazetteer.places
       .flatMap((place) =>
         [undefined, ...Object.values(place.numbers ?? {})].map((house) =>
           describePlace(place, house),

@@ -15,11 +15,13 @@ export function wordsOf(text) {
 /** The first word of each row stands for the rest. */
 const SHORT_FORMS = new Map(
   `st street strasse str saint sankt sant, ste sainte, mt mount, ft fort,
-   av ave avenue avenida avinguda avda, blvd boulevard bd, rd road, dr drive, ln lane, ct court,
-   pl place platz plaza placa, sq square, cir circle, ter terrace, trl trail, hwy highway,
+   av ave avenue avenida avinguda avda, blvd boulevard bd, rd road, dr drive doctor doktor docteur, ln lane, ct court,
+   pl place platz plaza placa piazza площадь, sq square, cir circle, ter terrace, trl trail, hwy highway,
    pkwy parkway, expy expressway, tpke turnpike, rte route, c carrer calle, ctra carretera,
    n north, s south, e east, w west, ne northeast, nw northwest, se southeast, sw southwest,
-   1st first, 2nd second, 3rd third, 4th fourth, 5th fifth, 6th sixth, 7th seventh, 8th eighth,
+   prof professor professeur profesor, gen general, bgm bürgermeister, r rue rua, ch chemin,
+   vle viale, pg passeig paseo, ул улица ulica, вул вулиця, пр просп проспект, пер переулок,
+   наб набережная, ш шоссе, 1st first, 2nd second, 3rd third, 4th fourth, 5th fifth, 6th sixth, 7th seventh, 8th eighth,
    9th ninth, 10th tenth`
     .split(',')
     .map(wordsOf)
@@ -28,6 +30,17 @@ const SHORT_FORMS = new Map(
 
 /** People leave these out of the middle of a name. */
 const FILLERS = new Set(wordsOf('d de del dels della des di du el l la las le les los of the'));
+
+/** Words for a street that stand either before or after its name. */
+const MOVABLE = new Set(wordsOf('ул вул пр пер наб ш'));
+const PASS_WORDS = new Set(
+  wordsOf(`pass passo pas col coll colle collet collada collado port puerto joch sattel gap
+           przełęcz sedlo prelaz pasul перевал`),
+);
+const PASS_FILLER = /^(dell[eo]?|dei|degli|do|da)$/;
+const JOINED_PASS = /(?<=.{3})(?:pass|passet|joch|sattel)$/;
+const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}\p{sc=Thai}\p{sc=Laoo}\p{sc=Khmr}]/u;
+const segmenter = new Intl.Segmenter('ja', { granularity: 'word' });
 
 const JOINED_STREET = /^(.{3,})(?:strasse|str)$/;
 const MAX_KEYS_PER_NAME = 5;
@@ -56,6 +69,48 @@ export function keysOfName(name) {
     if (!isGeneric(words.slice(start))) keys.push(keyOf(words.slice(start)));
   }
   return keys;
+}
+
+/** Text in a script that has no spaces, as its words. Null for any other. */
+export function unspacedWordsOf(text) {
+  if (!UNSPACED_SCRIPT.test(text)) return null;
+  // The segmenter keeps a well-known name whole, even across a change of script.
+  const segments = [...segmenter.segment(text.replace(/[\s・]/g, ''))];
+  return segments.flatMap(({ segment }) => segment.split(/([\p{sc=Kana}ー]+)/u)).filter(Boolean);
+}
+
+/**
+ * One key for "Gurkapass", "Gurka Joch" and "Col de Gurka". Null where no word says that it is a
+ * pass, unless it `isPass`.
+ */
+export function passKeyOf(words, isPass = false) {
+  const own = words.filter((word) => !FILLERS.has(word) && !PASS_FILLER.test(word));
+  const stem = own.filter((word) => !PASS_WORDS.has(word));
+  const joined = stem.map(shorten).join('');
+  const isCalledPass = stem.length < own.length || JOINED_PASS.test(joined);
+  if (!joined || !(isPass || isCalledPass)) return null;
+  return `${joined.replace(JOINED_PASS, '')} pass `.slice(0, MAX_KEY_LENGTH);
+}
+
+/** Every key of a place, and whether it starts in the middle of a name. */
+export function keysOfPlace({ name: ownName, otherNames = [], kind }) {
+  const isInner = new Map();
+  const add = (key, inner) => key && isInner.set(key, inner && isInner.get(key) !== false);
+  for (const name of [ownName, ...otherNames]) {
+    keysOfName(name).forEach((key, position) => add(key, position > 0));
+    const unspaced = unspacedWordsOf(name) ?? [];
+    for (let start = 0; start < Math.min(unspaced.length, MAX_KEYS_PER_NAME); start++) {
+      add(keyOf(wordsOf(unspaced.slice(start).join(''))), start > 0);
+    }
+    const words = wordsOf(name);
+    if (MOVABLE.has(shorten(words.at(-1))))
+      add(keyOf([words.at(-1), ...words.slice(0, -1)]), false);
+    if (MOVABLE.has(shorten(words[0]))) add(keyOf([...words.slice(1), words[0]]), false);
+    if (kind !== 'pass') continue;
+    // A pass on a border has a name in each language.
+    for (const part of name.split(/\/| [-–] /)) add(passKeyOf(wordsOf(part), true), false);
+  }
+  return isInner;
 }
 
 /** What the key of a name may start with, when the last of these words may be half typed. */

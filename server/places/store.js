@@ -1,11 +1,11 @@
-import { wrapDegrees } from '../../core/geometry.js';
-import { labelZoomOf } from './importance.js';
-import { keysOfName } from './searchText.js';
+import { metresBetween, wrapDegrees } from '../../core/geometry.js';
+import { isLandmark, labelZoomOf } from './importance.js';
+import { keysOfPlace } from './searchText.js';
 
 export const LANDMARKS = { id: 0, cellDeg: 2 };
+/** Also fuel, food, lodging and destinations. */
 export const STREETS = { id: 1, cellDeg: 0.3 };
 
-const PLACES_PER_INSERT = 5000;
 const MAX_LABELS = 300;
 
 function cellOf({ id, cellDeg }, lng, lat) {
@@ -19,53 +19,42 @@ function cellsAround(tier, { lng, lat }) {
   return offsets.flatMap((east) => offsets.map((north) => cellOf(tier, lng + east, lat + north)));
 }
 
-function keyRowsOf(place, id) {
-  const { importance, lng, lat } = place;
-  const tier = place.kind === 'street' ? STREETS : LANDMARKS;
-  const isInner = new Map();
-  for (const keys of [place.name, ...(place.otherNames ?? [])].map(keysOfName)) {
-    keys.forEach((key, position) => isInner.set(key, position > 0 && isInner.get(key) !== false));
-  }
+export const TABLES = {
+  places: [
+    ...['id', 'place_id', 'kind', 'name', 'town', 'region', 'country', 'importance', 'lng', 'lat'],
+    ...['label_zoom', 'numbers'],
+  ],
+  place_keys: ['key', 'is_inner', 'tier', 'cell', 'place', 'importance', 'lng', 'lat'],
+};
+
+/** Gives `stage(table, row)` the rows of a place. */
+export function stagePlace(place, id, stage) {
+  const { kind, name, town = null, region = null, country = null, importance, lng, lat } = place;
+  stage('places', {
+    id,
+    place_id: place.placeId,
+    kind,
+    name,
+    town,
+    region,
+    country,
+    importance,
+    lng,
+    lat,
+    label_zoom: isLandmark(place) ? labelZoomOf(importance) : null,
+    numbers: place.numbers ? JSON.stringify(place.numbers) : null,
+  });
+  const tier = isLandmark(place) ? LANDMARKS : STREETS;
   const row = { tier: tier.id, cell: cellOf(tier, lng, lat), place: id, importance, lng, lat };
-  return [...isInner].map(([key, inner]) => ({ key, is_inner: inner, ...row }));
-}
-
-function placeRowOf(place, id) {
-  const { placeId, kind, name, town, region, country, importance, lng, lat, numbers } = place;
-  const row = { id, kind, name, town, region, country, importance, lng, lat, numbers };
-  return {
-    ...row,
-    place_id: placeId,
-    label_zoom: kind === 'street' ? null : labelZoomOf(importance),
-  };
-}
-
-const insert = (tx, table, rows) =>
-  tx.query(
-    `INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $1::text::json)`,
-    [JSON.stringify(rows)],
-  );
-
-/** Replaces all places with those from findPlaces. */
-export async function savePlaces(tx, places) {
-  await tx.query('DELETE FROM place_keys; DELETE FROM places');
-  let [placeRows, keyRows, id] = [[], [], 0];
-  async function flush() {
-    await insert(tx, 'places', placeRows);
-    await insert(tx, 'place_keys', keyRows);
-    [placeRows, keyRows] = [[], []];
+  for (const [key, isInner] of keysOfPlace(place)) {
+    stage('place_keys', { key, is_inner: isInner, ...row });
   }
-  for (const place of places) {
-    keyRows.push(...keyRowsOf(place, ++id));
-    if (placeRows.push(placeRowOf(place, id)) === PLACES_PER_INSERT) await flush();
-  }
-  await flush();
-  await tx.query('ANALYZE places, place_keys');
 }
+
+const COLUMNS = `place_id AS "placeId", kind, name, town, region, country, importance, lng, lat`;
 
 const FIND_MATCHES = `
-  SELECT lookup, key, is_inner AS "isInner", place_id AS "placeId", kind, name, town, region,
-    country, importance, lng, lat,
+  SELECT lookup, key, is_inner AS "isInner", ${COLUMNS},
     (SELECT jsonb_object_agg(n, numbers -> n) FROM unnest($2::text[]) AS n WHERE numbers ? n) AS numbers
   FROM match_place_keys($1::text::json) JOIN places ON id = place`;
 
@@ -95,6 +84,36 @@ export async function findMatches(db, lookups, numbers = []) {
   }
   return matches;
 }
+
+/** Those of `starts` that some key starts with. */
+export async function findKeyStarts(db, starts) {
+  const rows = await db.query(
+    `SELECT DISTINCT start FROM unnest($1::text[]) AS start, unnest($2::smallint[]) AS wanted,
+       LATERAL (SELECT key FROM place_keys WHERE tier = wanted AND key >= start ORDER BY key LIMIT 1) AS next
+     WHERE starts_with(key, start)`,
+    [starts, [LANDMARKS.id, STREETS.id]],
+  );
+  return new Set(rows.map(({ start }) => start));
+}
+
+/** The places of some kinds, never streets, that are nearest to a point, nearest first. */
+export async function findNearest(db, near, { kinds, count, minImportance = 0 }) {
+  const places = await db.query(
+    `SELECT ${COLUMNS}, true AS "isImported" FROM places
+     WHERE kind <> 'street' AND kind = ANY ($3) AND importance >= $4
+     ORDER BY mercator_point(lng, lat) <-> mercator_point($1, $2) LIMIT $5`,
+    [near.lng, near.lat, kinds, minImportance, count],
+  );
+  return places.sort((a, b) => metresBetween(a, near) - metresBetween(b, near));
+}
+
+/** One of the largest imported settlements, if there is any. */
+export const findLargest = async (db) =>
+  (
+    await db.query(
+      'SELECT lng, lat FROM places WHERE label_zoom IS NOT NULL ORDER BY label_zoom LIMIT 1',
+    )
+  )[0];
 
 /** The most important towns and passes that a map shows in a box at a zoom. */
 export const findLabels = (db, zoom, box) =>

@@ -38,21 +38,26 @@ let loading;
 export const worldCities = () => (loading ??= load());
 
 async function indexNames() {
-  const byStart = new Map();
+  const [byStart, words] = [new Map(), new Set()];
   for (const [i, place] of (await worldCities()).all.entries()) {
     if (i % SLICE === 0) await nextTurn();
     for (const [position, key] of keysOfName(place.name).entries()) {
+      words.add(key.slice(0, key.indexOf(' ') + 1));
       const start = key.slice(0, 2);
       if (!byStart.has(start)) byStart.set(start, []);
       byStart.get(start).push({ key, isInner: position > 0, place });
     }
   }
-  return (prefix) =>
+  const citiesFor = (prefix) =>
     prefix.length > 1
       ? (byStart.get(prefix.slice(0, 2)) ?? []).filter(({ key }) => key.startsWith(prefix))
       : [...byStart].flatMap(([start, matches]) => (start[0] === prefix ? matches : []));
+  return { citiesFor, hasWord: (key) => words.has(key) };
 }
 
 let indexing;
-/** A function from the start of a key to its matches, each `{ key, isInner, place }`. */
+/**
+ * `citiesFor(prefix)` gives the matches `{ key, isInner, place }` for the start of a key, and
+ * `hasWord(key)` says whether some city's name has a word.
+ */
 export const worldCityNames = () => (indexing ??= indexNames());

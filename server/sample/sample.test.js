@@ -9,7 +9,7 @@ import { MAX_SEARCH_RESULTS } from '../../core/limits.js';
 import { countByBand } from '../../core/score.js';
 import { findSegments } from '../catalogue/findSegments.js';
 import { isSorted } from '../osm/testing/isSorted.js';
-import { findPlaces } from '../places/findPlaces.js';
+import { findPlaces } from '../places/testing/gazetteer.js';
 import { worldCities } from '../places/worldCities.js';
 import { scratchExtractPath } from '../testing/madeUpMap.js';
 import { drawIsland } from './drawIsland.js';
@@ -92,7 +92,7 @@ test('every road is on land, and joined to the rest', () => {
 });
 
 test('every town has streets with house numbers', async () => {
-  const places = [...(await findPlaces(path))];
+  const places = await findPlaces(path);
   for (const town of Object.keys(TOWNS)) {
     assert.equal(places.find(({ name }) => name === town).region, 'Sample Island');
     const street = places.find((place) => place.name === 'Market Street' && place.town === town);

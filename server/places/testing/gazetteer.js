@@ -1,13 +1,19 @@
 import { testApp } from '../../testing/app.js';
+import { runArea } from '../../testing/areas.js';
 import { placesEndpoints } from '../endpoints.js';
 import { createPlaces } from '../geocoder.js';
-import { savePlaces } from '../store.js';
 
-/** Stores places, and searches them through the real endpoint. */
-export async function gazetteerOf(db, places) {
-  await db.transaction((tx) => savePlaces(tx, places));
+/** The places that an import finds in an extract. With `db`, it also stores them. */
+export async function findPlaces(extract, db) {
+  const { places } = await runArea(new URL('../importArea.js', import.meta.url), extract, { db });
+  return places.map((row) => ({ ...row, placeId: row.place_id, numbers: JSON.parse(row.numbers) }));
+}
+
+/** Stores the places of an extract, if one is given, and searches them through the real endpoint. */
+export async function gazetteerOf(db, extract) {
+  const places = extract && (await findPlaces(extract, db));
   const app = await testApp(placesEndpoints, { places: createPlaces(db) });
-  const get = (query) => app.inject({ url: '/geocode', query });
+  const get = (query, url = '/geocode') => app.inject({ url, query });
   async function search(q, near) {
     const reply = await get({ q, ...(near && { near }) });
     if (reply.statusCode !== 200) throw new Error(`${q}: ${reply.body}`);
@@ -16,5 +22,5 @@ export async function gazetteerOf(db, places) {
   /** Each result as "label | detail". */
   const lines = async (q, near) =>
     (await search(q, near)).map(({ label, detail }) => `${label} | ${detail}`);
-  return { get, search, lines, first: async (q, near) => (await lines(q, near))[0] };
+  return { places, get, search, lines, first: async (q, near) => (await lines(q, near))[0] };
 }

@@ -1,0 +1,83 @@
+// Spots are fuel, food, lodging, destinations and saddles: where each one is, and how to reach it.
+import Flatbush from 'flatbush';
+import { boundsAround, boundsOf, centreOf, splitAtAntimeridian } from '../../core/bounds.js';
+import {
+  coordinateAt,
+  metresBetween,
+  projectOnLine,
+  toCoordinate,
+  toPoint,
+} from '../../core/geometry.js';
+import { STYLES } from '../basemap/mapStyles.js';
+import { shapesOf } from '../basemap/shapes.js';
+import { cellAt } from '../import/cells/grid.js';
+import { DESTINATION_REACH_M } from './placeTags.js';
+import { indexPoints } from './pointIndex.js';
+
+const MAX_RADIUS_M = 10_000;
+/** A node this near to an outline of its name and kind is the same place. */
+const TWIN_MARGIN_M = 100;
+
+export const placeIdOf = ({ type, id }) => `osm:${type[0]}${id}`;
+
+const rounded = ({ lng, lat }) => ({ lng: +lng.toFixed(7), lat: +lat.toFixed(7) });
+
+/** The spots that a cell owns. One mapped as an area lies at its centre, and has a `radiusM`. */
+export function spotsOfCell(cell, { points, ways }) {
+  const areas = ways.flatMap(({ id, data, line }) => {
+    const outline = line.filter(Boolean);
+    if (cellAt(outline[0]) !== cell) return [];
+    const box = boundsOf(outline);
+    const centre = rounded(centreOf(box));
+    const radiusM = Math.min(MAX_RADIUS_M, metresBetween(centre, toPoint(box)));
+    const roadWithinM = data.roadWithinM && data.roadWithinM + radiusM;
+    return { ...data, placeId: placeIdOf({ type: 'way', id }), ...centre, radiusM, roadWithinM };
+  });
+  const spotAt = ({ data, lng, lat, ...object }) => ({
+    ...data,
+    placeId: placeIdOf(object),
+    lng,
+    lat,
+  });
+  return [...points.map(spotAt), ...areas];
+}
+
+/**
+ * From the base map's ways, `approach(spot)` gives a spot with `offRoadM`, or null if no road comes
+ * within its reach. A large area moves from its centre to the nearest road, where a ride can end.
+ */
+export function indexRoads(ways) {
+  const lines = ways
+    .filter(({ data }) => STYLES[data.style].isForMotors)
+    .flatMap((way) => shapesOf(way, STYLES[way.data.style]).map(({ line }) => line));
+  if (lines.length === 0) return { approach: () => null };
+  const index = new Flatbush(lines.length);
+  for (const line of lines) index.add(...boundsOf(line));
+  index.finish();
+
+  function approach(spot) {
+    const [nearest] = splitAtAntimeridian(boundsAround(spot, spot.roadWithinM))
+      .flatMap((box) => index.search(...box))
+      .map((i) => ({ line: lines[i], ...projectOnLine(toCoordinate(spot), lines[i]) }))
+      .sort((a, b) => a.offM - b.offM);
+    if (!(nearest?.offM <= spot.roadWithinM)) return null;
+    const { line, alongM, offM } = nearest;
+    const moved = offM > DESTINATION_REACH_M && rounded(toPoint(coordinateAt(line, alongM)));
+    return { ...spot, ...moved, offRoadM: offM };
+  }
+  return { approach };
+}
+
+/** Each of the spots of one name once, though several cells reached it or it is mapped twice. */
+export function distinctSpots(spots) {
+  if (spots.length < 2) return spots;
+  const byId = new Map();
+  for (const spot of spots) {
+    if (!(byId.get(spot.placeId)?.offRoadM <= spot.offRoadM)) byId.set(spot.placeId, spot);
+  }
+  const isArea = ({ radiusM }) => radiusM !== undefined;
+  const nodes = indexPoints([...byId.values()].filter((spot) => !isArea(spot)));
+  const hasTwin = (area) =>
+    nodes.nearest(area, 3, area.radiusM + TWIN_MARGIN_M).some(({ kind }) => kind === area.kind);
+  return [...byId.values()].filter((spot) => !isArea(spot) || !hasTwin(spot));
+}
