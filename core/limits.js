@@ -19,6 +19,8 @@ export const MAX_BUILD_S = 20;
 export const MAX_ROUTE_NAME_LENGTH = 60;
 export const MAX_SEGMENT_ID_LENGTH = 64;
 export const MAX_PLACE_TEXT_LENGTH = 200;
+/** A pasted map link is far longer than any name. */
+export const MAX_PLACE_QUERY_LENGTH = 4000;
 
 export const MAX_SHARED_BYTES = 256 * 1024;
 
