@@ -1,36 +1,34 @@
 import { splitAtAntimeridian } from '../../core/bounds.js';
 import { MAX_EXACT_TOTAL, MAX_SEARCH_RESULTS } from '../../core/limits.js';
+import { isOver } from '../policy/dates.js';
 import { fromEwkb } from './ewkb.js';
+import { RECORD_COLUMNS, toRecord } from './records.js';
 
-export const RECORD_COLUMNS = `
-  id, name, country_code, ST_AsHEXEWKB(geom, 'NDR') AS line, length_m, curve_count, score,
-  centroid_lat, centroid_lng, one_way, seasonal, surface_unknown, road_segment_ids, sample`;
-
-export const toRecord = (row) => ({
-  id: row.id,
-  name: row.name,
-  countryCode: row.country_code,
-  geometry: fromEwkb(row.line),
-  lengthM: row.length_m,
-  curveCount: row.curve_count,
-  score: row.score,
-  centroid: { lat: row.centroid_lat, lng: row.centroid_lng },
-  oneWay: row.one_way,
-  seasonal: row.seasonal,
-  surfaceUnknown: row.surface_unknown,
-  roadSegmentIds: row.road_segment_ids,
-  sample: row.sample,
-});
-
-// search_segments is in the migration.
+// search_segments is in the migrations.
 const SEARCH = `
-  SELECT ${RECORD_COLUMNS}, total FROM (
-    SELECT (segment).*, total
-    FROM search_segments($1::text[]::geometry[], $2, $3, ${MAX_SEARCH_RESULTS}, ${MAX_EXACT_TOTAL + 1})
-  ) found ORDER BY rank`;
+  WITH found AS (
+    SELECT * FROM search_segments($1::text[]::geometry[], $2, $3, ${MAX_SEARCH_RESULTS}, ${MAX_EXACT_TOTAL + 1})
+  )
+  SELECT ${RECORD_COLUMNS}, (SELECT total FROM found) FROM segments
+  WHERE ctid = ANY ((SELECT best FROM found)::tid[]) ORDER BY rank`;
+
+const MOST_TURNING = `
+  SELECT ${RECORD_COLUMNS} FROM segments
+  WHERE offered AND (bounds && $1::geometry OR bounds && $2::geometry)
+  ORDER BY score * length_m DESC, id COLLATE "C" LIMIT $3`;
+
+const CLOSURES = `
+  SELECT seasonal, ST_AsHEXEWKB(geom, 'NDR') AS line FROM closures
+  WHERE geom && $1::geometry OR geom && $2::geometry`;
 
 const toPolygon = ([w, s, e, n]) =>
   `SRID=4326;POLYGON((${w} ${s},${w} ${n},${e} ${n},${e} ${s},${w} ${s}))`;
+
+/** The halves of a box on either side of 180°, or the same box twice. */
+function halvesOf(bbox) {
+  const [first, second = first] = splitAtAntimeridian(bbox).map(toPolygon);
+  return [first, second];
+}
 
 export function createCatalogue(db) {
   return {
@@ -46,7 +44,20 @@ export function createCatalogue(db) {
       };
     },
 
-    /** Segments in the order asked for, withdrawn ones included, and the ids that are unknown. */
+    /** The segments in and around a box that have the most turning in all. */
+    async roadsAround({ bbox, limit }) {
+      return (await db.query(MOST_TURNING, [...halvesOf(bbox), limit])).map(toRecord);
+    },
+
+    /** Each road in a box that is closed at some times, as `{geometry, seasonal}`. */
+    async closuresIn(bbox) {
+      const rows = await db.query(CLOSURES, halvesOf(bbox));
+      return rows
+        .filter(({ seasonal }) => !isOver(seasonal, Date.now()))
+        .map(({ line, seasonal }) => ({ geometry: fromEwkb(line), seasonal }));
+    },
+
+    /** Records in the order asked for, those of older maps included, and the ids that are unknown. */
     async byIds(ids) {
       const wanted = [...new Set(ids)];
       const rows = await db.query(`SELECT ${RECORD_COLUMNS} FROM segments WHERE id = ANY($1)`, [

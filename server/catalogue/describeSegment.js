@@ -3,7 +3,9 @@ import { countCurves } from '../../core/curves.js';
 import { edgeAt, measureLine, sliceLine } from '../../core/geometry.js';
 import { scoreLine } from '../../core/score.js';
 import { sharesOf } from './cutting/stretch.js';
-import { countryCodeAt, mappedName } from './naming.js';
+import { isDeadEnd } from './network/deadEnds.js';
+import { asOwnRoad } from './records.js';
+import { countryCodeAt, mappedName, nameByLocation } from './naming.js';
 
 /** OpenStreetMap's own precision, about a centimetre. */
 const COORDINATE_DECIMALS = 7;
@@ -47,8 +49,19 @@ function closureOf(road, stretch) {
   return before && gates.at(-1).atM >= stretch.fromM ? before.closure : null;
 }
 
-/** The record of a stretch. Every figure comes from the very geometry that the record holds. */
-export function describeSegment(road, { fromM, toM }, nameByLocation) {
+/** A record's figures, from the very geometry that it holds. */
+export function figuresOf(geometry, marks = measureLine(geometry)) {
+  return {
+    geometry,
+    lengthM: Math.round(marks.at(-1)),
+    curveCount: countCurves(geometry),
+    score: scoreLine(geometry),
+    centroid: centroidOf(geometry, marks),
+  };
+}
+
+/** The record of a stretch, as a road of one part. */
+export function describeSegment(road, { fromM, toM }, { pass, landmarks, network }) {
   const stretch = { fromM: snap(road.marks, fromM), toM: snap(road.marks, toM) };
   const geometry = sliceLine(road.line, stretch.fromM, stretch.toM, road.marks);
   for (const i of [0, geometry.length - 1]) geometry[i] = geometry[i].map(round);
@@ -56,17 +69,20 @@ export function describeSegment(road, { fromM, toM }, nameByLocation) {
   const middle = geometry[edgeAt(marks, marks.at(-1) / 2)];
   const countryCode = countryCodeAt(middle);
   const unknownShare = sharesOf(road, stretch, 'surfaceUnknown').get(true) ?? 0;
-  return {
+  const [[roadClass]] = [...sharesOf(road, stretch, 'roadClass')].sort((a, b) => b[1] - a[1]);
+  return asOwnRoad({
     id: idOf(road, stretch, countryCode),
-    name: mappedName(road, stretch) || nameByLocation(middle),
+    name: mappedName(road, stretch, pass) || nameByLocation(middle, landmarks),
     countryCode,
-    geometry,
-    lengthM: Math.round(marks.at(-1)),
-    curveCount: countCurves(geometry),
-    score: scoreLine(geometry),
-    centroid: centroidOf(geometry, marks),
+    ...figuresOf(geometry, marks),
     oneWay: road.oneWay,
     seasonal: closureOf(road, stretch),
     surfaceUnknown: unknownShare >= MIN_UNKNOWN_SURFACE_SHARE,
-  };
+    roadClass,
+    toll: sharesOf(road, stretch, 'toll').has(true),
+    deadEnd: isDeadEnd(road, stretch, network),
+    pass: pass ? { name: pass.name, elevationM: pass.elevationM } : null,
+    retired: false,
+    sample: false,
+  });
 }

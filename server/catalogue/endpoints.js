@@ -45,7 +45,16 @@ const segmentSchema = z.object({
   oneWay: z.boolean().describe('If true, the geometry runs the legal way.'),
   seasonal: z.string().nullable().describe('When the road is closed, such as "Oct–May".'),
   surfaceUnknown: z.boolean().describe('A minor road whose surface the map does not record.'),
+  roadClass: z.string().describe("OpenStreetMap's `highway` value for most of it."),
+  toll: z.boolean(),
+  deadEnd: z.boolean().describe('If true, the only paved, public way on is back.'),
+  pass: z.object({ name: z.string(), elevationM: z.int().nullable() }).nullable(),
+  roadId: segmentIdSchema.describe('The id of its whole road, which may be its own.'),
+  road: z
+    .object({ name: z.string(), lengthM: z.int(), curveCount: z.int(), score: z.int() })
+    .describe("Its whole road's figures."),
   roadSegmentIds: z.array(segmentIdSchema).describe("Its road's segments, in order along it."),
+  retired: z.boolean().describe("True for an older map's road that can no longer be ridden."),
   sample: z.boolean().describe('True in the made-up sample region.'),
 });
 
@@ -76,7 +85,7 @@ export function catalogueEndpoints(app, services) {
     '/segments/by-id',
     {
       schema: {
-        summary: 'Segments by id, including those that a newer import no longer offers',
+        summary: 'Segments and whole roads by id, including the ids of older maps',
         querystring: z.object({ ids: idsSchema }),
         response: {
           200: z.object({ segments: z.array(segmentSchema), missing: z.array(segmentIdSchema) }),

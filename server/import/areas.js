@@ -12,6 +12,8 @@
 // A job has `read(layer, cell)` → `{ ways: [{id, data, refs, line, nodeTags}], points: [{id, type,
 // lng, lat, data}] }`, where a line has null for a missing node. It can `stage(table, row)`, and
 // `spill(name, key, value)` for a later job to get with `spilled(name, key)`.
-export const AREAS = ['../places/importArea.js', '../basemap/importArea.js'].map(
-  (file) => new URL(file, import.meta.url).href,
-);
+export const AREAS = [
+  '../catalogue/importArea.js',
+  '../places/importArea.js',
+  '../basemap/importArea.js',
+].map((file) => new URL(file, import.meta.url).href);

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import { findSegments } from '../catalogue/findSegments.js';
-import { saveSegments } from '../catalogue/store.js';
 import { UserError } from '../errors.js';
 import { mergeExtracts } from '../osm/mergeExtracts.js';
 import { buildTiles } from '../routing/tiles/buildTiles.js';
-import { keepRideable } from '../routing/tiles/rideable.js';
 import { syncFolderToDisk } from '../syncToDisk.js';
 import { AREAS } from './areas.js';
 import { buildArea } from './cells/buildArea.js';
@@ -78,9 +75,6 @@ export async function rebuild(regions, replaced, session) {
 
   // Areas that are not yet built by cell: each of these lines goes when its area joins AREAS.
   const oldSaves = [];
-  const found = await step('Finding twisty roads', (options) => findSegments(map, options));
-  const segments = await step('Checking them', () => keepRideable(found, { tileFolder }));
-  oldSaves.push((tx) => saveSegments(tx, segments, { sample }));
 
   for (const folder of [tileFolder, paths.extracts]) await syncFolderToDisk(folder);
 

@@ -71,22 +71,22 @@ export function gateBans({ 'locked:conditional': locked, opening_hours: hours })
   return open !== '24/7' && isDated(open) ? [...bans, { when: null, unless: [open] }] : bans;
 }
 
-const inWords = (condition) => condition.replace(/\s*-\s*/g, '–');
-const describeBan = ({ when, unless }) =>
-  when ? inWords(when) : `outside ${unless.map(inWords).join(', ')}`;
+const anyOf = (conditions) => conditions.join(';').replace(/\s*;\s*/g, ' or ');
 
-function seasonalClosure(seasonal) {
-  if (!seasonal || seasonal === 'no') return null;
-  if (!SEASONS.test(seasonal)) return { text: 'part of the year', bans: [] };
-  const text = `outside ${cleanText(seasonal).replaceAll('_', ' ').replace(/;\s*/g, ', ')}`;
-  // Nobody can say when a summer road opens, only that it is closed in winter.
-  const isClosedInWinter = /summer/.test(seasonal) && !/winter/.test(seasonal);
-  return { text, bans: isClosedInWinter ? [{ when: 'winter', unless: [] }] : [] };
+function describeBan({ when, unless }) {
+  if (!when) return `outside ${anyOf(unless)}`;
+  return unless.length > 0 ? `${when} except ${anyOf(unless)}` : when;
 }
 
-/** `{text, bans}`, or null for what never closes. The text follows "Closed": "Oct–May". */
+/**
+ * When something is closed, in words that follow "Closed", such as "Oct–May"; or null for never.
+ * dates.js reads the same words back.
+ */
 export function closureOf(bans, { seasonal }) {
-  if (bans.length === 0) return seasonalClosure(seasonal);
-  const distinct = [...new Map(bans.map((ban) => [JSON.stringify(ban), ban])).values()];
-  return { text: [...new Set(distinct.map(describeBan))].join('; '), bans: distinct };
+  if (bans.length > 0) {
+    return [...new Set(bans.map(describeBan))].join('; ').replace(/\s*-\s*/g, '–');
+  }
+  if (!seasonal || seasonal === 'no') return null;
+  if (!SEASONS.test(seasonal)) return 'part of the year';
+  return `outside ${cleanText(seasonal).replaceAll('_', ' ').replace(/;\s*/g, ', ')}`;
 }

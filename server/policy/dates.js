@@ -9,7 +9,7 @@ const require = createRequire(import.meta.url);
 const SEASONS = {
   winter: ['Dec-Mar', 'Jun-Sep'],
   spring: ['Apr-May', 'Oct-Nov'],
-  summer: ['Jun-Sep', 'Dec-Mar'],
+  summer: ['May-Oct', 'Nov-Apr'],
   autumn: ['Oct-Nov', 'Apr-May'],
 };
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
@@ -21,6 +21,7 @@ const monthsOfYears = new RegExp(`(\\d{4} ${MONTH}) ?- ?(\\d{4} ${MONTH})(?! \\d
 /** Rewrites the forms that mappers often use, and that the syntax does not have. */
 const tidy = (condition, isSouth) =>
   condition
+    .replaceAll('–', '-')
     .replace(/winter|spring|summer|autumn/gi, (name) => SEASONS[name.toLowerCase()][+isSouth])
     .replace(/\s+AND\s+/gi, ' ')
     .replace(spelledOut, '$1')
@@ -71,16 +72,23 @@ function wallClock(time, [lng, lat]) {
   return new Date(clocks.get(timeZone).format(new Date(time)).replace(' ', 'T'));
 }
 
-/** Whether a closure's bans keep riders off its line at a time: a Date, ISO text or milliseconds. */
-export function isClosedAt({ bans, geometry: [coordinate] }, time) {
-  if (bans.length === 0) return false;
+/**
+ * Whether a record or a closure is closed at a time: a Date, ISO text or milliseconds. What cannot
+ * be dated, such as "snow", counts as open.
+ */
+export function isClosedAt({ seasonal, geometry: [coordinate] }, time) {
+  if (!seasonal) return false;
   const country = iso1A2Code(coordinate)?.toLowerCase();
   const date = wallClock(time, coordinate);
   const holds = (condition) => hoursOf(condition, country, coordinate[1] < 0)?.getState(date);
-  return bans.some(({ when, unless }) => (when === null || holds(when)) && !unless.some(holds));
+  return seasonal.split('; ').some((ban) => {
+    const [when, unless] = ban.split(/^outside | except /);
+    const isExcepted = unless?.split(' or ').some((condition) => holds(condition) !== false);
+    return (when === '' || holds(when) === true) && !isExcepted;
+  });
 }
 
-/** Whether a closure's text is only about years that have passed, as with finished works. */
+/** Whether a closure is only about years that have passed, as with finished works. */
 export function isOver(text, time) {
   const year = new Date(time).getUTCFullYear();
   return text.split('; ').every((part) => {

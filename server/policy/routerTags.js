@@ -3,7 +3,7 @@
 // Its motorcycle costing knows no fords, and can only dislike gravel by the metre. So each verdict
 // borrows a kind of way or node that it does avoid, and that a trace can tell from the others.
 import { driveSide } from '@rapideditor/country-coder';
-import { nodeVerdict, wayVerdict } from './verdicts.js';
+import { isToll, nodeVerdict, wayVerdict } from './verdicts.js';
 
 /** The keys that can make a node matter to the policy or the router. */
 export const NODE_KEYS = ['barrier', 'ford', 'highway'];
@@ -21,12 +21,12 @@ const only = (tags, keys) =>
 
 /** The tags of a way in the router's map, or null to leave it out. */
 export function routerWayTags(tags, nodeTags) {
-  const verdict = wayVerdict(tags, nodeTags);
+  const verdict = wayVerdict(tags);
   if (!verdict) return null;
-  const { access, direction, rough, ford, toll } = verdict;
+  const { access, direction, rough, ford } = verdict;
   const given = only(tags, WAY_KEYS);
   if (direction !== 0) given.oneway = direction > 0 ? 'yes' : '-1';
-  if (toll) given.toll = 'yes';
+  if (isToll(verdict, nodeTags)) given.toll = 'yes';
   // Valhalla enters such a way only at the ends of a trip, or where nothing else connects.
   if (access === 'private' || rough || ford) given.motor_vehicle = 'destination';
   if (!tags.highway) return given;

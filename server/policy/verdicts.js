@@ -24,15 +24,21 @@ const OPENS = /^(yes|gate|(lift|swing|sliding|hampshire|bump)_gate|sliding_beam|
 
 const says = (value) => Boolean(value) && value !== 'no';
 
-const isToll = (tags, byDefault) =>
-  ['motorcycle', 'motorcar'].some((vehicle) =>
-    says(tags[`toll:${vehicle}`] ?? tags['toll:motor_vehicle'] ?? tags.toll ?? byDefault),
+function tollOf(tags) {
+  const values = ['motorcycle', 'motorcar'].map(
+    (vehicle) => tags[`toll:${vehicle}`] ?? tags['toll:motor_vehicle'] ?? tags.toll,
   );
+  if (values.some(says)) return true;
+  return values.every(Boolean) ? false : null;
+}
 
 /** Many gantries charge only lorries. */
 const takesToll = (node) =>
-  (node.barrier === 'toll_booth' && isToll(node, 'yes')) ||
-  (node.highway === 'toll_gantry' && isToll(node));
+  (node.barrier === 'toll_booth' && tollOf(node) !== false) ||
+  (node.highway === 'toll_gantry' && tollOf(node) === true);
+
+/** Whether riders pay on a way, by its verdict or else by the tags of its nodes. */
+export const isToll = ({ toll }, nodeTags) => toll ?? Object.values(nodeTags ?? {}).some(takesToll);
 
 /** Most roads have no surface tag, and apart from tracks most of those are paved. */
 function isRough(tags) {
@@ -67,9 +73,9 @@ function signedDirection({ oneway, junction }) {
 /**
  * `{access, direction, rough, ford, toll, closure}`, or null for a way that no rider may use.
  * `access` is 'open' or 'private'. `direction` is 1 along the way, -1 against it, and 0 for both.
- * `nodeTags` holds the tags of those of its nodes that have any, by their place in the way.
+ * `toll` is null where the way's own tags do not say.
  */
-export function wayVerdict(tags, nodeTags) {
+export function wayVerdict(tags) {
   if (!isRoutable(tags)) return null;
   const rough = isRough(tags);
   const byDefault = usualAccess(tags, rough);
@@ -86,7 +92,7 @@ export function wayVerdict(tags, nodeTags) {
     direction: second ? 0 : first.sign,
     rough,
     ford: says(tags.ford),
-    toll: isToll(tags, Object.values(nodeTags ?? {}).some(takesToll) ? 'yes' : 'no'),
+    toll: tollOf(tags),
     closure: closureOf(first.bans, tags),
   };
 }

@@ -4,12 +4,12 @@ import fc from 'fast-check';
 import { isClosedAt, isOver } from './dates.js';
 import { routerNodeTags, routerRelationTags, routerWayTags } from './routerTags.js';
 import { parseTags } from './testing/tags.js';
-import { nodeVerdict, wayVerdict } from './verdicts.js';
+import { isToll, nodeVerdict, wayVerdict } from './verdicts.js';
 
 const ALPS = [8.5, 46.5];
-const way = (text, nodeTags) => wayVerdict({ highway: 'tertiary', ...parseTags(text) }, nodeTags);
+const way = (text) => wayVerdict({ highway: 'tertiary', ...parseTags(text) });
 const closedAt = (text, time, at = ALPS) =>
-  isClosedAt({ ...way(text).closure, geometry: [at] }, time);
+  isClosedAt({ seasonal: way(text).closure, geometry: [at] }, time);
 
 test('the stricter of the rules for a motorcycle and a car holds', () => {
   for (const [tags, access] of [
@@ -54,7 +54,7 @@ test('a road is a toll road if a motorcycle or a car pays, by its tags or at a b
     ['', 'highway=toll_gantry', false],
     ['', 'highway=toll_gantry|toll=yes', true],
   ]) {
-    assert.equal(way(tags, { 3: parseTags(node) }).toll, toll, tags + node);
+    assert.equal(isToll(way(tags), { 3: parseTags(node) }), toll, tags + node);
   }
 });
 
@@ -88,10 +88,10 @@ test('a closure reads as words that follow "Closed"', () => {
     ['hgv:conditional=no @ (Oct-May)', undefined],
     ['access:conditional=yes @ (Oct-May)', undefined],
   ]) {
-    assert.equal(way(tags).closure?.text, text, tags);
+    assert.equal(way(tags).closure ?? undefined, text, tags);
   }
   const gate = nodeVerdict(parseTags('barrier=gate|opening_hours=06:00-20:00'));
-  assert.equal(gate.closure.text, 'outside 06:00–20:00');
+  assert.equal(gate.closure, 'outside 06:00–20:00');
 });
 
 test('a closure holds on its dates, however mappers write them', () => {
@@ -112,6 +112,10 @@ test('a closure holds on its dates, however mappers write them', () => {
   const summerRoad = 'motor_vehicle=no|motor_vehicle:conditional=yes @ (May-Oct)';
   assert.equal(closedAt(summerRoad, '2030-01-15T12:00Z'), true);
   assert.equal(closedAt(summerRoad, '2030-07-15T12:00Z'), false);
+  const butSundays = 'access:conditional=no @ (Oct-May); yes @ Su';
+  assert.equal(closedAt(butSundays, '2030-01-12T12:00Z'), true);
+  assert.equal(closedAt(butSundays, '2030-01-13T12:00Z'), false);
+  assert.equal(closedAt('seasonal=dry_season', '2030-01-15T12:00Z'), false);
   assert.equal(closedAt('access:conditional=no @ snow', '2030-01-15T12:00Z'), false);
 });
 
@@ -157,7 +161,8 @@ test('no text in a tag breaks the policy, or reaches the router as a rule', () =
     assert.ok(Object.keys(given).every((key) => !/^access|conditional|seasonal/.test(key)));
     routerNodeTags(tags);
     const closure = wayVerdict({ highway: 'primary', ...tags })?.closure;
-    if (closure) assert.equal(typeof isClosedAt({ ...closure, geometry: [ALPS] }, 0), 'boolean');
+    if (closure)
+      assert.equal(typeof isClosedAt({ seasonal: closure, geometry: [ALPS] }, 0), 'boolean');
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
 });

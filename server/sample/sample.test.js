@@ -7,7 +7,7 @@ import { boundsOf, boundsOverlap, centreOf } from '../../core/bounds.js';
 import { toCoordinate } from '../../core/geometry.js';
 import { MAX_SEARCH_RESULTS } from '../../core/limits.js';
 import { countByBand } from '../../core/score.js';
-import { findSegments } from '../catalogue/findSegments.js';
+import { findSegments } from '../catalogue/testing/findSegments.js';
 import { isSorted } from '../osm/testing/isSorted.js';
 import { findPlaces } from '../places/testing/gazetteer.js';
 import { worldCities } from '../places/worldCities.js';

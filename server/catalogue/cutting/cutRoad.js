@@ -8,7 +8,7 @@ import {
 } from './obstacles.js';
 import { cutAtStraights, trimLeadIns } from './straights.js';
 import { wholeOf } from './stretch.js';
-import { dropEstates, dropScraps, dropZigzags } from './worthRiding.js';
+import { dropEstates, dropGentle, dropScraps, dropZigzags } from './worthRiding.js';
 
 const STEPS = [
   skipShutIn,
@@ -23,6 +23,7 @@ const STEPS = [
   dropScraps,
   dropZigzags,
   dropEstates,
+  dropGentle,
 ];
 
 /** The stretches of a road that are worth riding to, in order along it. */

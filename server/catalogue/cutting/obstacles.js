@@ -18,10 +18,7 @@ export const stopAtBarriers = (road, stretch) =>
       .map(({ atM }) => ({ fromM: atM - BARRIER_CLEARANCE_M, toM: atM + BARRIER_CLEARANCE_M })),
   );
 
-/**
- * Leaves out what can only be entered through a shut barrier on the same road. The router, which
- * rides a motorcycle and knows nothing of locks, would let some of these through.
- */
+/** Leaves out what can only be entered through a shut or private barrier on the same road. */
 export function skipShutIn(road, stretch) {
   const shutAtM = road.barriers.filter(({ shut }) => shut).map(({ atM }) => atM);
   if (shutAtM.length === 0) return [stretch];
@@ -48,10 +45,10 @@ export const cutAtJunctionCorners = (road, stretch) =>
 /** Cuts where a road meets itself, as at a turning loop, so that no segment passes a node twice. */
 export function cutAtLoops({ junctions }, stretch) {
   const visits = new Map();
-  for (const { row } of junctions) visits.set(row, (visits.get(row) ?? 0) + 1);
+  for (const { id } of junctions) visits.set(id, (visits.get(id) ?? 0) + 1);
   return cutAt(
     stretch,
-    junctions.filter(({ row }) => visits.get(row) > 1).map(({ atM }) => atM),
+    junctions.filter(({ id }) => visits.get(id) > 1).map(({ atM }) => atM),
   );
 }
 

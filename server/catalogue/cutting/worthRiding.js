@@ -1,6 +1,10 @@
 // Turning alone does not make a twisty. These steps keep or drop a stretch whole.
+import { sliceLine } from '../../../core/geometry.js';
+import { scoreLine } from '../../../core/score.js';
 import { bendsIn, junctionsIn, lengthOf, MIN_SEGMENT_M, sharesOf, wholeOf } from './stretch.js';
 
+/** About one quarter turn per kilometre. */
+const MIN_SCORE = 3;
 const MIN_BENDS = 3;
 const MIN_BENDING_DEG = 360;
 const SQUARE_CORNER = { minDeg: 70, maxDeg: 110, maxLengthM: 15 };
@@ -23,6 +27,10 @@ export const dropScraps = keepIf((road, stretch) => {
     bendingOf(bends) >= MIN_BENDING_DEG
   );
 });
+
+export const dropGentle = keepIf(
+  ({ line, marks }, { fromM, toM }) => scoreLine(sliceLine(line, fromM, toM, marks)) >= MIN_SCORE,
+);
 
 /** A road that steps round blocks or fields turns a lot, but mostly in square corners. */
 export const dropZigzags = keepIf((road, stretch) => {

@@ -13,35 +13,36 @@ const otherEnd = (end) => end ^ 1;
 const isResidential = ({ roadClass }) => roadClass === 'residential';
 
 /** The node so many steps in from an end. */
-function rowFrom({ ways, rows }, end, steps = 0) {
-  const way = ways[wayOf(end)];
-  return rows[end & 1 ? way.end - 1 - steps : way.start + steps];
-}
+const nodeFrom = (ways, end, steps = 0) => ways[wayOf(end)].nodes.at(end & 1 ? -1 - steps : steps);
 
 /** 1 where traffic may only enter the way at this end, -1 where it may only leave, otherwise 0. */
-const flowAt = ({ ways }, end) => ways[wayOf(end)].traits.direction * (end & 1 ? -1 : 1);
+const flowAt = (ways, end) => ways[wayOf(end)].traits.direction * (end & 1 ? -1 : 1);
 
-function turnBetween(network, first, second) {
-  const [here, ...neighbours] = [
-    rowFrom(network, first),
-    rowFrom(network, first, 1),
-    rowFrom(network, second, 1),
-  ].map((row) => network.nodes.coordinateAt(row));
-  return 180 - Math.abs(turnDeg(...neighbours.map((there) => headingDeg(here, there))));
+function turnBetween(ways, first, second) {
+  const here = nodeFrom(ways, first).coordinate;
+  const headings = [first, second].map((end) =>
+    headingDeg(here, nodeFrom(ways, end, 1).coordinate),
+  );
+  return 180 - Math.abs(turnDeg(...headings));
 }
 
 /** How surely two ends that meet are one road. Nothing above 0 means that they are not. */
-function affinity(network, first, second) {
-  if (flowAt(network, first) + flowAt(network, second) !== 0) return 0;
-  const [a, b] = [first, second].map((end) => network.ways[wayOf(end)].traits);
-  const turn = turnBetween(network, first, second);
+function affinity(ways, first, second, isAtPass) {
+  if (flowAt(ways, first) + flowAt(ways, second) !== 0) return 0;
+  const [a, b] = [first, second].map((end) => ways[wayOf(end)].traits);
+  const turn = turnBetween(ways, first, second);
   // The two carriageways of one road meet like this where they merge.
   if (a.direction !== 0 && turn >= CORNER_DEG) return 0;
 
   const sameness = (a.ref && a.ref === b.ref ? 4 : 0) + (a.name && a.name === b.name ? 2 : 0);
   const sameClass = a.roadClass === b.roadClass;
 
-  if (network.nodes.arms[rowFrom(network, first)] === 2) {
+  const node = nodeFrom(ways, first);
+  // Two valleys, or two countries, each have their own name and number for a pass road.
+  if (sameness === 0 && !isResidential(a) && !isResidential(b) && isAtPass(node.coordinate)) {
+    return (sameClass ? 2 : 1) - turn / 181;
+  }
+  if (node.arms === 2) {
     // With no side road it is one road, unless it passes into an estate or round a street corner.
     if (sameness > 0 || (sameClass && a.name === b.name)) return 1;
     return isResidential(a) === isResidential(b) && turn < CORNER_DEG ? 1 : 0;
@@ -50,30 +51,23 @@ function affinity(network, first, second) {
   return sameness > 0 || straightOn ? sameness + 1 - turn / 180 : 0;
 }
 
-/** Yields the ends that meet at each node. */
-function* meetings(network) {
-  const lastAt = new Int32Array(network.nodes.size).fill(NONE);
-  const earlier = new Int32Array(2 * network.ways.length);
-  for (let end = 0; end < earlier.length; end++) {
-    const row = rowFrom(network, end);
-    earlier[end] = lastAt[row];
-    lastAt[row] = end;
+/** The ends that meet at each node of the cell. */
+function meetings(ways) {
+  const ends = new Map();
+  for (let end = 0; end < 2 * ways.length; end++) {
+    const node = nodeFrom(ways, end);
+    if (node.isInside && !ends.get(node)?.push(end)) ends.set(node, [end]);
   }
-  for (let last = 0; last < earlier.length; last++) {
-    if (earlier[last] === NONE || lastAt[rowFrom(network, last)] !== last) continue;
-    const ends = [];
-    for (let end = last; end !== NONE; end = earlier[end]) ends.push(end);
-    yield ends;
-  }
+  return ends.values();
 }
 
 /** For each end, the end that continues it. The surest pairs at a node choose first. */
-function pairEnds(network) {
-  const partners = new Int32Array(2 * network.ways.length).fill(NONE);
-  for (const ends of meetings(network)) {
-    if (ends.length > MAX_WAYS_AT_A_NODE) continue;
+function pairEnds(ways, isAtPass) {
+  const partners = new Int32Array(2 * ways.length).fill(NONE);
+  for (const ends of meetings(ways)) {
+    if (ends.length < 2 || ends.length > MAX_WAYS_AT_A_NODE) continue;
     const pairs = ends.flatMap((first, i) =>
-      ends.slice(i + 1).map((second) => [affinity(network, first, second), first, second]),
+      ends.slice(i + 1).map((second) => [affinity(ways, first, second, isAtPass), first, second]),
     );
     for (const [sureness, first, second] of pairs.sort((a, b) => b[0] - a[0])) {
       if (sureness > 0 && partners[first] === NONE && partners[second] === NONE) {
@@ -85,18 +79,22 @@ function pairEnds(network) {
   return partners;
 }
 
-/** Yields each road as `{rows, traits}`: its nodes, and the traits of the edge after each. */
-export function* joinWays(network) {
-  const partners = pairEnds(network);
-  const taken = new Uint8Array(network.ways.length);
+/**
+ * Yields each road as `{nodes, traits, isRing}`, where `traits` are those of the edge after each node.
+ * `isAtPass` says whether a coordinate is at the top of a pass.
+ */
+export function* joinWays(ways, isAtPass) {
+  const partners = pairEnds(ways, isAtPass);
+  const taken = new Uint8Array(ways.length);
 
   function follow(firstEnd) {
-    const chain = { rows: [rowFrom(network, firstEnd)], traits: [] };
+    const isRing = partners[firstEnd] !== NONE;
+    const chain = { nodes: [nodeFrom(ways, firstEnd)], traits: [], isRing };
     for (let end = firstEnd; end !== NONE && !taken[wayOf(end)]; end = partners[otherEnd(end)]) {
-      const way = network.ways[wayOf(end)];
+      const way = ways[wayOf(end)];
       taken[wayOf(end)] = 1;
-      for (let step = 1; step < way.end - way.start; step++) {
-        chain.rows.push(rowFrom(network, end, step));
+      for (let step = 1; step < way.nodes.length; step++) {
+        chain.nodes.push(nodeFrom(ways, end, step));
         chain.traits.push(way.traits);
       }
     }
@@ -106,7 +104,7 @@ export function* joinWays(network) {
   // Roads with a loose end come first. What is left is rings.
   for (const looseEndsOnly of [true, false]) {
     for (let end = 0; end < partners.length; end++) {
-      if (taken[wayOf(end)] || flowAt(network, end) < 0) continue;
+      if (taken[wayOf(end)] || flowAt(ways, end) < 0) continue;
       if (!looseEndsOnly || partners[end] === NONE) yield follow(end);
     }
   }

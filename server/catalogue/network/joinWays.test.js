@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { writeExtract } from '../../osm/writeExtract.js';
 import { madeUpMap, scratchExtractPath } from '../../testing/madeUpMap.js';
-import { findSegments } from '../findSegments.js';
+import { findSegments } from '../testing/findSegments.js';
 import { segmentsOf, sideStreet, twisty } from '../testing/roads.js';
 
 const LINE = twisty(madeUpMap());

@@ -9,28 +9,42 @@ const STREET_CLASSES = new Set([...OFFERED_CLASSES, 'motorway', 'living_street',
 const CIRCLES = new Set(['roundabout', 'circular', 'jughandle']);
 
 /** Whether a way makes a junction where it meets a road, as a path or a driveway does not. */
-export const isStreet = ({ highway }) => STREET_CLASSES.has(highway) || highway.endsWith('_link');
+const isStreet = ({ highway = '' }) => STREET_CLASSES.has(highway) || highway.endsWith('_link');
+
+const isGoodRoad = (verdict) => verdict?.access === 'open' && !verdict.rough && !verdict.ford;
 
 const isThroughRoad = (tags) =>
   OFFERED_CLASSES.has(tags.highway) && !CIRCLES.has(tags.junction) && !tags.service;
 
 /** The traits of a way that may be offered, or null. `direction` is 0 for a two-way road. */
-export function roadTraits(tags) {
-  const verdict = isThroughRoad(tags) && wayVerdict(tags);
-  if (verdict?.access !== 'open' || verdict.rough || verdict.ford) return null;
+export function roadTraits(tags, verdict = wayVerdict(tags)) {
+  if (!isThroughRoad(tags) || !isGoodRoad(verdict)) return null;
   return {
     roadClass: tags.highway,
     name: cleanText(tags.name),
     ref: cleanText(tags.ref),
     direction: verdict.direction,
-    closure: verdict.closure?.text ?? null,
+    closure: verdict.closure,
+    toll: verdict.toll,
     surfaceUnknown: !tags.surface && MINOR_CLASSES.includes(tags.highway),
   };
+}
+
+/**
+ * What the catalogue keeps of a way, or null for nothing. `connects` is true where riders may pass
+ * from one road to another.
+ */
+export function describeWay(tags) {
+  const verdict = wayVerdict(tags);
+  const street = isStreet(tags);
+  const connects = isGoodRoad(verdict) && tags.highway !== 'service';
+  if (!street && !connects && !verdict?.closure) return null;
+  return { street, connects, closure: verdict?.closure, traits: roadTraits(tags, verdict) };
 }
 
 export function barrierTraits(tags) {
   const verdict = nodeVerdict(tags);
   if (!verdict) return undefined;
   const shut = verdict.access !== 'open' || verdict.ford;
-  return { blocks: shut || verdict.mayBeShut, shut, closure: verdict.closure?.text ?? null };
+  return { blocks: shut || verdict.mayBeShut, shut, closure: verdict.closure };
 }

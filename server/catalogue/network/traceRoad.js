@@ -6,17 +6,15 @@ const westFirst = (a, b) => a[0] - b[0] || a[1] - b[1];
 const isJunction = (point) => point.arms > 2;
 
 /** One point per distinct coordinate. `traits` are those of the edge that leaves it. */
-function pointsOf({ rows, traits }, { nodes, barriers }) {
+function pointsOf({ nodes, traits }) {
   const points = [];
-  rows.forEach((row, i) => {
-    const coordinate = nodes.coordinateAt(row);
-    const point = { coordinate, row, arms: nodes.arms[row], barrier: barriers.get(row) };
+  nodes.forEach(({ id, coordinate, arms, barrier }, i) => {
     const last = points.at(-1);
     if (last && westFirst(last.coordinate, coordinate) === 0) {
-      last.arms = Math.max(last.arms, point.arms);
-      last.barrier ??= point.barrier;
-    } else points.push(point);
-    points.at(-1).traits = traits[i];
+      if ((arms - last.arms || last.id - id) > 0) Object.assign(last, { id, arms });
+      last.barrier ??= barrier;
+      last.traits = traits[i];
+    } else points.push({ id, coordinate, arms, barrier, traits: traits[i] });
   });
   return points;
 }
@@ -35,7 +33,7 @@ const reverse = (points) =>
 
 /** Gives a road the same start and direction however its ways were split, ordered and drawn. */
 function orient(points, oneWay) {
-  const isRing = points[0].row === points.at(-1).row;
+  const isRing = points[0].id === points.at(-1).id;
   const started = isRing ? rotateRing(points) : points;
   const inset = isRing ? 1 : 0;
   const backwards = westFirst(started[inset].coordinate, started.at(-1 - inset).coordinate) > 0;
@@ -46,8 +44,8 @@ function orient(points, oneWay) {
  * Measures a joined road, or returns null if it is under `minLengthM`. Junctions, barriers and
  * bends are placed by their distance along it.
  */
-export function traceRoad(chain, network, minLengthM) {
-  const drawn = pointsOf(chain, network);
+export function traceRoad(chain, minLengthM) {
+  const drawn = pointsOf(chain);
   if (drawn.length < 3) return null;
   const oneWay = chain.traits[0].direction !== 0;
   const points = orient(drawn, oneWay);
@@ -59,7 +57,7 @@ export function traceRoad(chain, network, minLengthM) {
   const junctions = [];
   const barriers = [];
   points.forEach((point, i) => {
-    if (isJunction(point)) junctions.push({ atM: marks[i], row: point.row, turnDeg: turns[i] });
+    if (isJunction(point)) junctions.push({ atM: marks[i], id: point.id, turnDeg: turns[i] });
     if (point.barrier) barriers.push({ atM: marks[i], ...point.barrier });
   });
   return {
@@ -71,7 +69,7 @@ export function traceRoad(chain, network, minLengthM) {
     barriers,
     leadsOn: { atStart: points[0].arms > 1, atEnd: points.at(-1).arms > 1 },
     bends: bendsAlong(line, marks, turns),
-    nodeIds: points.map(({ row }) => network.nodes.idAt(row)),
+    nodeIds: points.map(({ id }) => id),
     traits: points.map(({ traits }) => traits),
   };
 }

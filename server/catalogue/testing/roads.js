@@ -4,7 +4,7 @@ import { lineLengthM } from '../../../core/geometry.js';
 import { segmentIdSchema } from '../../../core/schemas.js';
 import { scoreLine } from '../../../core/score.js';
 import { madeUpMap } from '../../testing/madeUpMap.js';
-import { findSegments } from '../findSegments.js';
+import { findSegments } from './findSegments.js';
 
 /** Checks what must hold of any map's segments. */
 export function assertSound(segments) {

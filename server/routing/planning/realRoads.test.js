@@ -4,7 +4,7 @@ import { before, describe, test } from 'node:test';
 import pMap from 'p-map';
 import { coordinateAt, headingDeg, toCoordinate, toPoint } from '../../../core/geometry.js';
 import { MAX_DISTANCE_TO_ROAD_M } from '../../../core/limits.js';
-import { findSegments } from '../../catalogue/findSegments.js';
+import { findSegments } from '../../catalogue/testing/findSegments.js';
 import { mergeExtracts } from '../../osm/mergeExtracts.js';
 import { writeSampleExtract } from '../../sample/index.js';
 import { ANDORRA, HARRISBURG, LIECHTENSTEIN, skipWithoutExtracts } from '../../testing/extracts.js';
