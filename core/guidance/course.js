@@ -2,13 +2,18 @@
 import Flatbush from 'flatbush';
 import {
   METRES_PER_DEGREE,
+  coordinateAt,
   edgeAt,
   headingDeg,
   measureLine,
   projectOnEdge,
+  toPoint,
   wrapDegrees,
 } from '../geometry.js';
+import { endOf } from '../maneuvers.js';
 import { decodeLine } from '../polyline.js';
+
+const HEADING_SPAN_M = 15;
 
 const unwrap = (lng, anchor) => anchor + wrapDegrees(lng - anchor);
 
@@ -36,7 +41,7 @@ function secondsLeftAt(maneuvers) {
   return seconds;
 }
 
-/** `plan` is {polyline, maneuvers, from}, where `from` is the point that it was asked for from. */
+/** `plan` is {polyline, maneuvers, from}, and a re-route's `notices`. It was asked for at `from`. */
 export function createCourse(plan) {
   const line = withoutRepeats(decodeLine(plan.polyline));
   const marks = measureLine(line);
@@ -50,6 +55,20 @@ export function createCourse(plan) {
     maneuvers: plan.maneuvers,
     secondsLeft: secondsLeftAt(plan.maneuvers),
   };
+}
+
+/** The point at a distance along the course, and the `heading` there. */
+export function placeAt({ line, marks }, alongM) {
+  const at = (offsetM) => coordinateAt(line, alongM + offsetM, marks);
+  return { ...toPoint(at(0)), heading: headingDeg(at(-HEADING_SPAN_M), at(HEADING_SPAN_M)) };
+}
+
+/** The street's name at a distance along the course, given the maneuver that is shown there. */
+export function streetAt({ maneuvers }, shown, alongM) {
+  let index = shown;
+  while (index > 0 && alongM < endOf(maneuvers[index])) index--;
+  const { street, streets = [] } = maneuvers[index];
+  return streets.findLast(({ atM }) => atM <= alongM)?.name ?? street;
 }
 
 /**

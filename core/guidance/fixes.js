@@ -20,9 +20,10 @@ export const errorOf = (fix) => Math.max(BEST_ERROR_M, fix.accuracyM);
 
 export const isStopped = (fix) => fix.speedMps != null && fix.speedMps < MOVING_MPS;
 
+export const isMoving = (fix) => fix.speedMps >= MOVING_MPS;
+
 /** A receiver's heading means nothing at walking pace. */
-export const measuredHeadingOf = (fix) =>
-  fix.speedMps >= MOVING_MPS ? (fix.headingDeg ?? null) : null;
+export const measuredHeadingOf = (fix) => (isMoving(fix) ? (fix.headingDeg ?? null) : null);
 
 export const secondsBetween = (from, to) => Math.max(0, to.ts - from.ts) / 1000;
 

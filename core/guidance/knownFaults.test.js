@@ -1,8 +1,9 @@
 // Faults that riders have reported against other navigation apps.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { randomLcg, randomNormal } from 'd3-random';
 import { handRide } from '../testing/handRide.js';
-import { hairpins, madeUpRoute } from '../testing/madeUpRoute.js';
+import { hairpins, madeUpRoute, replyAlong } from '../testing/madeUpRoute.js';
 import { replayRide } from '../testing/replayRide.js';
 import { WARNING_S } from './prompts.js';
 
@@ -122,5 +123,25 @@ test('the rider is told, once, when fixes stop or never start', () => {
     ride.wait(300);
     assert.equal(ride.session.gpsLost, true);
     assert.deepEqual(ride.notices(), ['gpsLost']);
+  }
+});
+
+test('parked 45 m from the line with 10 m of drift, the rider hears "off route" at most once', () => {
+  for (let seed = 1; seed <= 12; seed++) {
+    const noise = randomNormal.source(randomLcg(seed))(0, 10);
+    const memory = [0, 0.9][seed % 2];
+    const ride = handRide(corner, { online: seed % 3 > 0 });
+    ride.through([1000, 0], [1000, 30]);
+    let error = [0, 0];
+    for (let second = 0; second < 900; second++) {
+      error = error.map((part) => memory * part + Math.sqrt(1 - memory ** 2) * noise());
+      ride.fixAt([1000 + error[0], 45 + error[1]], { speedMps: 0, accuracyM: 10 });
+      if (!ride.session.pending) continue;
+      // prettier-ignore
+      ride.answer(replyAlong([[1000, 0], [3000, 0], [3000, 2000], [3000, 4000]], { picks: { a: [1, 2] } }));
+    }
+    assert.ok(ride.notices().length <= 1, `seed ${seed}: ${ride.notices()}`);
+    ride.through([1000, 0], [1500, 0], [1500, 200]);
+    assert.equal(ride.session.offRoute, true);
   }
 });

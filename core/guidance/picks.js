@@ -13,6 +13,7 @@ const LINK_SAMPLES = 40;
 const SAME_ROAD_M = 4;
 
 export const isOpen = ({ status }) => status === 'open';
+export const isVisited = ({ status }) => status === 'visited';
 
 export const createPicks = (segments) =>
   segments.map(({ id }) => ({ id, status: 'open', from: 0, reached: 0, missed: 0 }));
@@ -35,7 +36,7 @@ export const placePicks = (picks, segments, course, spans, entryShares = []) =>
     return { ...pick, startM: span.startM, endM: span.endM, from, backwards };
   });
 
-function shareAt({ startM, endM, from }, alongM) {
+export function shareAt({ startM, endM, from }, alongM) {
   if (alongM <= startM) return from;
   return alongM >= endM ? 1 : from + ((1 - from) * (alongM - startM)) / (endM - startM);
 }
@@ -82,15 +83,11 @@ export function creditLinks(picks, segments, course, fromM, toM) {
   });
 }
 
-export const skipPick = (picks, id) =>
-  picks.map((pick) => (pick.id === id && isOpen(pick) ? { ...pick, status: 'skipped' } : pick));
-
-/** Whether the course from here on rides every open pick, and leads to no other. */
-export const courseFits = (picks, alongM) =>
-  picks.every((pick) => {
-    if (isOpen(pick)) return !isLeftBehind(pick, alongM);
-    return pick.startM === null || alongM >= (pick.status === 'skipped' ? pick.endM : pick.startM);
-  });
+/** Whether the course from a place on rides an open pick, or leads to a finished one no more. */
+export function fitsPick(pick, alongM) {
+  if (isOpen(pick)) return !isLeftBehind(pick, alongM);
+  return pick.startM === null || alongM >= (pick.status === 'skipped' ? pick.endM : pick.startM);
+}
 
 /** The share at which a re-route enters a pick. */
 export const entryShareOf = ({ reached }, { geometry }) =>

@@ -1,16 +1,20 @@
 // What a fix does to a session: the rider is followed, found again, or seen to have left the line.
 import { metresBetween, projectOnEdge, toCoordinate } from '../geometry.js';
-import { errorOf, isAccurate } from './fixes.js';
+import { errorOf, isAccurate, isMoving } from './fixes.js';
 import { creditLinks, creditPicks } from './picks.js';
 import { cuesFrom } from './prompts.js';
 import { FIXES_TO_REJOIN, sightingOf } from './rejoin.js';
+import { creditStops } from './stops.js';
+import { changeTarget, openTargetsOf } from './targets.js';
 import { OFF_ROUTE_M, follow, trackAt } from './tracker.js';
 
 const FIXES_TO_LEAVE = 3;
 const BESIDE_M = 30;
 const ODOMETER_STRIDE_M = 60;
+const PARKED_M = 75;
+const NEAR_STOP_M = 100;
 
-const ON_LINE = { offRoute: false, strayCount: 0, sighting: null };
+const ON_LINE = { offRoute: false, strayCount: 0, sighting: null, absence: null };
 
 /** Puts the rider at a known place on the session's course, last seen at a fix (or null). */
 export const placeRider = (session, alongM, fix) => ({
@@ -35,6 +39,7 @@ function advance(session, track) {
     picks: isBeside(previous, track)
       ? session.picks
       : creditPicks(session.picks, previous.alongM, track.alongM),
+    stops: creditStops(session.stops, previous.alongM, track.alongM),
     riddenM: session.riddenM + track.alongM - previous.alongM,
     countedTo: track.fix,
   };
@@ -55,30 +60,52 @@ function countStride(session, fix) {
 }
 
 /** On the line, the rider keeps to the plan. Off it, nobody is sent back to a road just ridden. */
-function leaveLine(session) {
+function leaveLine(session, fix) {
   const { picks, route, course, joinedM, track } = session;
-  return { ...session, picks: creditLinks(picks, route.segments, course, joinedM, track.alongM) };
+  const credited = creditLinks(picks, route.segments, course, joinedM, track.alongM);
+  return { ...session, picks: credited, leftAt: fix };
+}
+
+/** A rider may come to the next stop by its car park, or by any other way. */
+function reachStop(session, fix) {
+  const [next] = openTargetsOf(session);
+  const place = session.route.stops?.[next?.stopIndex]?.place;
+  const isThere = place && metresBetween(place, fix) <= NEAR_STOP_M;
+  return isThere ? changeTarget(session, next, { status: 'visited' }) : session;
+}
+
+function rejoin(session, { firstM, alongM }, fix) {
+  const unseenM = session.absence?.rodeOn ? Math.max(0, alongM - session.track.alongM) : 0;
+  const fromM = Math.min(firstM, alongM - unseenM);
+  const credited = {
+    ...session,
+    picks: creditPicks(session.picks, fromM, alongM),
+    stops: creditStops(session.stops, fromM, alongM),
+    riddenM: unseenM ? session.riddenM + unseenM : countStride(session, fix).riddenM,
+  };
+  return placeRider(credited, alongM, fix);
 }
 
 function stray(before, fix) {
   const isLeaving = !before.offRoute && before.strayCount + 1 === FIXES_TO_LEAVE;
-  const session = isLeaving ? leaveLine(before) : before;
+  const session = reachStop(isLeaving ? leaveLine(before, fix) : before, fix);
   const sighting = sightingOf(session, fix);
-  if (sighting?.count >= FIXES_TO_REJOIN) {
-    const { firstM, alongM } = sighting;
-    const picks = creditPicks(session.picks, Math.min(firstM, alongM), alongM);
-    return placeRider({ ...countStride(session, fix), picks }, alongM, fix);
-  }
+  if (sighting?.count >= FIXES_TO_REJOIN) return rejoin(session, sighting, fix);
   const strayCount = session.strayCount + 1;
-  const offRoute = session.offRoute || strayCount >= FIXES_TO_LEAVE;
-  return { ...(offRoute ? countStride(session, fix) : session), sighting, strayCount, offRoute };
+  if (!session.offRoute && !isLeaving) return { ...session, sighting, strayCount };
+  return { ...countStride(session, fix), sighting, strayCount, offRoute: true, absence: null };
 }
 
+/** Parked near the line, a rider's fixes drift on and off it. Saying so once is enough. */
+const isStillParked = ({ leftAt }, fix) =>
+  leftAt && !isMoving(fix) && metresBetween(leftAt, fix) < PARKED_M;
+
 export function locate(session, fix) {
-  const track = session.offRoute ? null : follow(session.course, session.track, fix);
+  const { course, offRoute, absence } = session;
+  const track = offRoute || absence ? null : follow(course, session.track, fix);
   if (track) return advance(session, track);
-  if (!isAccurate(fix) || (!session.offRoute && isOnWayToRoad(session, fix))) {
-    return { ...session, strayCount: 0, sighting: null };
-  }
+  const isExcused =
+    !offRoute && !absence && (isOnWayToRoad(session, fix) || isStillParked(session, fix));
+  if (isExcused || !isAccurate(fix)) return { ...session, strayCount: 0, sighting: null };
   return stray(session, fix);
 }

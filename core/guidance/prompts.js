@@ -1,14 +1,22 @@
 // Which maneuver is next, and when each is spoken.
+import { endOf } from '../maneuvers.js';
 
 /** The same warning time at any speed, but never less than a short distance. */
 export const WARNING_S = 12;
 const MIN_WARNING_M = 80;
 /** A maneuver stays on screen until the rider is clearly through it. */
 const THROUGH_M = 20;
+const PAST_EXIT_M = 5;
+
+function isOver(maneuver, next, alongM) {
+  // A rider who faces the other way is not first told to set off.
+  if (maneuver.type === 'depart' && next.type === 'turn-around' && next.atM === 0) return true;
+  return alongM > Math.max(maneuver.atM + THROUGH_M, endOf(maneuver) + PAST_EXIT_M);
+}
 
 function nextManeuver({ maneuvers }, alongM, from) {
   let index = from;
-  while (index < maneuvers.length - 1 && alongM > maneuvers[index].atM + THROUGH_M) index++;
+  while (maneuvers[index + 1] && isOver(maneuvers[index], maneuvers[index + 1], alongM)) index++;
   return index;
 }
 
@@ -34,7 +42,7 @@ export function cue(session) {
       maneuver,
       distanceM: Math.max(0, maneuver.atM - track.alongM),
       // "In 100 m, turn right" would be taken for the turn that is still to come before it.
-      follows: index > 1 && course.maneuvers[index - 1].atM > track.alongM,
+      follows: index > 1 && endOf(course.maneuvers[index - 1]) > track.alongM,
     });
   }
   return { session: { ...session, currentManeuver, nextToSpeak: index }, effects };

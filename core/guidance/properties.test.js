@@ -64,7 +64,7 @@ test('after a wrong turn anywhere, every road is still ridden', () =>
 
 test('whatever happens, requests are 10 s apart, made online, and finished roads stay finished', () => {
   // prettier-ignore
-  const route = madeUpRoute([[0, 0], [400, 0], [400, 400], [0, 400], [0, 0]], { picks: { a: [0, 1], b: [2, 3] } });
+  const route = madeUpRoute([[0, 0], [400, 0], [400, 400], [0, 400], [0, 0]], { turns: { 2: 'stop' }, picks: { a: [0, 1], b: [2, 3] } });
   const spots = fc.tuple(integer(-1, 5), integer(-1, 5)).map((at) => at.map((n) => n * 100));
   const ifAsked = (act) => (ride) => ride.effectsOf('reroute').length && act(ride);
   const actions = fc.oneof(
@@ -77,6 +77,7 @@ test('whatever happens, requests are 10 s apart, made online, and finished roads
     integer(1, 40).map((seconds) => (ride) => ride.wait(seconds)),
     fc.boolean().map((online) => (ride) => ride.send({ type: 'connection', online })),
     fc.constantFrom('a', 'b').map((segmentId) => (ride) => ride.send({ type: 'skip', segmentId })),
+    integer(0, 1).map((i) => (ride) => ride.summary().skipChoices[i] && ride.skip(i)),
     fc.constantFrom(
       ifAsked((ride) => ride.answer()),
       ifAsked((ride) => ride.refuse()),

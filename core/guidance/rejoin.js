@@ -2,7 +2,7 @@
 import { metresBetween, toCoordinate, turnDeg } from '../geometry.js';
 import { passesAnywhere } from './course.js';
 import { errorOf } from './fixes.js';
-import { courseFits } from './picks.js';
+import { courseFits } from './targets.js';
 import { OFF_ROUTE_M } from './tracker.js';
 
 const SAME_WAY_DEG = 60;
@@ -12,10 +12,11 @@ const SAME_STRETCH_M = 120;
 export const FIXES_TO_REJOIN = 3;
 
 /** Prefers a place that loses no pick, then one ahead, then the nearest along the course. */
-function bestPlace(passes, { picks, track }) {
+function bestPlace(passes, session) {
+  const { track } = session;
   const ranked = passes.map((pass) => ({
     ...pass,
-    fits: courseFits(picks, pass.alongM),
+    fits: courseFits(session, pass.alongM),
     ahead: pass.alongM > track.alongM - SAME_STRETCH_M,
     gapM: Math.abs(pass.alongM - track.alongM),
   }));

@@ -6,7 +6,12 @@ import { madeUpRoute, spot } from '../testing/madeUpRoute.js';
 
 // prettier-ignore
 const STRAIGHT = [[0, 0], [1000, 0], [3000, 0], [4000, 0], [6000, 0], [7000, 0]];
-const route = madeUpRoute(STRAIGHT, { picks: { a: [1, 2], b: [3, 4] }, avoidTolls: true });
+const route = madeUpRoute(STRAIGHT, {
+  picks: { a: [1, 2], b: [3, 4] },
+  avoidTolls: true,
+  links: 'twisty',
+  departure: '2027-08-01T08:00:00.000Z',
+});
 
 const isAt = (waypoint, at) => assert.ok(distanceM(toCoordinate(waypoint), spot(at)) < 15);
 
@@ -42,13 +47,14 @@ test('a fix on the line, or an inaccurate one, starts the count again', () => {
   assert.deepEqual(ride.states, ['guiding']);
 });
 
-test('a re-route runs from the position and heading through the unvisited roads', () => {
+test('a re-route runs from the position and heading through the unvisited roads, for now', () => {
   const saved = structuredClone(route);
   const ride = astray(3500);
   const { waypoints, ...options } = ride.effectsOf('reroute')[0].request;
   assert.deepEqual(options, {
     closed: [],
     optimise: false,
+    links: 'twisty',
     avoidHighways: false,
     avoidTolls: true,
   });
@@ -161,22 +167,12 @@ test('a road missed while offline is told of, and asked for when the connection 
 
 test('a skipped road is left out, and Skip offers the road that the router refused', () => {
   const ride = astray(500);
-  assert.equal(ride.summary().roadToSkip.id, 'a');
-  ride.refuse('b');
-  assert.equal(ride.summary().roadToSkip.id, 'b');
+  assert.equal(ride.summary().skipChoices[0].segmentId, 'a');
+  ride.refuse({ segmentId: 'b' });
+  assert.equal(ride.summary().skipChoices[0].segmentId, 'b');
   ride.send({ type: 'skip', segmentId: 'b' });
   ride.wait(10);
   assert.deepEqual(ride.askedFor(), ['a']);
-});
-
-test('skipping a half-ridden road asks to keep off the rest of it', () => {
-  const ride = handRide(route);
-  ride.goTo([2000, 0]);
-  ride.send({ type: 'skip', segmentId: 'a' });
-  const [{ segmentId, entry, exit }, ...others] = ride.effectsOf('reroute')[0].request.closed;
-  assert.deepEqual([segmentId, others], ['a', []]);
-  isAt(entry, [2080, 0]);
-  isAt(exit, [3000, 0]);
 });
 
 test('skipping a road while on the line asks for a line without it', () => {

@@ -3,7 +3,6 @@ import { test } from 'node:test';
 import { distanceM, toCoordinate, toPoint } from '../geometry.js';
 import { handRide } from '../testing/handRide.js';
 import { madeUpRoute, spot } from '../testing/madeUpRoute.js';
-import { progressOf } from './session.js';
 import { rideLogOf, riderOf } from './summary.js';
 
 const near = (actual, expected, margin) =>
@@ -125,7 +124,7 @@ test('a round trip arrives only after every road is visited or skipped', () => {
   const ride = handRide(loop(), { online: false });
   ride.through([500, 0], [500, 1000], [0, 1000], [0, 0]);
   assert.equal(ride.session.state, 'guiding');
-  assert.equal(ride.summary().missedRoad.id, 'a');
+  assert.equal(ride.summary().missed.segmentId, 'a');
   ride.send({ type: 'skip', segmentId: 'a' });
   ride.fixAt([0, 0]);
   assert.equal(ride.session.state, 'arrived');
@@ -173,17 +172,31 @@ test('repeated, late and vague fixes move nothing', () => {
   assert.equal(ride.session.track, track);
 });
 
-test('a session goes on from its stored progress, with visited roads kept', () => {
-  const before = handRide(loop());
-  before.through([1000, 0], [1000, 1000], [800, 1000]);
-  const { route, course } = before.session;
-  const stored = JSON.stringify({ route, plan: course.plan, progress: progressOf(before.session) });
+test('a roundabout stays on screen until its exit, and its street begins there', () => {
+  // prettier-ignore
+  const spots = [[0, 0], [1000, 0], [1030, -30], [1060, 0], [1030, 30], [1030, 150], [2000, 150]];
+  const route = madeUpRoute(spots, {
+    turns: { 1: 'roundabout', 5: 'right' },
+    picks: { a: [5, 6] },
+  });
+  route.maneuvers[1].exitAtM = route.maneuvers[1].atM + 127;
+  const ride = handRide(route);
+  const shown = () => [ride.summary().maneuver.type, ride.summary().street];
+  ride.goTo([1000, 0]);
+  for (const to of [...spots.slice(2, 4), [1040, 20]]) ride.goTo(to, 7.1);
+  assert.deepEqual(shown(), ['roundabout', 'Street 0']);
+  assert.equal(ride.effectsOf('maneuver').at(-1).follows, true);
+  ride.through([1030, 30], [1030, 60]);
+  assert.deepEqual(shown(), ['right', 'Street 1']);
+});
 
-  const ride = handRide(loop());
-  ride.now = before.now + 3_600_000;
-  ride.send({ type: 'resume', ...JSON.parse(stored), online: true });
-  ride.fixAt([700, 1000]);
-  ride.through([0, 1000], [0, 0]);
-  assert.deepEqual(ride.states, ['guiding', 'arrived']);
-  near(rideLogOf(ride.session).distanceM, 4000, 40);
+test('the street changes its name between maneuvers, on a picked road too', () => {
+  const route = corner();
+  const streets = [[], [{ atM: 1500, name: 'Far Side' }], []];
+  route.maneuvers = route.maneuvers.map((one, i) => ({ ...one, streets: streets[i] }));
+  const ride = handRide(route);
+  ride.through([1000, 0], [1000, 480]);
+  assert.equal(ride.summary().street, 'Street 1');
+  ride.goTo([1000, 520]);
+  assert.equal(ride.summary().street, 'Far Side');
 });

@@ -1,8 +1,15 @@
 // What a rider is shown of a session, and what is kept of it.
-import { coordinateAt, headingDeg, sliceLine, toPoint } from '../geometry.js';
-import { isLeftBehind, isOpen } from './picks.js';
+import { sliceLine } from '../geometry.js';
+import { barrierAhead } from './barriers.js';
+import { endTimeOf } from './breaks.js';
+import { placeAt, streetAt } from './course.js';
+import { missedTarget, skippedInVain, warningsIn } from './notices.js';
+import { isVisited } from './picks.js';
+import { skipChoices } from './skip.js';
+import { isSameTarget, targetsOf } from './targets.js';
 
-const HEADING_SPAN_M = 15;
+/** How far the rider goes with news on the screen. */
+const NEWS_M = 1000;
 const TURN_SPAN_M = 70;
 
 function secondsLeft({ maneuvers, secondsLeft: seconds }, index, alongM) {
@@ -12,21 +19,32 @@ function secondsLeft({ maneuvers, secondsLeft: seconds }, index, alongM) {
   return seconds[index] + previous.durationS * Math.min(1, toGoM / previous.distanceM);
 }
 
-export function summarise({ route, course, track, picks, currentManeuver, failure }) {
+/** A picked road lends its name where the map has none, or where a version 1 route does not say. */
+function streetOf({ course, track: { alongM }, currentManeuver }, targets) {
+  const street = streetAt(course, currentManeuver, alongM);
+  if (street && course.maneuvers[0].streets) return street;
+  return targets.find(({ startM, endM }) => alongM >= startM && alongM < endM)?.name || street;
+}
+
+export function summarise(session) {
+  const { course, track, picks, currentManeuver, failure, riddenM } = session;
   const { alongM } = track;
-  const segmentWhere = (test) => route.segments[picks.findIndex(test)] ?? null;
+  const targets = targetsOf(session);
   const maneuver = course.maneuvers[currentManeuver];
-  const road = segmentWhere(({ startM, endM }) => alongM >= startM && alongM < endM);
   return {
     maneuver,
     maneuverInM: Math.max(0, maneuver.atM - alongM),
-    street: road?.name || course.maneuvers[Math.max(0, currentManeuver - 1)].street,
+    street: streetOf(session, targets),
     remainingM: course.lengthM - alongM,
     remainingS: secondsLeft(course, currentManeuver, alongM),
-    visitedCount: picks.filter(({ status }) => status === 'visited').length,
-    missedRoad: segmentWhere((pick) => isLeftBehind(pick, alongM)),
-    /** The road that Skip would drop: the one that the router cannot reach, or else the next. */
-    roadToSkip: segmentWhere(({ id }) => id === failure?.segmentId) ?? segmentWhere(isOpen),
+    visitedCount: picks.filter(isVisited).length,
+    skipChoices: skipChoices(session),
+    isBarred: Boolean(barrierAhead(session)),
+    missed: missedTarget(session),
+    unreachable: failure && targets.find((target) => isSameTarget(target, failure)),
+    stillOnLine: skippedInVain(session),
+    cutOff: targets.filter(({ state }) => riddenM - state.cutOffAtM < NEWS_M),
+    warnings: alongM < NEWS_M ? warningsIn(course.plan.notices) : [],
   };
 }
 
@@ -35,16 +53,18 @@ export function riderOf({ course, track, position, motion, offRoute }) {
   if (position && (offRoute || track.fix !== position)) {
     return { lat: position.lat, lng: position.lng, heading: motion.headingDeg ?? 0 };
   }
-  const at = (offsetM) => coordinateAt(course.line, track.alongM + offsetM, course.marks);
-  return { ...toPoint(at(0)), heading: headingDeg(at(-HEADING_SPAN_M), at(HEADING_SPAN_M)) };
+  return placeAt(course, track.alongM);
 }
 
 /** The line through a maneuver, which tells the way where a route crosses itself. */
 export function wayThrough({ line, marks, maneuvers }, index) {
-  const { atM, type } = maneuvers[index];
-  const toM = type === 'roundabout' ? maneuvers[index + 1].atM : atM;
+  const { atM, type, exitAtM } = maneuvers[index];
+  const toM = type === 'roundabout' ? (exitAtM ?? maneuvers[index + 1].atM) : atM;
   return sliceLine(line, Math.max(0, atM - TURN_SPAN_M), toM + TURN_SPAN_M, marks);
 }
+
+export const ridingSecondsOf = ({ startedAt, endedAt, breaksMs }) =>
+  (endedAt - startedAt - breaksMs) / 1000;
 
 export const rideLogOf = ({ routeId, startedAt, endedAt, riddenM, rerouteCount }, id) => ({
   id,
@@ -54,3 +74,7 @@ export const rideLogOf = ({ routeId, startedAt, endedAt, riddenM, rerouteCount }
   distanceM: Math.round(riddenM),
   rerouteCount,
 });
+
+/** The log of a stored ride that will not be resumed. */
+export const unfinishedLogOf = ({ id, route, progress }) =>
+  rideLogOf({ ...progress, routeId: route.id, endedAt: endTimeOf(progress, progress.heardAt) }, id);

@@ -17,7 +17,7 @@ const LOOK_BACK_M = 40;
 const LOOK_AHEAD_M = 100;
 const BRISK_MPS = 15;
 /** A longer silence is more likely a stop than a tunnel, so only the distance covered counts. */
-const LONGEST_GAP_S = 120;
+export const LONGEST_GAP_S = 120;
 
 const MAX_GUESSES = 4;
 const SAME_GUESS_M = 12;

@@ -1,5 +1,5 @@
 import { toPoint } from '../geometry.js';
-import { IDLE, step } from '../guidance/session.js';
+import { IDLE, progressOf, step } from '../guidance/session.js';
 import { summarise } from '../guidance/summary.js';
 import { crossCountryReply, spot } from './madeUpRoute.js';
 
@@ -49,21 +49,30 @@ export function handRide(route, { online = true } = {}) {
 
   /** The ids of the roads in the last re-route request. */
   ride.askedFor = () => [
-    ...new Set(
-      ride
-        .effectsOf('reroute')
-        .at(-1)
-        .request.waypoints.flatMap(({ segmentId }) => segmentId ?? []),
-    ),
+    ...new Set(ride.lastRequest().waypoints.flatMap(({ segmentId }) => segmentId ?? [])),
   ];
 
-  ride.answer = () => {
+  ride.answer = (reply) => {
     const { id, request } = ride.effectsOf('reroute').at(-1);
-    ride.send({ type: 'rerouted', id, reply: crossCountryReply(route, request) });
+    ride.send({ type: 'rerouted', id, reply: reply ?? crossCountryReply(route, request) });
   };
 
-  ride.refuse = (segmentId) =>
-    ride.send({ type: 'rerouteFailed', id: ride.effectsOf('reroute').at(-1).id, segmentId });
+  ride.refuse = (refusal) =>
+    ride.send({ type: 'rerouteFailed', id: ride.effectsOf('reroute').at(-1).id, refusal });
+
+  ride.lastRequest = () => ride.effectsOf('reroute').at(-1).request;
+  ride.halt = () => ride.fixAt(ride.at, { speedMps: 0 });
+
+  /** Skips what the screen would offer first, or the choice at an index. */
+  ride.skip = (index = 0) => ride.send({ type: 'skip', ...ride.summary().skipChoices[index] });
+
+  /** Kills the app, and resumes from what it stored so many seconds later. */
+  ride.restart = (seconds) => {
+    const { session } = ride;
+    const stored = { route, plan: session.course.plan, progress: progressOf(session) };
+    ride.now += seconds * 1000;
+    ride.send({ type: 'resume', ...JSON.parse(JSON.stringify(stored)), online });
+  };
 
   ride.send({ type: 'start', route, online });
   return ride;

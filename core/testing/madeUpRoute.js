@@ -22,9 +22,9 @@ function replyFor(coordinates, { turns = {}, picks = {} }) {
   const polyline = encodeLine(coordinates);
   const line = decodeLine(polyline);
   const marks = measureLine(line);
-  const stops = [[0, 'depart'], ...Object.entries(turns), [line.length - 1, 'arrive']];
-  const maneuvers = stops.map(([at, type], index) => {
-    const distanceM = marks[stops[index + 1]?.[0] ?? at] - marks[at];
+  const steps = [[0, 'depart'], ...Object.entries(turns), [line.length - 1, 'arrive']];
+  const maneuvers = steps.map(([at, type], index) => {
+    const distanceM = marks[steps[index + 1]?.[0] ?? at] - marks[at];
     return {
       index,
       type,
@@ -42,6 +42,7 @@ function replyFor(coordinates, { turns = {}, picks = {} }) {
     distanceM: marks.at(-1),
     durationS: marks.at(-1) / PLANNED_MPS,
     notices: [],
+    stops: maneuvers.filter(({ type }) => type === 'stop').map(({ atM }) => ({ atM })),
     segments: Object.entries(picks).map(([id, [first, last]]) => ({
       id,
       startM: marks[first],
@@ -76,29 +77,46 @@ export function madeUpPlan(spots, { turns, picks, corner }) {
   return withBuild(draft, { twistyShare: 0, ...replyFor(line, { turns, picks }) });
 }
 
-/** The same as guidance takes it, with any `changes`. */
-export const madeUpRoute = (spots, { turns, picks, corner, ...changes }) => ({
-  ...flatRouteOf(madeUpPlan(spots, { turns, picks, corner })),
-  ...changes,
-});
+/** The same as guidance takes it, with any `changes`. A turn of type `stop` makes a stop. */
+export function madeUpRoute(spots, { turns, picks, corner, ...changes }) {
+  const route = flatRouteOf(madeUpPlan(spots, { turns, picks, corner }));
+  const stops = route.maneuvers
+    .filter(({ type }) => type === 'stop')
+    .map(({ location, atM }, i) => ({ atM, place: { ...location, label: `Stop ${i + 1}` } }));
+  return { ...route, stops, ...changes };
+}
 
-/** Answers a re-route by going across country to each road, and then along it. */
+/** Answers a re-route by going across country to each stop and road, and then along the road. */
 export function crossCountryReply(route, { waypoints }) {
   const line = [toCoordinate(waypoints[0])];
   const picks = {};
   const turns = {};
-  for (let i = 1; i < waypoints.length - 1; i += 2) {
-    const { id, geometry } = route.segments.find(({ id }) => id === waypoints[i].segmentId);
-    const [entryM, exitM] = [i, i + 1].map(
+  for (let i = 1; i < waypoints.length - 1; i++) {
+    const { segmentId: id } = waypoints[i];
+    turns[line.length] = id ? 'continue' : 'stop';
+    if (!id) {
+      line.push(toCoordinate(waypoints[i]));
+      continue;
+    }
+    const { geometry } = route.segments.find((segment) => segment.id === id);
+    const [entryM, exitM] = [i, ++i].map(
       (end) => projectOnLine(toCoordinate(waypoints[end]), geometry).alongM,
     );
     const road = sliceLine(geometry, Math.min(entryM, exitM), Math.max(entryM, exitM));
-    turns[line.length] = 'continue';
     picks[id] = [line.length, line.length + road.length - 1];
     line.push(...(entryM > exitM ? road.reverse() : road));
   }
   return replyFor([...line, toCoordinate(waypoints.at(-1))], { turns, picks });
 }
+
+/** A reply that runs along given spots. */
+export const replyAlong = (spots, { turns, picks, ...changes } = {}) => ({
+  ...replyFor(
+    spots.map((at) => spot(at)),
+    { turns, picks },
+  ),
+  ...changes,
+});
 
 /** Switchbacks that climb north from a spot, on legs that lie `gapM` apart. */
 export const hairpins = ([east, north], { legs, legM, gapM }) =>
