@@ -34,6 +34,8 @@ async function strayFrom(app, line, alongM) {
 async function endRide(app) {
   await app.button('End').click();
   await inDialog(app, 'End ride').click();
+  await app.text('Ride ended').waitFor();
+  await app.button('Done').click();
   await app.part('maneuver').waitFor({ state: 'hidden' });
 }
 

@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
+import { withLiveSpeech } from './app/ride/withLiveSpeech';
 
-registerRootComponent(App);
+registerRootComponent(withLiveSpeech(App));

@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { Platform } from 'react-native';
 
 export const HOME = { lat: 46, lng: 8 };
 
@@ -6,7 +7,13 @@ export const HOME = { lat: 46, lng: 8 };
 export const device = {};
 
 export const resetDevice = () =>
-  Object.assign(device, { position: HOME, isOnline: true, region: 'CH' });
+  Object.assign(device, {
+    position: HOME,
+    isLocationOn: true,
+    isPrecise: true,
+    isOnline: true,
+    region: 'CH',
+  });
 
 resetDevice();
 
@@ -27,12 +34,20 @@ export const network = {
   useNetworkState: () => ({ isConnected: useSyncExternalStore(listen, () => device.isOnline) }),
 };
 
+// An approximate location counts as granted.
+const accuracy = () =>
+  Platform.OS === 'android'
+    ? { android: { accuracy: device.isPrecise ? 'fine' : 'coarse' } }
+    : { ios: { scope: 'whenInUse', accuracy: device.isPrecise ? 'full' : 'reduced' } };
+
 const permission = async () => ({
   status: device.position ? 'granted' : 'denied',
   granted: Boolean(device.position),
+  ...accuracy(),
 });
 
 export const location = {
+  hasServicesEnabledAsync: async () => device.isLocationOn,
   getForegroundPermissionsAsync: permission,
   requestForegroundPermissionsAsync: permission,
   getCurrentPositionAsync: async () => ({

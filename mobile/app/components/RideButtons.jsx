@@ -7,7 +7,7 @@ import { spacing } from '../constants/theme';
 import { useMessages } from '../context/MessagesContext';
 import { usePosition } from '../context/PositionContext';
 import { useGuidance } from '../context/GuidanceContext';
-import { openLocationSettings } from '../ride/openLocationSettings';
+import { openLocationSettings } from '../ride/locationAccess';
 import { feelTap } from '../utils/haptics';
 import { AppText, TextLimit } from './AppText';
 import { Button } from './Button';
@@ -40,11 +40,6 @@ export function RideButtons({ route, buildButton }) {
     navigation.navigate('Ride');
   }
 
-  async function allowLocation() {
-    await openLocationSettings(messages);
-    locate({ ask: false });
-  }
-
   const reason = (key) => (
     <AppText variant="caption" color="muted" style={styles.reason}>
       {t(key)}
@@ -60,7 +55,7 @@ export function RideButtons({ route, buildButton }) {
             <Chip
               role="link"
               label={t('ride.openSettings')}
-              onPress={allowLocation}
+              onPress={() => openLocationSettings(messages)}
               style={styles.link}
             />
           </View>

@@ -1,5 +1,4 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { requestForegroundPermissionsAsync } from 'expo-location';
 import {
   createContext,
   useCallback,
@@ -11,13 +10,12 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isUnderWay } from '../../../core/guidance/session.js';
-import { rideLogOf } from '../../../core/guidance/summary.js';
 import { feedFromReceiver, feedFromSimulator } from '../ride/feeds';
-import { askForBackground } from '../ride/locationFeed';
+import { findLocationProblem, openLocationSettings } from '../ride/locationAccess';
 import { createRide } from '../ride/ride';
 import { createVoice } from '../ride/voice';
 import { speechFor } from '../ride/wording';
-import { closeRide, keepRide } from '../storage/rides';
+import { closeRide, closeUnfinishedRide, keepRide } from '../storage/rides';
 import { newId } from '../utils/newId';
 import { useConnection } from '../hooks/useConnection';
 import { useMessages } from './MessagesContext';
@@ -25,11 +23,6 @@ import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';
 
 const GuidanceContext = createContext(null);
-
-async function askForLocation() {
-  const { status } = await requestForegroundPermissionsAsync();
-  if (status !== 'granted') throw new Error('Location is not allowed.');
-}
 
 /**
  * `active` is `{ ride, feed, isPreview }`, or null. It stays the same from fix to fix: the ride
@@ -67,14 +60,15 @@ export function GuidanceProvider({ children }) {
     const open = (opening, onStep) =>
       createRide({ ...opening, online: latest.current.isOnline }, { route: routeService, onStep });
 
-    const explainBackground = () =>
-      confirm({
-        icon: 'navigate',
-        title: t('ride.background.title'),
-        message: t('ride.background.message'),
-        confirmLabel: t('ride.background.allow'),
-        cancelLabel: t('ride.background.refuse'),
+    async function explain(problem) {
+      const isWanted = await confirm({
+        icon: 'location',
+        title: t(`ride.location.${problem}.title`),
+        message: t(`ride.location.${problem}.message`),
+        confirmLabel: t('ride.openSettings'),
       });
+      if (isWanted) await openLocationSettings({ confirm }, problem);
+    }
 
     async function guide(opening, id) {
       const keep = keepRide(id);
@@ -89,12 +83,17 @@ export function GuidanceProvider({ children }) {
         speak(effects);
         if (isUnderWay(session)) return void keep(session).catch(warnOnce);
         feed?.stop();
-        closeRide(rideLogOf(session, id)).catch(sayNotSaved);
+        closeRide(session, id).catch(sayNotSaved);
       });
       try {
-        await askForLocation();
-        const inBackground = await askForBackground(explainBackground);
-        feed = await feedFromReceiver(ride, { inBackground });
+        const problem = await findLocationProblem();
+        if (problem) {
+          await explain(problem);
+          return false;
+        }
+        // A ride that could not resume is still stored, and this one will take its place.
+        if (opening.type === 'start') await closeUnfinishedRide().catch(sayNotSaved);
+        feed = await feedFromReceiver(ride);
       } catch {
         toast(t('ride.noLocation'), { tone: 'error' });
         return false;

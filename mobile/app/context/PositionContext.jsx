@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
-import { AppState } from 'react-native';
+import { onAccessChange } from '../ride/locationAccess';
 
 const PositionContext = createContext(null);
 
@@ -37,11 +37,7 @@ export function PositionProvider({ children }) {
 
   useEffect(() => {
     locate();
-    // The rider may come back from the system's settings, or from somewhere else.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') locate({ ask: false });
-    });
-    return () => subscription.remove();
+    return onAccessChange(() => locate({ ask: false }));
   }, [locate]);
 
   const value = useMemo(() => ({ permission, position, locate }), [permission, position, locate]);

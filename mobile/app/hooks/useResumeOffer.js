@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { rideLogOf } from '../../../core/guidance/summary.js';
 import { useMessages } from '../context/MessagesContext';
 import { useGuidance } from '../context/GuidanceContext';
-import { closeRide, forgetRide, readUnfinishedRide } from '../storage/rides';
+import { closeUnfinishedRide, forgetRide, readUnfinishedRide } from '../storage/rides';
 
 /** At start-up, offers to go on with a ride that the app was killed in. */
 export function useResumeOffer() {
@@ -19,7 +18,7 @@ export function useResumeOffer() {
       await forgetRide();
     });
     if (!stored) return;
-    const { id, route, progress } = stored;
+    const { route } = stored;
     const isWanted = await confirm({
       icon: 'navigate',
       needsAnswer: true,
@@ -30,7 +29,7 @@ export function useResumeOffer() {
     });
     // A ride that cannot go on now, with location off, is offered again at the next start.
     if (isWanted) return (await resume(stored)) && navigation.navigate('Ride');
-    await closeRide(rideLogOf({ ...progress, routeId: route.id, endedAt: progress.heardAt }, id));
+    await closeUnfinishedRide();
   });
 
   const sayNotSaved = useEffectEvent(() => toast(t('ride.notSaved'), { tone: 'error' }));

@@ -1,22 +1,25 @@
-import { createAudioPlayer } from 'expo-audio';
+import { createAudioPlaylist } from 'expo-audio';
 import { Platform } from 'react-native';
 
 const TICK_MS = 1000;
 
 /**
  * Android pauses JavaScript timers with the screen off, so nothing would notice that fixes have
- * stopped. A player's status updates come from a native timer, which goes on.
+ * stopped. A playlist's status updates come from a native timer, which goes on. A player would do
+ * too, but it has a media session, through which a headset's buttons would pause it and not the music.
  */
 function startNativeClock(onTick) {
-  const player = createAudioPlayer(require('../../assets/sounds/silence.wav'), {
+  const silence = createAudioPlaylist({
+    sources: [require('../../assets/sounds/silence.wav')],
     updateInterval: TICK_MS,
+    loop: 'single',
   });
-  player.loop = true;
-  player.addListener('playbackStatusUpdate', onTick);
-  player.play();
+  silence.addListener('playlistStatusUpdate', onTick);
+  silence.play();
   return () => {
-    player.pause();
-    player.release();
+    silence.pause();
+    silence.destroy();
+    silence.release();
   };
 }
 

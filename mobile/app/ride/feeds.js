@@ -5,8 +5,8 @@ import { startFixes } from './locationFeed';
 
 const PREVIEW_NOISE_M = 2;
 
-export async function feedFromReceiver(ride, options) {
-  const fixes = await startFixes((fix) => ride.send({ type: 'fix', fix }), options);
+export async function feedFromReceiver(ride) {
+  const fixes = await startFixes((fix) => ride.send({ type: 'fix', fix }));
   const stopClock = startClock(() => ride.send({ type: 'tick' }), fixes);
   let isStopped = false;
   return {

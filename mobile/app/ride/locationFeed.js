@@ -1,4 +1,5 @@
-// Fixes from the phone's receiver, through a background task where the rider allows one.
+// Fixes from the phone's receiver, through a background task that keeps them coming
+// with the screen off. Started in front, it needs only the permission for while the app is in use.
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
@@ -36,19 +37,10 @@ const whenInFront = () =>
     });
   });
 
-/** Asks for location with the screen off, after `explain()` has resolved to true. */
-export async function askForBackground(explain) {
-  let permission = await Location.getBackgroundPermissionsAsync();
-  if (!permission.granted && permission.canAskAgain && (await explain())) {
-    permission = await Location.requestBackgroundPermissionsAsync();
-  }
-  if (permission.granted && Platform.OS === 'android' && Platform.Version >= 33) {
+async function startTask(onFix) {
+  if (Platform.OS === 'android' && Platform.Version >= 33) {
     await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
   }
-  return permission.granted;
-}
-
-async function startTask(onFix) {
   await whenInFront();
   listener = onFix;
   await Location.startLocationUpdatesAsync(LOCATION_TASK, {
@@ -70,8 +62,8 @@ async function startTask(onFix) {
 }
 
 /** Resolves to `{ stop, inBackground }`. If the task cannot start, fixes come while the app is open. */
-export async function startFixes(onFix, { inBackground }) {
-  const stop = inBackground && (await startTask(onFix).catch(() => void (listener = null)));
+export async function startFixes(onFix) {
+  const stop = await startTask(onFix).catch(() => void (listener = null));
   if (stop) return { stop, inBackground: true };
   const watch = await Location.watchPositionAsync(EVERY_SECOND, (at) => onFix(toFix(at)));
   return { stop: () => watch.remove(), inBackground: false };

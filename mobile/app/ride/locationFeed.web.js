@@ -1,12 +1,21 @@
 // expo-location's web watch mixes up its own ids with the browser's, and then drops every fix.
+import { onAccessChange } from './locationAccess';
 import { toFix } from './toFix';
 
 /** A browser gives no fixes to a page that is out of sight. */
-export const askForBackground = async () => false;
-
 export async function startFixes(onFix) {
-  const watch = navigator.geolocation.watchPosition((at) => onFix(toFix(at)), null, {
-    enableHighAccuracy: true,
+  const { geolocation } = navigator;
+  const startWatch = () =>
+    geolocation.watchPosition((at) => onFix(toFix(at)), null, { enableHighAccuracy: true });
+  let watch = startWatch();
+  // A watch is over once location is refused, even if it is allowed again.
+  const stopListening = onAccessChange(() => {
+    geolocation.clearWatch(watch);
+    watch = startWatch();
   });
-  return { stop: () => navigator.geolocation.clearWatch(watch), inBackground: false };
+  function stop() {
+    stopListening();
+    geolocation.clearWatch(watch);
+  }
+  return { stop, inBackground: false };
 }

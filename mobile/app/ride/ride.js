@@ -13,7 +13,7 @@ export function createRide(opening, { route, onStep }) {
   async function reroute({ id, request: { waypoints, ...options } }) {
     const { route: reply, refusal } = await route(waypoints, options).catch(() => ({}));
     if (reply) send({ type: 'rerouted', id, reply });
-    else send({ type: 'rerouteFailed', id, segmentId: refusal?.segmentId });
+    else send({ type: 'rerouteFailed', id, refusal });
   }
 
   function send(event) {

@@ -4,11 +4,18 @@ import i18n from '../locales/i18n';
 const HERE_M = 25;
 
 /** The router's last instruction is "You have arrived", which is not yet true when it shows. */
-export const instructionOf = ({ type, instruction }) =>
-  type === 'arrive' ? i18n.t('ride.arriveAhead') : instruction;
+export function instructionOf({ type, instruction, name }) {
+  if (type === 'arrive') return i18n.t('ride.arriveAhead');
+  return name ? i18n.t('ride.stopAhead', { name }) : instruction;
+}
 
-function phraseFor({ type, code, maneuver, distanceM, follows }, units) {
-  if (type === 'notice') return i18n.t(`ride.spoken.${code}`);
+export const warningsText = (codes) =>
+  codes.map((code) => i18n.t(`ride.warning.${code}`)).join(', ');
+
+function phraseFor({ type, code, name, warnings = [], maneuver, distanceM, follows }, units) {
+  if (type === 'notice') {
+    return i18n.t(`ride.spoken.${code}`, { name, warnings: warningsText(warnings) });
+  }
   const instruction = instructionOf(maneuver);
   if (follows) return i18n.t('ride.spoken.then', { instruction });
   if (distanceM < HERE_M) return instruction;

@@ -1,7 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isUnderWay } from '../../../core/guidance/session.js';
@@ -11,9 +10,9 @@ import { ManeuverCard } from '../components/ride/ManeuverCard';
 import { PreviewControls } from '../components/ride/PreviewControls';
 import { RideMap } from '../components/ride/RideMap';
 import { RideNotice } from '../components/ride/RideNotice';
-import { ArrivalPanel, RidePanel } from '../components/ride/RidePanel';
+import { RidePanel, SummaryPanel } from '../components/ride/RidePanel';
+import { useRideQuestions } from '../components/ride/useRideQuestions';
 import { sizes, spacing } from '../constants/theme';
-import { useMessages } from '../context/MessagesContext';
 import { useGuidance } from '../context/GuidanceContext';
 import { useIsWide } from '../hooks/useIsWide';
 
@@ -21,39 +20,21 @@ import { useIsWide } from '../hooks/useIsWide';
 const MAX_TEXT_GROWTH = 1.25;
 
 function Ride({ ride, feed, isPreview, navigation }) {
-  const { t } = useTranslation();
-  const { confirm } = useMessages();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const [heights, setHeights] = useState({});
   const session = useSyncExternalStore(ride.subscribe, ride.current);
   const summary = summarise(session);
-  const hasArrived = session.state === 'arrived';
+  const isOver = !isUnderWay(session);
+  const questions = useRideQuestions(ride, isOver);
+  const end = isPreview ? () => ride.send({ type: 'end' }) : questions.end;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  async function end() {
-    const question = { icon: 'flag', title: t('ride.endTitle'), confirmLabel: t('ride.endRide') };
-    if (isPreview || (await confirm({ ...question, cancelLabel: t('ride.keepRiding') }))) {
-      ride.send({ type: 'end' });
-    }
-  }
-
-  async function skip() {
-    const { id, name } = summary.roadToSkip;
-    const isSure = await confirm({
-      icon: 'play-skip-forward',
-      title: t('ride.skipTitle', { name }),
-      message: t('ride.skipMessage'),
-      confirmLabel: t('ride.skipConfirm'),
-      cancelLabel: t('ride.keepRoad'),
-    });
-    if (isSure) ride.send({ type: 'skip', segmentId: id });
-  }
-
-  usePreventRemove(isUnderWay(session), end);
+  usePreventRemove(!isOver, end);
+  const isDismissed = isPreview && session.state === 'ended';
   useEffect(() => {
-    if (session.state === 'ended') navigation.goBack();
-  }, [session.state, navigation]);
+    if (isDismissed) navigation.goBack();
+  }, [isDismissed, navigation]);
 
   const measure = (side) => (event) => {
     const { height } = event.nativeEvent.layout;
@@ -69,28 +50,33 @@ function Ride({ ride, feed, isPreview, navigation }) {
         style={[column, styles.top, { paddingTop: insets.top + spacing.md }]}
       >
         <ManeuverCard session={session} summary={summary} />
-        {!hasArrived && (
+        {!isOver && (
           <RideNotice
             session={session}
             summary={summary}
             isForegroundOnly={!isPreview && !feed.inBackground}
           />
         )}
-        {!hasArrived && isPreview && <PreviewControls feed={feed} />}
+        {!isOver && isPreview && <PreviewControls feed={feed} />}
       </View>
       <View
         onLayout={measure('bottom')}
         style={[column, styles.bottom, { paddingBottom: insets.bottom + spacing.md }]}
       >
-        {hasArrived ? (
-          <ArrivalPanel
+        {isOver ? (
+          <SummaryPanel
             session={session}
             summary={summary}
             isPreview={isPreview}
             onDone={navigation.goBack}
           />
         ) : (
-          <RidePanel session={session} summary={summary} onSkip={skip} onEnd={end} />
+          <RidePanel
+            session={session}
+            summary={summary}
+            onSkip={() => questions.skip(summary.skipChoices)}
+            onEnd={end}
+          />
         )}
       </View>
     </View>

@@ -1,6 +1,7 @@
 // The ride under way, kept so that it outlives the app, and the logs of finished rides.
 import { z } from 'zod';
 import { progressOf } from '../../../core/guidance/session.js';
+import { rideLogOf, unfinishedLogOf } from '../../../core/guidance/summary.js';
 import { defineCollection } from './collection';
 import { largeStore } from './largeStore';
 import { defineRecord } from './record';
@@ -51,8 +52,9 @@ export const rideLogs = defineCollection(
 export function keepRide(id) {
   let kept = {};
   return async (session) => {
-    const { route, course, picks } = session;
-    const doneCount = picks.filter(({ status }) => status !== 'open').length;
+    const { route, course, picks, stops, barriers } = session;
+    const done = [...picks, ...stops].filter(({ status }) => status !== 'open');
+    const doneCount = done.length + barriers.length;
     const isNewLine = course !== kept.course;
     const isDue = doneCount !== kept.doneCount || Math.abs(Date.now() - kept.at) >= SAVE_EVERY_MS;
     if (!isNewLine && !isDue) return;
@@ -79,7 +81,16 @@ export async function readUnfinishedRide() {
 export const forgetRide = () => Promise.all([rideRecord.remove(), progressRecord.remove()]);
 
 /** A log is stored under its ride's id, so a ride that is closed twice still has only one. */
-export async function closeRide(log) {
+async function saveLog(log) {
   await rideLogs.at(log.id).write(log);
   await forgetRide();
+}
+
+export const closeRide = (session, id) =>
+  session.isCalledOff ? forgetRide() : saveLog(rideLogOf(session, id));
+
+/** Turns the stored ride, if there is one, into its log. */
+export async function closeUnfinishedRide() {
+  const ride = await readUnfinishedRide();
+  if (ride) await saveLog(unfinishedLogOf(ride));
 }

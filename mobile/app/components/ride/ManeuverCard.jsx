@@ -24,26 +24,42 @@ const MANEUVER_ICONS = {
   'exit-roundabout': 'outbound',
   'turn-around': 'u-turn-left',
   ferry: 'directions-boat',
+  stop: 'place',
   arrive: 'sports-score',
 };
 
 const NOW_M = 15;
 
-function useWords({ state, offRoute, online, failure, rerouteCount }, { maneuver, maneuverInM }) {
+const LOST_CODES = ['origin_off_road', 'origin_cut_off'];
+
+function whyOffRoute({ online, failure }) {
+  if (!online) return 'ride.waitsForNetwork';
+  if (!failure) return 'ride.findingWay';
+  return LOST_CODES.includes(failure.code) ? 'ride.farFromRoad' : 'ride.retrying';
+}
+
+function useWords(session, { maneuver, maneuverInM, isBarred, stillOnLine }) {
+  const { state, offRoute, failure, rerouteCount } = session;
   const { t } = useTranslation();
   const distanceText = useDistanceText();
   if (state === 'arrived') return { icon: 'sports-score', title: t('ride.arrived') };
-  if (offRoute && state === 'rerouting') {
+  if (state === 'ended') return { icon: 'flag', title: t('ride.ended') };
+  // The reason for a failure stays up while the request is made again.
+  if (offRoute && state === 'rerouting' && !failure) {
     return { icon: 'alt-route', title: t('ride.recalculating'), detail: t('ride.findingWay') };
   }
   if (offRoute) {
-    const reason = !online ? 'ride.waitsForNetwork' : failure ? 'ride.retrying' : 'ride.findingWay';
-    return { icon: 'wrong-location', title: t('ride.offRoute'), detail: t(reason) };
+    return { icon: 'wrong-location', title: t('ride.offRoute'), detail: t(whyOffRoute(session)) };
+  }
+  if (isBarred && stillOnLine) return { icon: 'block', title: t('ride.roadClosed') };
+  if (isBarred) {
+    return { icon: 'alt-route', title: t('ride.recalculating'), detail: t('ride.findingWayRound') };
   }
   // A re-route's line has a departure too, but by then the rider is under way.
   const now = t(maneuver.type === 'depart' && rerouteCount === 0 ? 'ride.setOff' : 'ride.now');
   return {
     icon: MANEUVER_ICONS[maneuver.type],
+    exit: maneuver.exit,
     title: maneuverInM < NOW_M ? now : distanceText(maneuverInM),
     detail: instructionOf(maneuver),
     isManeuver: true,
@@ -52,11 +68,19 @@ function useWords({ state, offRoute, online, failure, rerouteCount }, { maneuver
 
 /** The next maneuver and its distance, or what has taken its place. */
 export function ManeuverCard({ session, summary }) {
-  const { icon, title, detail, isManeuver } = useWords(session, summary);
+  const { icon, exit, title, detail, isManeuver } = useWords(session, summary);
   return (
     <RideCard testID="maneuver" style={styles.card}>
       <View style={styles.sign}>
-        <MaterialIcons aria-hidden name={icon} size={52} color={palette.orangeText} />
+        {exit ? (
+          <View aria-hidden style={styles.ring}>
+            <AppText testID="exit" variant="display" color="orangeText" maxScale={1}>
+              {exit}
+            </AppText>
+          </View>
+        ) : (
+          <MaterialIcons aria-hidden name={icon} size={52} color={palette.orangeText} />
+        )}
       </View>
       <View style={styles.words}>
         <AppText role="heading" variant={isManeuver ? 'display' : 'title'}>
@@ -81,6 +105,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.lg,
     backgroundColor: palette.tint,
+  },
+  ring: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 5,
+    borderColor: palette.orangeText,
   },
   words: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { pointOf } from '../../../../core/geometry.js';
 import { riderOf, wayThrough } from '../../../../core/guidance/summary.js';
 import { sizes, spacing } from '../../constants/theme';
 import { endMarkersOf } from '../map/framing';
@@ -12,11 +13,22 @@ const RIDING_ZOOM = 16;
 /** Further out, so that the line to get back to stays in view. */
 const ASTRAY_ZOOM = 15;
 
+const RIDER_HEIGHT_SHARE = 0.7;
+const BEHIND_RIDER = 64;
+
+/** The map centres on what is left uncovered, so more is covered to put the rider low in view. */
+function withRiderLow(cover, height) {
+  const { top = 0, bottom = 0 } = cover;
+  const below = Math.max(BEHIND_RIDER, height * (1 - RIDER_HEIGHT_SHARE) - bottom);
+  return { ...cover, top: Math.max(top, height - bottom - 2 * below) };
+}
+
 /** The map, which follows the rider until it is moved by hand. */
 export function RideMap({ session, cover }) {
   const { t } = useTranslation();
   const { route, course, picks, offRoute, currentManeuver } = session;
   const [isFollowing, setIsFollowing] = useState(true);
+  const { height } = useWindowDimensions();
   const { lat, lng, heading } = riderOf(session);
 
   const zoom = offRoute ? ASTRAY_ZOOM : RIDING_ZOOM;
@@ -34,15 +46,19 @@ export function RideMap({ session, cover }) {
     [route, skipped],
   );
 
+  const stopMarkers = session.stops.flatMap(({ status }, i) =>
+    status === 'skipped' ? [] : { kind: 'stop', ...pointOf(route.stops[i].place) },
+  );
+
   return (
     <>
       <RoadMap
         picks={roads}
         routeLine={course.line}
         turnLine={offRoute ? null : turnLine}
-        markers={[...endMarkersOf(route), { kind: 'rider', lat, lng, heading }]}
+        markers={[...endMarkersOf(route), ...stopMarkers, { kind: 'rider', lat, lng, heading }]}
         focus={focus}
-        cover={cover}
+        cover={offRoute ? cover : withRiderLow(cover, height)}
         onRiderMove={() => setIsFollowing(false)}
       />
       <View style={[styles.buttons, { bottom: (cover.bottom ?? 0) + spacing.xl }]}>

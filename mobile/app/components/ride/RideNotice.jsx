@@ -1,21 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { isUsable } from '../../../../core/guidance/fixes.js';
 import { shadows } from '../../constants/theme';
+import { warningsText } from '../../ride/wording';
 import { Notice } from '../Notice';
 
 const BRIEFING_M = 500;
 
-function noticeFor(session, { missedRoad }, isForegroundOnly) {
-  const { state, gpsLost, lastFix, offRoute, online, failure, route } = session;
-  const unreachable = route.segments.find(({ id }) => id === failure?.segmentId);
+function noticeFor(session, summary, isForegroundOnly) {
+  const { state, gpsLost, lastFix, offRoute, online } = session;
+  const { unreachable, stillOnLine, cutOff, missed, warnings } = summary;
   if (lastFix && !isUsable(lastFix) && (gpsLost || !session.position)) {
     return { key: 'gpsVague', tone: 'error' };
   }
   if (gpsLost) return { key: 'gpsLost', tone: 'error' };
   if (unreachable) return { key: 'unreachable', tone: 'error', name: unreachable.name };
+  if (stillOnLine) {
+    const key = online ? 'stillOnLine' : 'stillOnLineOffline';
+    return { key, tone: 'error', name: stillOnLine.name };
+  }
   if (offRoute) return null;
-  if (state === 'rerouting') return { key: 'recalculating' };
-  if (missedRoad) return { key: 'missedRoad', tone: 'warning', name: missedRoad.name };
+  if (cutOff.length > 0) {
+    const name = cutOff.map((target) => target.name).join(', ');
+    return { key: 'cutOff', tone: 'warning', name, count: cutOff.length };
+  }
+  if (state === 'rerouting' && !summary.isBarred) return { key: 'recalculating' };
+  if (missed) return { key: 'missedRoad', tone: 'warning', name: missed.name };
+  if (warnings.length > 0) return { key: 'newLine', tone: 'warning' };
   if (!lastFix) return { key: 'waitingForGps' };
   if (isForegroundOnly && session.riddenM < BRIEFING_M) return { key: 'foregroundOnly' };
   return online ? null : { key: 'offline', icon: 'cloud-offline' };
@@ -26,6 +36,8 @@ export function RideNotice({ session, summary, isForegroundOnly }) {
   const { t } = useTranslation();
   const notice = noticeFor(session, summary, isForegroundOnly);
   if (!notice) return null;
-  const { key, name, ...look } = notice;
-  return <Notice text={t(`ride.${key}`, { name })} style={shadows.float} {...look} />;
+  const { key, name, count, ...look } = notice;
+  const words = { name: name || t('ride.theSkippedRoad'), count };
+  const text = t(`ride.${key}`, { ...words, warnings: warningsText(summary.warnings) });
+  return <Notice text={text} style={shadows.float} {...look} />;
 }

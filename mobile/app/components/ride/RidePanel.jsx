@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ridingSecondsOf } from '../../../../core/guidance/summary.js';
 import { palette, sizes, spacing } from '../../constants/theme';
 import { useSettings } from '../../context/SettingsContext';
 import { useDistanceText } from '../../hooks/useDistanceText';
@@ -49,7 +50,7 @@ export function RidePanel({ session, summary, onSkip, onEnd }) {
           onPress={() => changeSettings({ voice: !settings.voice })}
           style={styles.round}
         />
-        {summary.roadToSkip && (
+        {summary.skipChoices.length > 0 && (
           <Button kind="plain" label={t('ride.skip')} onPress={onSkip} style={styles.button} />
         )}
         <Button kind="danger" label={t('ride.end')} onPress={onEnd} style={styles.button} />
@@ -58,18 +59,21 @@ export function RidePanel({ session, summary, onSkip, onEnd }) {
   );
 }
 
-export function ArrivalPanel({ session, summary, isPreview, onDone }) {
+/** What was ridden, once the rider has arrived or ended the ride. */
+export function SummaryPanel({ session, summary, isPreview, onDone }) {
   const { t } = useTranslation();
   const distanceText = useDistanceText();
+  const { route, riddenM } = session;
+  // A preview runs at any pace, so its time is what the route's own pace would give.
   const seconds = isPreview
-    ? session.route.durationS
-    : (session.endedAt - session.startedAt) / 1000;
+    ? (route.durationS * riddenM) / route.distanceM
+    : ridingSecondsOf(session);
   return (
     <RideCard>
       <View style={styles.facts}>
         <Figures
           figures={[
-            { label: t('route.distance'), value: distanceText(session.riddenM) },
+            { label: t('route.distance'), value: distanceText(riddenM) },
             { label: t('route.duration'), value: formatDuration(seconds) },
             roadsFigure(t, session, summary),
           ]}
