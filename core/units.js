@@ -14,6 +14,12 @@ export function distanceIn(units, metres) {
   return { value: long < 100 ? Math.round(long * 10) / 10 : Math.round(long), unit: units };
 }
 
+/** A height above the sea, in m or ft. */
+export const heightIn = (units, metres) =>
+  units === 'mi'
+    ? { value: Math.round(metres / METRES_PER_FOOT), unit: 'ft' }
+    : { value: Math.round(metres), unit: 'm' };
+
 export function hoursAndMinutes(seconds) {
   const minutes = Math.ceil(seconds / 60);
   return { hours: Math.floor(minutes / 60), minutes: minutes % 60 };

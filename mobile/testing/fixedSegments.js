@@ -25,18 +25,45 @@ export function zigzagSegment(id, name, score, eastKm, extra) {
     seasonal: null,
     surfaceUnknown: false,
     roadSegmentIds: [id],
+    roadId: id,
+    roadClass: 'tertiary',
+    deadEnd: false,
+    toll: false,
+    retired: false,
+    pass: null,
     sample: false,
     ...extra,
   };
 }
 
-const HIGH_ROAD = { roadSegmentIds: ['high-road-1', 'high-road-2'] };
+const PARTS = { roadId: 'high-road', roadSegmentIds: ['high-road-1', 'high-road-2'] };
+const FIGURES = { name: 'High Road', lengthM: 4000, curveCount: 72, score: 36 };
+const HIGH_ROAD = { ...PARTS, road: FIGURES };
 
 /** One road in each band, best first. */
 export const SEGMENTS = [
   zigzagSegment('corkscrew', 'Corkscrew', 85, 2),
-  zigzagSegment('winter-pass', 'Winter Pass', 64, 4, { seasonal: 'Oct–May' }),
+  zigzagSegment('winter-pass', 'Winter Pass', 64, 4, {
+    seasonal: 'Oct–May',
+    roadClass: 'primary',
+    toll: true,
+    pass: { name: 'Winter Pass', elevationM: 1981 },
+  }),
   zigzagSegment('high-road-1', 'High Road', 47, 6, HIGH_ROAD),
   zigzagSegment('high-road-2', 'High Road', 25, 8, HIGH_ROAD),
-  zigzagSegment('farm-lane', 'Farm Lane', 9, 10, { surfaceUnknown: true }),
+  zigzagSegment('farm-lane', 'Farm Lane', 9, 10, {
+    surfaceUnknown: true,
+    roadClass: 'unclassified',
+    deadEnd: true,
+  }),
+];
+
+/** The records that only a look-up by id gives. */
+export const WHOLE_ROADS = [
+  {
+    ...SEGMENTS[2],
+    ...FIGURES,
+    id: 'high-road',
+    geometry: [...SEGMENTS[2].geometry, ...SEGMENTS[3].geometry],
+  },
 ];

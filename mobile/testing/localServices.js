@@ -2,7 +2,7 @@
 import { boundsOf, boundsOverlap } from '../../core/bounds.js';
 import { MAX_SEARCH_RESULTS } from '../../core/limits.js';
 import { straightRoute } from '../../core/testing/straightRouter.js';
-import { SEGMENTS } from './fixedSegments';
+import { SEGMENTS, WHOLE_ROADS } from './fixedSegments';
 
 const GAZETTEER = [
   { label: 'Upper Village', lat: 46.02, lng: 8.06, placeId: 'upper', kind: 'village' },
@@ -11,6 +11,7 @@ const GAZETTEER = [
 
 function localCatalogue(segments) {
   const bbox = boundsOf(segments.flatMap(({ geometry }) => geometry));
+  const known = [...segments, ...WHOLE_ROADS];
   return {
     async search({ bounds, minScore, minLengthM }) {
       const matches = segments
@@ -19,8 +20,8 @@ function localCatalogue(segments) {
       return { segments: matches.slice(0, MAX_SEARCH_RESULTS), total: matches.length };
     },
     byIds: async (ids) => ({
-      segments: ids.flatMap((wanted) => segments.filter(({ id }) => id === wanted)),
-      missing: ids.filter((wanted) => !segments.some(({ id }) => id === wanted)),
+      segments: ids.flatMap((wanted) => known.filter(({ id }) => id === wanted)),
+      missing: ids.filter((wanted) => !known.some(({ id }) => id === wanted)),
     }),
     coverage: async () => ({
       regions: [{ id: 'hills', name: 'Test Hills', bbox, sample: false }],

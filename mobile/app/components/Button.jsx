@@ -16,7 +16,7 @@ const KINDS = {
 const LEFT = { x: 0, y: 0 };
 const RIGHT = { x: 1, y: 0 };
 
-export function Button({ label, icon, kind = 'primary', busy, style, ...props }) {
+export function Button({ label, detail, icon, kind = 'primary', busy, style, ...props }) {
   const look = props.disabled ? 'plain' : kind;
   const { ink, ground } = KINDS[look];
   return (
@@ -34,6 +34,11 @@ export function Button({ label, icon, kind = 'primary', busy, style, ...props })
       <AppText variant="button" maxScale={1.5} color={ink} centred style={styles.label}>
         {label}
       </AppText>
+      {detail ? (
+        <AppText variant="label" maxScale={1.5} color={ink}>
+          {detail}
+        </AppText>
+      ) : null}
     </Touchable>
   );
 }

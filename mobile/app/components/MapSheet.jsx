@@ -11,6 +11,8 @@ export const GRIP_HEIGHT = 22;
 
 const MIN_STEP = 40;
 const HALF_SHARE = 0.7;
+/** On a small phone, the half-open sheet takes more than its share to show this much. */
+const MIN_HALF_BODY = 210;
 
 // The library's own ground presents itself to screen readers as a slider.
 const Ground = ({ style }) => <View style={[style, styles.ground]} />;
@@ -41,7 +43,8 @@ const Handle = () => useContext(HandleContext);
 /**
  * The sheet over a map, or a side panel on a wide screen. At its lowest it shows just `header`,
  * which also drags it. `children` is a function of the height that lies out of sight, below the
- * screen's edge or behind a footer. `onCover` hears how much of the map is hidden.
+ * screen's edge or behind a footer. `onCover` hears how much of the map is hidden, at its `left`
+ * or its `bottom`, and how much of that even the `lowest` sheet hides.
  */
 export function MapSheet(props) {
   const { areaHeight, footerHeight = 0, level, onLevel, onCover, header, hidden, children } = props;
@@ -51,16 +54,18 @@ export function MapSheet(props) {
 
   const heights = useMemo(() => {
     const low = Math.min(headerHeight + footerHeight, areaHeight - 2 * MIN_STEP);
-    return [low, Math.max(low + MIN_STEP, Math.round(areaHeight * HALF_SHARE)), areaHeight];
+    const half = Math.max(low + MIN_HALF_BODY, Math.round(areaHeight * HALF_SHARE));
+    return [low, Math.min(half, areaHeight - MIN_STEP), areaHeight];
   }, [headerHeight, footerHeight, areaHeight]);
 
   const { sheetProps, handleProps } = useSheetLevel(level, heights, onLevel);
 
   // Fully open, the sheet hides the map anyway, so the map keeps its half-open frame.
   const covered = heights[Math.min(level, SHEET.half)];
+  const [lowest] = heights;
   useEffect(() => {
-    onCover(isWide ? { left: sizes.panel } : { bottom: covered });
-  }, [onCover, isWide, covered]);
+    onCover(isWide ? { left: sizes.panel } : { bottom: covered, lowest });
+  }, [onCover, isWide, covered, lowest]);
 
   if (isWide) {
     return (

@@ -4,14 +4,19 @@ import { bandShades, radii, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 
 /** A score, written on its shade. */
-export function ScoreBadge({ score, large }) {
+export function ScoreBadge({ score, large, small }) {
   const { color, ink } = bandShades[bandOf(score)];
   return (
     <View
       testID="score-badge"
-      style={[styles.badge, large && styles.large, { backgroundColor: color }]}
+      style={[
+        styles.badge,
+        large && styles.large,
+        small && styles.small,
+        { backgroundColor: color },
+      ]}
     >
-      <AppText variant={large ? 'title' : 'button'} style={{ color: ink }}>
+      <AppText variant={large ? 'title' : small ? 'label' : 'button'} style={{ color: ink }}>
         {score}
       </AppText>
     </View>
@@ -27,5 +32,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.sm,
   },
+  small: { minWidth: 30, minHeight: 24, marginLeft: 10, borderRadius: radii.sm - 2 },
   large: { minWidth: 52, minHeight: 52, borderRadius: radii.md },
 });

@@ -1,131 +1,157 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { pointOf } from '../../../core/geometry.js';
 import { ExploreControls } from '../components/explore/ExploreControls';
 import { ResultsSheet } from '../components/explore/ResultsSheet';
 import { SegmentSheet } from '../components/explore/SegmentSheet';
 import { useExploreView } from '../components/explore/useExploreView';
 import { useFilters } from '../components/explore/useFilters';
 import { useRoadSearch } from '../components/explore/useRoadSearch';
+import { showsStretch } from '../components/map/detail';
 import { focusOn } from '../components/map/framing';
 import { RoadMap } from '../components/map/RoadMap';
+import { useRouteOnMap } from '../components/map/useRouteOnMap';
 import { MapScreen } from '../components/MapScreen';
 import { SHEET } from '../components/MapSheet';
 import { SEARCH_BAR_HEIGHT } from '../components/places/PlaceSearch';
 import { spacing } from '../constants/theme';
-import { useCoverage } from '../hooks/useCoverage';
 import { useDraft } from '../context/DraftContext';
 import { usePosition } from '../context/PositionContext';
+import { useCoverage } from '../hooks/useCoverage';
 import { useIsWide } from '../hooks/useIsWide';
 
 export function ExploreScreen() {
   const top = useSafeAreaInsets().top + spacing.md;
   const isWide = useIsWide();
-  const { roads, pick, unpick } = useDraft();
+  const route = useRouteOnMap(useDraft().draft);
   const { position } = usePosition();
   const coverage = useCoverage();
-  const { view, focus, lookAt, noteView } = useExploreView();
+  const { view, area, focus, noteView, isNowhere, stay, goTo, peekAt, endPeek } = useExploreView();
   const { filters, setFilters, lengthSteps } = useFilters();
-  const [result, search] = useRoadSearch();
+  const [searched, setSearched] = useState(null);
+  const result = useRoadSearch(searched && { ...searched, ...filters });
   const [selected, setSelected] = useState(null);
+  const [stretch, setStretch] = useState(null);
+  const [place, setPlace] = useState(null);
   const [level, setLevel] = useState(SHEET.low);
   const [resultsCover, setResultsCover] = useState({});
   const [segmentCover, setSegmentCover] = useState(0);
-  // The area of the last search, until the rider moves the map away from it.
-  const [searchedBounds, setSearchedBounds] = useState(null);
+  const placeSearch = useRef(null);
   const searchesOnArrival = useRef(false);
 
-  function searchIn(bounds, using = filters) {
-    lookAt(null);
-    setSearchedBounds(bounds);
-    search({ bounds, ...using });
+  const cover = { ...resultsCover, top: top + SEARCH_BAR_HEIGHT };
+  if (selected) cover.bottom = segmentCover;
+
+  function searchIn(bounds) {
+    searchesOnArrival.current = isNowhere();
+    stay();
+    if (bounds) setSearched((last) => ({ bounds, attempt: (last?.attempt ?? 0) + 1 }));
     coverage.refresh();
   }
 
   function changeFilters(changes) {
-    const changed = { ...filters, ...changes };
-    setFilters(changed);
-    if (view) searchIn(searchedBounds ?? view.bounds, changed);
+    setFilters({ ...filters, ...changes });
+    searchIn(area);
   }
 
   function goAndSearch(target) {
     setSelected(null);
     setLevel(SHEET.low);
     searchesOnArrival.current = true;
-    lookAt(target);
+    goTo(target);
   }
 
   function changeView(seen) {
-    noteView(seen);
-    if (searchesOnArrival.current) searchIn(seen.bounds);
-    else if (seen.byRider) setSearchedBounds(null);
-    searchesOnArrival.current = false;
+    const newArea = noteView(seen, Math.max(0, cover.bottom - resultsCover.lowest) || 0);
+    if (newArea && searchesOnArrival.current) searchIn(newArea);
   }
 
-  const select = useCallback(
-    (segment) => {
-      lookAt(null);
-      setSelected(segment);
-    },
-    [lookAt],
-  );
-  const deselect = useCallback(() => select(null), [select]);
+  function changeLevel(reached) {
+    if (selected) return;
+    stay();
+    setLevel(reached);
+  }
+
+  const closeSuggestions = () => placeSearch.current?.close();
+
+  function select(segment) {
+    closeSuggestions();
+    setSelected(segment);
+    if (segment) stay();
+    else if (selected) endPeek();
+  }
 
   const selectAndFrame = useCallback(
     (segment) => {
       setSelected(segment);
-      lookAt(focusOn(segment.geometry));
+      peekAt(focusOn(segment.geometry));
     },
-    [lookAt],
+    [peekAt],
   );
 
-  const toggle = useCallback(
-    (segment, isPicked) => (isPicked ? unpick(segment) : pick([segment])),
-    [pick, unpick],
-  );
+  function markStretch(line) {
+    setStretch(line);
+    if (line && !showsStretch(view, line)) peekAt(focusOn(selected.geometry));
+  }
 
-  const cover = { ...resultsCover, top: top + SEARCH_BAR_HEIGHT };
-  if (selected) cover.bottom = segmentCover;
+  const markers = useMemo(
+    () =>
+      [
+        position && { ...position, kind: 'position' },
+        ...route.markers,
+        place && { ...pointOf(place), kind: 'place', text: place.label },
+      ].filter(Boolean),
+    [position, route.markers, place],
+  );
 
   return (
     <MapScreen>
       {(height) => (
         <>
           <RoadMap
+            {...route}
             segments={result.segments}
-            picks={roads}
             selected={selected}
-            markers={position ? [{ ...position, kind: 'position' }] : []}
+            stretch={stretch}
+            markers={markers}
             focus={focus}
             cover={cover}
             onSelect={select}
+            onRiderMove={closeSuggestions}
             onViewChange={changeView}
           />
-          <ExploreControls view={view} top={top} left={cover.left ?? 0} onGo={goAndSearch} />
+          <ExploreControls
+            searchRef={placeSearch}
+            view={view}
+            place={place}
+            top={top}
+            left={cover.left ?? 0}
+            onGo={goAndSearch}
+            onPlace={setPlace}
+          />
           <ResultsSheet
             sheet={{
               areaHeight: height - cover.top - spacing.sm,
               level: selected ? SHEET.low : level,
               hidden: Boolean(selected) && !isWide,
-              onLevel: (reached) => selected || setLevel(reached),
+              onLevel: changeLevel,
               onCover: setResultsCover,
             }}
             result={result}
-            isOutdated={!searchedBounds}
+            isOutdated={searched?.bounds !== area}
             filters={filters}
             lengthSteps={lengthSteps}
-            pickedIds={roads.map(({ id }) => id)}
-            onSearch={() => view && searchIn(view.bounds)}
+            onSearch={() => searchIn(area)}
             onFilters={changeFilters}
             onOpen={selectAndFrame}
-            onToggle={toggle}
           />
           {selected && (
             <SegmentSheet
               segment={selected}
               areaHeight={height}
               onCover={setSegmentCover}
-              onToggle={toggle}
-              onClose={deselect}
+              onStretch={markStretch}
+              onClose={() => select(null)}
             />
           )}
         </>

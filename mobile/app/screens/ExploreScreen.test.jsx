@@ -1,27 +1,17 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { moveBy } from '../../../core/geometry.js';
+import { decodeLine } from '../../../core/polyline.js';
+import { builtRoute } from '../../../core/testing/savedRoutes.js';
 import { device } from '../../testing/device';
 import { SEGMENTS, zigzagSegment } from '../../testing/fixedSegments';
 import { localServices } from '../../testing/localServices';
+import { BLUES, blueLines, drawnLines, moveMap, tapMap } from '../../testing/mapActions';
 import { drawLine } from '../../testing/mapsStandIn';
-import { press, renderApp, settle } from '../../testing/renderApp';
+import { press, renderApp } from '../../testing/renderApp';
 import { ServiceError } from '../api/http';
+import { draftRecord } from '../context/DraftContext';
 
 const [CORKSCREW] = SEGMENTS;
-const BLUES = ['#6FB5F2', '#2F8AE0', '#1260C4', '#0A3A90', '#051A4F'];
-
-const blueLines = () =>
-  screen
-    .queryAllByTestId('polyline')
-    .map(({ props }) => props)
-    .filter(({ strokeColor }) => BLUES.includes(strokeColor));
-
-async function tapMap([longitude, latitude]) {
-  fireEvent(screen.getByTestId('map'), 'press', {
-    nativeEvent: { coordinate: { latitude, longitude } },
-  });
-  await settle();
-}
 
 async function search(options) {
   const view = await renderApp(options);
@@ -29,9 +19,11 @@ async function search(options) {
   return view;
 }
 
-const withSearch = (replacement) => ({
-  services: { catalogue: { ...localServices().catalogue, search: replacement } },
+const withCatalogue = (changes) => ({
+  services: { catalogue: { ...localServices().catalogue, ...changes } },
 });
+const withSearch = (replacement) => withCatalogue({ search: replacement });
+const sheet = () => screen.getByTestId('segment-sheet');
 
 test("the phone's map is Google's, with darker roads wider and on top of a white casing", async () => {
   await search();
@@ -47,10 +39,10 @@ test("the phone's map is Google's, with darker roads wider and on top of a white
 test('a tap within a fingertip of a line opens its sheet, and one far from any closes it', async () => {
   await search();
   await tapMap(moveBy(CORKSCREW.geometry[50], 270, 1200));
-  const sheet = within(screen.getByTestId('segment-sheet'));
-  expect(sheet.getByText('85')).toBeTruthy();
-  expect(sheet.getByText('2 km · 85 curves')).toBeTruthy();
-  expect(sheet.getByText(/turns about 2,550° per kilometre/)).toBeTruthy();
+  const details = within(sheet());
+  expect(details.getByText('85')).toBeTruthy();
+  expect(details.getByText('2 km · 85 curves')).toBeTruthy();
+  expect(details.getByText(/turns about 2,550° per kilometre/)).toBeTruthy();
   await tapMap(moveBy(CORKSCREW.geometry[50], 270, 2500));
   expect(screen.queryByTestId('segment-sheet')).toBeNull();
 });
@@ -75,16 +67,73 @@ test('new lines and pins only ever join the end of the map, as Android needs', a
   expect(before.every((node, index) => drawn()[index] === node)).toBe(true);
 });
 
-test('the sheet tells of a closure and of an unrecorded surface, and adds a whole road', async () => {
+test('rows and sheets say what kind of road it is, and only a sheet mentions its surface', async () => {
   await search();
+  const row = (id) => screen.getByTestId(`result-${id}`);
+  expect(row('winter-pass')).toHaveTextContent(/Pass, 1,981 m · Main road · Toll · Closed Oct–May/);
+  expect(row('farm-lane')).toHaveTextContent(/Lane · Dead end$/);
   await tapMap(SEGMENTS[1].geometry[0]);
-  expect(screen.getByText('Closed Oct–May')).toBeTruthy();
+  expect(sheet()).toHaveTextContent(/Pass, 1,981 m · Main road · Toll · Closed Oct–May/);
   expect(screen.queryByText(/Add whole road/)).toBeNull();
   await tapMap(SEGMENTS[4].geometry[0]);
-  expect(screen.getByText(/Surface not recorded/)).toBeTruthy();
+  expect(sheet()).toHaveTextContent(/Surface not recorded/);
+});
+
+test('the list holds parts under their road, and sorts by score or by curves', async () => {
+  await search();
+  const rows = () => screen.getAllByTestId(/^result-/).map(({ props }) => props.testID.slice(7));
+  const highRoad = ['high-road', 'high-road-1', 'high-road-2'];
+  expect(rows()).toEqual(['corkscrew', 'winter-pass', ...highRoad, 'farm-lane']);
+  await press(/twisty roads, best first/);
+  await press(/Sort by curves/);
+  expect(rows()).toEqual(['corkscrew', ...highRoad, 'winter-pass', 'farm-lane']);
+  expect(screen.getByText('5 twisty roads, most curves first')).toBeTruthy();
+});
+
+test('a whole road takes the place of its picked part, and the badge adds up the picks', async () => {
+  await search();
+  await press('Add Corkscrew to the route');
   await tapMap(SEGMENTS[3].geometry[0]);
-  await press('Add whole road (2 parts)');
-  expect(screen.getByText('2 picked')).toBeTruthy();
+  await press('Add to route');
+  await press('Add whole road (4 km)');
+  expect(screen.getByRole('button', { name: /2 roads picked, 6 km$/ })).toBeTruthy();
+  await press('Remove whole road');
+  await press('Close');
+  await press('Add High Road to the route');
+  expect(screen.getAllByRole('button', { name: /^Remove High Road/ })).toHaveLength(3);
+});
+
+test('a whole road that cannot be fetched is not added, and says why', async () => {
+  const byIds = () => Promise.reject(new ServiceError({ code: 'offline' }));
+  await search(withCatalogue({ byIds }));
+  await press('Add High Road to the route');
+  expect(screen.getByText("You're offline")).toBeTruthy();
+  expect(screen.getByText('0 picked')).toBeTruthy();
+});
+
+test('touching the strip marks that stretch on the map, until the sheet closes', async () => {
+  await search();
+  await tapMap(CORKSCREW.geometry[50]);
+  const strip = screen.getByTestId('twist-strip');
+  const halo = () => drawnLines().find(({ strokeWidth }) => strokeWidth === 24);
+  fireEvent(strip, 'layout', { nativeEvent: { layout: { width: 320 } } });
+  fireEvent(strip, 'responderGrant', { nativeEvent: { locationX: 170 } });
+  expect(sheet()).toHaveTextContent(/Scores 8\d, 1.1 km along/);
+  expect(halo().coordinates[0].latitude).toBeCloseTo(CORKSCREW.geometry[50][1], 5);
+  await press('Close');
+  expect(halo()).toBeUndefined();
+});
+
+test("the current route's line and start are on the map", async () => {
+  const route = builtRoute();
+  await draftRecord.write(route);
+  await renderApp();
+  const line = drawnLines().find(
+    ({ strokeColor, zIndex }) => strokeColor === '#FF5C00' && zIndex < 30,
+  );
+  expect(line.coordinates).toHaveLength(decodeLine(route.build.polyline).length);
+  const pinned = screen.getAllByTestId('marker').map(({ props }) => props.coordinate.latitude);
+  expect(pinned).toContain(route.plan.start.lat);
 });
 
 test('a band sets the minimum score, which is remembered, and picks stay on the map', async () => {
@@ -103,6 +152,7 @@ test('over 100 matches, and none, each have their line', async () => {
   await search({ services: localServices(many) });
   expect(screen.getByText('Showing top 100 — zoom in for more.')).toBeTruthy();
   expect(blueLines()).toHaveLength(100);
+  expect(screen.getByText('100 of 100')).toBeTruthy();
   await press(/^Wild/, 'radio');
   expect(
     screen.getByText('No twisties here — widen the area or lower the minimum score.'),
@@ -130,8 +180,7 @@ test('a slow old reply never replaces a newer one', async () => {
 
 test('after a pan the button invites a new search', async () => {
   await search();
-  fireEvent(screen.getByTestId('map'), 'regionChangeStart', {}, { isGesture: true });
-  fireEvent(screen.getByTestId('map'), 'regionChangeComplete');
+  await moveMap(CORKSCREW.geometry[0], 12);
   expect(await screen.findByText('Find twisties here')).toBeTruthy();
 });
 

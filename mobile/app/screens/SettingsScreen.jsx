@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Choice } from '../components/Choice';
 import { Group } from '../components/Group';
+import { useMapStyle } from '../components/map/useMapStyle';
 import { Page } from '../components/Page';
 import { IconBox, Row } from '../components/Row';
 import { ScrollBody } from '../components/ScrollBody';
@@ -13,9 +14,10 @@ import { useSettings } from '../context/SettingsContext';
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const { settings, changeSettings } = useSettings();
+  const [, setMapStyle] = useMapStyle();
   const { queuedCount } = useFeedback();
 
-  const choice = (name, icon, values) => (
+  const choice = (name, icon, values, onChange) => (
     <View style={styles.choiceRow}>
       <View style={styles.choiceLabel}>
         <Row icon={icon} label={t(`settings.${name}.label`)} />
@@ -24,7 +26,7 @@ export function SettingsScreen({ navigation }) {
         label={t(`settings.${name}.label`)}
         options={values.map((value) => ({ value, label: t(`settings.${name}.${value}`) }))}
         value={settings[name]}
-        onChange={(value) => changeSettings({ [name]: value })}
+        onChange={onChange}
         style={styles.choice}
       />
     </View>
@@ -44,8 +46,10 @@ export function SettingsScreen({ navigation }) {
     <Page title={t('tabs.settings')}>
       <ScrollBody>
         <Group title={t('settings.display')}>
-          {choice('units', 'speedometer-outline', ['km', 'mi'])}
-          {choice('mapStyle', 'layers-outline', ['standard', 'satellite'])}
+          {choice('units', 'speedometer-outline', ['km', 'mi'], (units) =>
+            changeSettings({ units }),
+          )}
+          {choice('mapStyle', 'layers-outline', ['standard', 'satellite'], setMapStyle)}
         </Group>
         <Group title={t('settings.riding')}>
           {toggle('avoidHighways', 'git-merge-outline', 'builder.avoidHighways')}

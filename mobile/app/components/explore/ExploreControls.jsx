@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
-import { useDraft } from '../../context/DraftContext';
 import { useLocateOrExplain } from '../../hooks/useLocateOrExplain';
 import { focusAround } from '../map/framing';
 import { LayerButton } from '../map/LayerButton';
@@ -11,52 +10,62 @@ import { CoverageHint } from './CoverageHint';
 import { PicksBadge } from './PicksBadge';
 import { NEARBY_RADIUS_M } from './useExploreView';
 
-const CLOSE_KINDS = ['street', 'address', 'pass', 'village'];
+const WIDE_KINDS = ['city', 'town', 'coordinates'];
 const CLOSE_RADIUS_M = 6000;
 
-/** What floats over the top of the map. `onGo` takes a focus to move to and search. */
-export function ExploreControls({ view, top, left, onGo }) {
+/**
+ * What floats over the top of the map. `onGo` takes a focus to move to and search, and `onPlace`
+ * the place found, or null once it is cleared.
+ */
+export function ExploreControls({ searchRef, view, place, top, left, onGo, onPlace }) {
   const { t } = useTranslation();
-  const { roads } = useDraft();
   const locate = useLocateOrExplain();
+  const edges = { top, left: left + spacing.gutter };
 
   async function goToRider() {
     const position = await locate();
     if (position) onGo(focusAround(position, NEARBY_RADIUS_M));
   }
 
-  const goToPlace = (place) =>
-    onGo(focusAround(place, CLOSE_KINDS.includes(place.kind) ? CLOSE_RADIUS_M : NEARBY_RADIUS_M));
+  function goToPlace(found) {
+    onPlace(found);
+    onGo(focusAround(found, WIDE_KINDS.includes(found.kind) ? NEARBY_RADIUS_M : CLOSE_RADIUS_M));
+  }
 
   return (
-    <View style={[styles.controls, { top, left: left + spacing.gutter }]}>
-      <PlaceSearch getNear={() => view?.centre} onChoose={goToPlace} style={styles.search} />
-      <View style={styles.row}>
-        <PicksBadge count={roads.length} />
-        <View style={styles.buttons}>
-          <LayerButton />
-          <RoundButton icon="locate" label={t('map.locate')} onPress={goToRider} />
+    <>
+      <PlaceSearch
+        ref={searchRef}
+        found={place}
+        getNear={() => view?.centre}
+        onChoose={goToPlace}
+        onClear={() => onPlace(null)}
+        style={[styles.floating, styles.search, edges]}
+      />
+      <View style={[styles.floating, styles.controls, edges]}>
+        <View style={styles.row}>
+          <PicksBadge />
+          <View style={styles.buttons}>
+            <LayerButton />
+            <RoundButton icon="locate" label={t('map.locate')} onPress={goToRider} />
+          </View>
         </View>
+        <CoverageHint view={view} onGo={(bounds) => onGo({ bounds })} />
       </View>
-      <CoverageHint view={view} onGo={(bounds) => onGo({ bounds })} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    position: 'absolute',
-    right: spacing.gutter,
-    bottom: 0,
-    gap: spacing.lg,
-    pointerEvents: 'box-none',
-  },
-  search: { position: 'absolute', top: 0, width: '100%', maxWidth: sizes.page, zIndex: 1 },
+  floating: { position: 'absolute', right: spacing.gutter, pointerEvents: 'box-none' },
+  // Its suggestions lie over the sheets, which lie over the buttons.
+  search: { maxWidth: sizes.page, zIndex: 1 },
+  controls: { gap: spacing.lg, paddingTop: SEARCH_BAR_HEIGHT + spacing.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
-    marginTop: SEARCH_BAR_HEIGHT + spacing.sm,
+    gap: spacing.sm,
     pointerEvents: 'box-none',
   },
   buttons: { flexDirection: 'row', gap: spacing.sm },

@@ -25,6 +25,7 @@ export function Filters({ filters, lengthSteps, onChange }) {
           label: value ? t('explore.atLeast', { value: write(value) }) : t('explore.any'),
         }))}
         onChange={(value) => onChange({ [field]: value })}
+        style={styles.steps}
       />
     </View>
   );
@@ -38,6 +39,7 @@ export function Filters({ filters, lengthSteps, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  filters: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  steps: { gap: spacing.xs },
   filter: { gap: spacing.xs },
 });

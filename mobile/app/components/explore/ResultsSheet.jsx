@@ -1,11 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { countByBand } from '../../../../core/score.js';
+import { listRoads } from '../../../../core/roadList.js';
 import { palette, radii, sizes, spacing } from '../../constants/theme';
+import { useDraft } from '../../context/DraftContext';
 import { useIsWide } from '../../hooks/useIsWide';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Chip } from '../Chip';
 import { MapSheet, SHEET } from '../MapSheet';
 import { RoundButton } from '../RoundButton';
 import { Filters } from './Filters';
@@ -15,20 +17,27 @@ import { SearchStatus } from './SearchStatus';
 
 /** Find twisties, the legend and the filters, over the ranked list. */
 export function ResultsSheet(props) {
-  const { result, isOutdated, filters, lengthSteps, pickedIds, sheet } = props;
-  const { onSearch, onFilters, onOpen, onToggle } = props;
+  const { result, isOutdated, filters, lengthSteps, sheet } = props;
+  const { onSearch, onFilters, onOpen } = props;
   const { t } = useTranslation();
   const list = useRef(null);
   const [showsFilters, setShowsFilters] = useState(false);
+  const [sortBy, setSortBy] = useState('score');
+  const { isPicked, pick, unpick } = useDraft();
   const { segments, total, error, isSearching } = result;
   const isWide = useIsWide();
   const isListOpen = sheet.level > SHEET.low;
   const hasSearched = total !== null;
   const isFiltered = filters.minScore > 0 || filters.minLengthM > 0;
 
+  const rows = useMemo(
+    () => listRoads(segments, sortBy).flatMap(({ road, parts }) => [road, ...parts]),
+    [segments, sortBy],
+  );
+
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [segments, showsFilters]);
+  }, [rows, showsFilters]);
 
   function toggleFilters() {
     const opens = !showsFilters || !(isListOpen || isWide);
@@ -45,7 +54,7 @@ export function ResultsSheet(props) {
           label={t(hasSearched && isOutdated ? 'explore.findHere' : 'explore.find')}
           busy={isSearching}
           onPress={onSearch}
-          style={styles.find}
+          style={styles.grows}
         />
         <RoundButton
           kind="filled"
@@ -58,15 +67,33 @@ export function ResultsSheet(props) {
         />
       </View>
       <Legend
-        counts={hasSearched ? countByBand(segments) : null}
+        result={result}
         minScore={filters.minScore}
         onMinScore={(minScore) => onFilters({ minScore })}
       />
-      <SearchStatus
-        result={result}
-        isListOpen={isListOpen}
-        onToggleList={isWide ? null : () => sheet.onLevel(isListOpen ? SHEET.low : SHEET.half)}
-      />
+      {(hasSearched || error) && (
+        <View style={styles.actions}>
+          <View style={styles.grows}>
+            <SearchStatus
+              result={result}
+              sortBy={sortBy}
+              isListOpen={isListOpen}
+              onToggleList={
+                isWide ? null : () => sheet.onLevel(isListOpen ? SHEET.low : SHEET.half)
+              }
+            />
+          </View>
+          {(isListOpen || isWide) && rows.length > 1 && (
+            <Chip
+              icon="swap-vertical"
+              label={t(`explore.sort.${sortBy}`)}
+              aria-label={t(`explore.sortAction.${sortBy}`)}
+              onPress={() => setSortBy(sortBy === 'score' ? 'curves' : 'score')}
+              style={styles.sort}
+            />
+          )}
+        </View>
+      )}
     </View>
   );
 
@@ -76,16 +103,17 @@ export function ResultsSheet(props) {
         <FlatList
           ref={list}
           aria-label={t('explore.results')}
-          data={segments}
-          extraData={pickedIds}
+          data={rows}
+          extraData={isPicked}
           initialNumToRender={8}
           windowSize={5}
           renderItem={({ item }) => (
             <ResultRow
-              segment={item}
-              isPicked={pickedIds.includes(item.id)}
+              road={item}
+              isPicked={isPicked(item)}
               onOpen={onOpen}
-              onToggle={onToggle}
+              onPick={pick}
+              onUnpick={unpick}
             />
           )}
           ListHeaderComponent={
@@ -108,9 +136,10 @@ export function ResultsSheet(props) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  header: { gap: 6, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   actions: { flexDirection: 'row', gap: spacing.sm },
-  find: { flex: 1 },
+  grows: { flex: 1 },
+  sort: { borderRadius: radii.md },
   filters: { width: sizes.button, height: 'auto', borderRadius: radii.lg },
   filtersOn: { backgroundColor: palette.tint, borderWidth: 1, borderColor: palette.orange },
   intro: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },

@@ -1,58 +1,70 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isPart, wholeRoadOf } from '../../../../core/roadList.js';
 import { bandOf, DEGREES_PER_KM_PER_POINT, MAX_SCORE } from '../../../../core/score.js';
 import { metresPer } from '../../../../core/units.js';
 import { palette, sizes, spacing } from '../../constants/theme';
 import { useDraft } from '../../context/DraftContext';
-import { useMessages } from '../../context/MessagesContext';
-import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDistanceText } from '../../hooks/useDistanceText';
 import { useSegmentText } from '../../hooks/useSegmentText';
-import { describeFailure } from '../../utils/format';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Notice } from '../Notice';
 import { RoundButton } from '../RoundButton';
 import { ScoreBadge } from '../ScoreBadge';
+import { RoadTraits } from './RoadTraits';
 import { TwistStrip } from './TwistStrip';
+import { useFullRecord } from './useFullRecord';
 
-function AddWholeRoad({ segmentIds }) {
+function AddWholeRoad({ road }) {
   const { t } = useTranslation();
-  const { catalogue } = useServices();
-  const { toast } = useMessages();
   const { pick } = useDraft();
-  const [isLoading, setIsLoading] = useState(false);
-
-  async function add() {
-    setIsLoading(true);
-    try {
-      pick((await catalogue.byIds(segmentIds)).segments);
-    } catch (error) {
-      toast(describeFailure(error), { tone: 'error' });
-    }
-    setIsLoading(false);
-  }
-
+  const { withRecord, isLoading } = useFullRecord(road);
   return (
     <Button
-      kind="secondary"
-      label={t('segment.addWhole', { count: segmentIds.length })}
+      icon="add-circle"
+      label={t('segment.addWhole', { length: useDistanceText()(road.lengthM) })}
       busy={isLoading}
-      onPress={add}
-      style={styles.whole}
+      onPress={() => withRecord((record) => pick([record]))}
     />
   );
 }
 
-export function SegmentDetails({ segment, onToggle, onClose }) {
+/** Where the segment is part of a longer road, adding all of that is the main action. */
+function Actions({ segment }) {
+  const { t } = useTranslation();
+  const { isPicked, pick, unpick } = useDraft();
+  // A pick from a stored route may lack its road's figures.
+  const whole = isPart(segment) && segment.road && wholeRoadOf([segment]);
+  const offersWhole = whole && !isPicked(whole);
+  const own = isPicked(segment)
+    ? {
+        kind: 'plain',
+        icon: 'remove-circle-outline',
+        label: t(whole && !offersWhole ? 'segment.removeWhole' : 'segment.remove'),
+        onPress: () => unpick(segment),
+      }
+    : {
+        kind: offersWhole ? 'secondary' : 'primary',
+        icon: offersWhole ? 'add' : 'add-circle',
+        label: t('segment.add'),
+        detail: offersWhole && t('segment.thisPart'),
+        onPress: () => pick([segment]),
+      };
+  return (
+    <>
+      {offersWhole && <AddWholeRoad road={whole} />}
+      <Button {...own} style={offersWhole && styles.lesser} />
+    </>
+  );
+}
+
+export function SegmentDetails({ segment, onStretch, onClose }) {
   const { t } = useTranslation();
   const { units } = useSettings().settings;
-  const segmentIds = useDraft().roads.map(({ id }) => id);
-  const { name, score, seasonal, roadSegmentIds } = segment;
-  const isPicked = segmentIds.includes(segment.id);
-  const { facts, description } = useSegmentText(segment);
+  const { name, score } = segment;
+  const { facts, description, traits, cautions } = useSegmentText(segment);
   useAnnouncement(description);
 
   const degrees = (score * DEGREES_PER_KM_PER_POINT * metresPer(units)) / 1000;
@@ -62,8 +74,7 @@ export function SegmentDetails({ segment, onToggle, onClose }) {
     degrees: Math.round(degrees / 10) * 10,
     stretch: t(`segment.per.${units}`),
   });
-  const remarks = ['oneWay', 'surfaceUnknown', 'sample'].filter((flag) => segment[flag]);
-  const lacksParts = roadSegmentIds.some((id) => id !== segment.id && !segmentIds.includes(id));
+  const remarks = ['surfaceUnknown', 'sample'].filter((flag) => segment[flag]);
 
   return (
     <View testID="segment-sheet" style={styles.details}>
@@ -85,27 +96,19 @@ export function SegmentDetails({ segment, onToggle, onClose }) {
           onPress={onClose}
         />
       </View>
-      <TwistStrip segment={segment} />
-      <AppText variant="caption">
+      <RoadTraits variant="label" traits={traits} cautions={cautions} />
+      <TwistStrip key={segment.id} segment={segment} onStretch={onStretch} />
+      <AppText variant="caption" color="muted">
         {[meaning, ...remarks.map((flag) => t(`segment.${flag}`))].join(' ')}
       </AppText>
-      {seasonal ? (
-        <Notice tone="warning" icon="snow" text={t('segment.seasonal', { seasonal })} />
-      ) : null}
-      <Button
-        kind={isPicked ? 'plain' : 'primary'}
-        icon={isPicked ? 'remove-circle-outline' : 'add-circle'}
-        label={t(isPicked ? 'segment.remove' : 'segment.add')}
-        onPress={() => onToggle(segment, isPicked)}
-      />
-      {lacksParts && <AddWholeRoad segmentIds={roadSegmentIds} />}
+      <Actions segment={segment} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { gap: 10, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  details: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   names: { flex: 1 },
-  whole: { minHeight: sizes.touch },
+  lesser: { minHeight: sizes.touch },
 });

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { palette, radii, shadows, sizes, spacing } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { BackStep } from '../../navigation/BackStep';
@@ -13,7 +13,10 @@ const MAX_SHARE_OF_AREA = 0.72;
 // Any larger, and Add to route lies out of sight on a small phone.
 const MAX_TEXT_GROWTH = 1.4;
 
-/** One road, in a sheet just tall enough for it. `onCover` hears that height. */
+/**
+ * One road, in a sheet just tall enough for it. `onCover` hears that height, and `onStretch` the
+ * coordinates of the stretch that the rider touches in its strip, or null.
+ */
 export function SegmentSheet({ areaHeight, onCover, ...details }) {
   const { onClose } = details;
   const isWide = useIsWide();
@@ -25,15 +28,6 @@ export function SegmentSheet({ areaHeight, onCover, ...details }) {
   useEffect(() => {
     onCover(isWide ? 0 : height);
   }, [onCover, isWide, height]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused) return undefined;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [isFocused, onClose]);
 
   const content = (
     <View

@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AppState, Platform, StyleSheet } from 'react-native';
 import { boundsHold, boundsOf } from '../../../../core/bounds.js';
@@ -14,7 +14,7 @@ import { palette } from '../../constants/theme';
 import { metresPerPointAt } from './detail';
 import { RoadMap } from './RoadMap';
 import { widthOf } from './strokes';
-import { MAX_STROKES } from './useStrokeLayers';
+import { MAX_STROKES, useStrokeLayers } from './useStrokeLayers';
 
 const [CORKSCREW, WINTER_PASS] = SEGMENTS;
 const Stack = createNativeStackNavigator();
@@ -104,23 +104,25 @@ describe('the shading', () => {
     expect(drawLine).not.toHaveBeenCalled();
   });
 
-  test('the fullest map stays within its cap, and keeps the darkest stretches', async () => {
+  test('the fullest map stays within its cap, and keeps the darkest stretches', () => {
     const scores = Array.from({ length: 12 }, (_, i) => (i % 2 ? 0 : i === 6 ? 95 : 50));
     const long = roadOf('long', scores);
     const copies = (count, name) =>
       Array.from({ length: count }, (_, i) => ({ ...long, id: `${name}${i}` }));
-    await showMap({
+    const props = {
       segments: copies(100, 'found'),
       picks: copies(25, 'pick'),
       selected: long,
       stretch: PASS.geometry,
       routeLine: long.geometry,
       turnLine: PASS.geometry,
-    });
-    await moveMap(midpointOf(long.geometry), 12);
-    expect(drawnLines().length).toBeGreaterThan(MAX_STROKES - 120);
-    expect(drawnLines().length).toBeLessThanOrEqual(MAX_STROKES);
-    expect(colours().filter((colour) => colour === BLUES[4])).toHaveLength(126);
+    };
+    const detail = { bounds: boundsOf(long.geometry), metresPerPoint: 10 };
+    const { result } = renderHook(() => useStrokeLayers(props, detail));
+    const lines = Object.values(result.current).flat();
+    expect(lines.length).toBeGreaterThan(MAX_STROKES - 120);
+    expect(lines.length).toBeLessThanOrEqual(MAX_STROKES);
+    expect(lines.filter(({ color }) => color === BLUES[4])).toHaveLength(126);
   });
 
   test("a pick's blue is wider than the orange round it", async () => {

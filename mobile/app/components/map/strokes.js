@@ -1,13 +1,11 @@
 // What is drawn, as plain strokes that either platform's map can paint: higher `z` on top.
 import { boundsOf, boundsOverlap } from '../../../../core/bounds.js';
 import { bandOf } from '../../../../core/score.js';
-import { darkerStretches, STRIP_STEP_M } from '../../../../core/twistStrip.js';
+import { darkerStretches } from '../../../../core/twistStrip.js';
 import { bandShades, palette, scoreWidths } from '../../constants/theme';
-import { oncePerLine } from './detail';
+import { oncePerLine, STRETCH_METRES_PER_POINT } from './detail';
 
 const CASING = 2.5;
-/** Any shorter on the screen, and stretches are specks. */
-const MIN_STRETCH_POINTS = 5;
 /** Close enough to ride by, where the route must stand out from the streets. */
 const STREET_METRES_PER_POINT = 5;
 
@@ -51,7 +49,7 @@ const stretchesOf = oncePerLine((geometry, score) =>
 
 /** The darker stretches that can be seen: at most `limit`, the darkest and longest first. */
 export function stretchStrokes(markedRoads, detail, limit) {
-  if (!detail || STRIP_STEP_M / detail.metresPerPoint < MIN_STRETCH_POINTS) return [];
+  if (!detail || detail.metresPerPoint > STRETCH_METRES_PER_POINT) return [];
   return markedRoads
     .flatMap(({ road, mark }) =>
       stretchesOf(road.geometry, road.score)

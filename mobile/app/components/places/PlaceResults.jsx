@@ -14,6 +14,12 @@ const ICONS = {
   village: 'home-outline',
   pass: 'triangle-outline',
   street: 'trail-sign-outline',
+  fuel: 'speedometer-outline',
+  food: 'restaurant-outline',
+  cafe: 'cafe-outline',
+  lodging: 'bed-outline',
+  viewpoint: 'eye-outline',
+  attraction: 'camera-outline',
 };
 
 export function PlaceResults({ places, error, isCurrent, onChoose }) {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { MAX_PLACE_TEXT_LENGTH } from '../../../../core/limits.js';
@@ -10,22 +10,46 @@ import { usePlaceSearch } from './usePlaceSearch';
 
 export const SEARCH_BAR_HEIGHT = 48;
 
-/** The pill search bar and its suggestions. `getNear` gives the point to rank places by. */
-export function PlaceSearch({ getNear, onChoose, style }) {
+/**
+ * The pill search bar and its suggestions, which `ref.close()` puts away. `getNear` gives the point
+ * to rank places by. The bar names a `found` place until the rider clears it.
+ */
+export function PlaceSearch({ ref, found, getNear, onChoose, onClear, style }) {
   const { t } = useTranslation();
+  const input = useRef(null);
   const [text, setText] = useState('');
+  const [isOpen, setIsOpen] = useState(true);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const result = usePlaceSearch(text, getNear);
+  const result = usePlaceSearch(isOpen ? text : '', getNear);
+
+  useImperativeHandle(ref, () => ({
+    close() {
+      setIsOpen(false);
+      setIsSubmitted(false);
+      input.current?.blur();
+    },
+  }));
 
   function type(typed) {
     setText(typed);
+    setIsOpen(true);
     setIsSubmitted(false);
+  }
+
+  function clear() {
+    type('');
+    onClear?.();
   }
 
   function choose(place) {
     type('');
     Keyboard.dismiss();
     onChoose(place);
+  }
+
+  function submit() {
+    setIsSubmitted(true);
+    if (result?.error) result.retry();
   }
 
   // Enter takes the best match for the whole text, which may still be on its way.
@@ -39,15 +63,16 @@ export function PlaceSearch({ getNear, onChoose, style }) {
     <View style={[styles.search, style]}>
       <View style={styles.pill}>
         {result && !result.isCurrent ? (
-          <ActivityIndicator color={palette.orange} />
+          <ActivityIndicator aria-label={t('places.searching')} color={palette.orange} />
         ) : (
           <Icon name="search" />
         )}
         <TextInput
+          ref={input}
           role="searchbox"
           aria-label={t('places.search')}
-          placeholder={t('places.placeholder')}
-          placeholderTextColor={palette.muted}
+          placeholder={found?.label ?? t('places.placeholder')}
+          placeholderTextColor={found ? palette.text : palette.muted}
           selectionColor={palette.orange}
           maxLength={MAX_PLACE_TEXT_LENGTH}
           maxFontSizeMultiplier={1.5}
@@ -55,16 +80,17 @@ export function PlaceSearch({ getNear, onChoose, style }) {
           returnKeyType="search"
           value={text}
           onChangeText={type}
-          onSubmitEditing={() => setIsSubmitted(true)}
+          onFocus={() => setIsOpen(true)}
+          onSubmitEditing={submit}
           style={styles.input}
         />
-        {text ? (
+        {text || found ? (
           <RoundButton
             kind="bare"
             icon="close-circle"
             color={palette.grey}
             label={t('places.clear')}
-            onPress={() => type('')}
+            onPress={clear}
           />
         ) : null}
       </View>

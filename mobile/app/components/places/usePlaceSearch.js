@@ -1,32 +1,40 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 
 const MIN_LETTERS = 2;
 const TYPING_PAUSE_MS = 180;
 
-/** Looks up places as the rider types. Returns `{ places, error, isCurrent }`, or null if idle. */
-export function usePlaceSearch(text, getNear) {
+const isSameName = (first, second) => first.startsWith(second) || second.startsWith(first);
+
+/**
+ * Looks up places as the rider types. Returns `{ places, error, isCurrent, retry }`, or null if
+ * idle. Earlier places stay only while the rider adds to, or shortens, the text that found them.
+ */
+export function usePlaceSearch(typed, getNear) {
   const { geocode } = useServices();
-  const [answer, setAnswer] = useState({ query: null, places: [] });
-  const query = text.trim();
-  const isIdle = query.length < MIN_LETTERS;
-  const near = useEffectEvent(getNear);
+  const text = typed.trim();
+  const isIdle = text.length < MIN_LETTERS;
 
+  const [asked, setAsked] = useState(null);
+  const ask = useEffectEvent(() => setAsked(isIdle ? null : { text, near: getNear() }));
   useEffect(() => {
-    if (isIdle) return undefined;
-    const request = new AbortController();
-    const show = (result) => request.signal.aborted || setAnswer({ query, places: [], ...result });
-    const timer = setTimeout(() => {
-      geocode(query, { near: near(), signal: request.signal }).then(
-        (places) => show({ places }),
-        (error) => show({ error }),
-      );
-    }, TYPING_PAUSE_MS);
-    return () => {
-      clearTimeout(timer);
-      request.abort();
-    };
-  }, [geocode, query, isIdle]);
+    const timer = setTimeout(ask, isIdle ? 0 : TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text, isIdle]);
 
-  return isIdle ? null : { ...answer, isCurrent: answer.query === query };
+  const lookUp = async ({ signal }) => ({
+    text: asked.text,
+    places: await geocode(asked.text, { near: asked.near, signal }),
+  });
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: ['places', asked],
+    queryFn: asked ? lookUp : skipToken,
+    placeholderData: (earlier) => earlier,
+  });
+
+  if (isIdle) return null;
+  const isCurrent = asked?.text === text && !isFetching;
+  const places = data && isSameName(data.text, text) ? data.places : [];
+  return { places, error: isCurrent ? error : null, isCurrent, retry: refetch };
 }
