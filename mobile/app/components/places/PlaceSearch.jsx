@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, TextInput, View } from 'react-native';
-import { MAX_PLACE_TEXT_LENGTH } from '../../../../core/limits.js';
+import { MAX_PLACE_QUERY_LENGTH } from '../../../../core/limits.js';
 import { palette, radii, shadows, sizes, spacing, typography } from '../../constants/theme';
 import { Icon } from '../Icon';
 import { RoundButton } from '../RoundButton';
@@ -74,7 +74,7 @@ export function PlaceSearch({ ref, found, getNear, onChoose, onClear, style }) {
           placeholder={found?.label ?? t('places.placeholder')}
           placeholderTextColor={found ? palette.text : palette.muted}
           selectionColor={palette.orange}
-          maxLength={MAX_PLACE_TEXT_LENGTH}
+          maxLength={MAX_PLACE_QUERY_LENGTH}
           maxFontSizeMultiplier={1.5}
           autoCorrect={false}
           returnKeyType="search"
