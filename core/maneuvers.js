@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pointSchema } from './schemas.js';
 
 /** Every `type` that a maneuver can have. `depart` is always first and `arrive` always last. */
-export const MANEUVER_TYPES = [
+const MANEUVER_TYPES = [
   'depart',
   'continue',
   'slight-left',

@@ -38,10 +38,17 @@ test('a rider who keeps to the line is never re-routed, hears every turn once, a
   fc.assert(
     fc.asyncProperty(valleys, riders, async (route, rider) => {
       const ride = await replayRide(route, { ...rider, reroute: () => null });
-      const { arrived, arrivedEarly, falseReroutes, skipped, repeated } = ride;
+      const { arrived, arrivedEarly, falseReroutes, skipped, repeated, misshown } = ride;
       assert.deepEqual(
-        { arrived, arrivedEarly, falseReroutes, skipped, repeated },
-        { arrived: true, arrivedEarly: false, falseReroutes: 0, skipped: [], repeated: [] },
+        { arrived, arrivedEarly, falseReroutes, skipped, repeated, misshown },
+        {
+          arrived: true,
+          arrivedEarly: false,
+          falseReroutes: 0,
+          skipped: [],
+          repeated: [],
+          misshown: [],
+        },
       );
     }),
     { seed: 1, numRuns: 150 },

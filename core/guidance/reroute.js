@@ -41,7 +41,11 @@ function requestFor(session, targets, entryShares) {
   function waypointsOf({ state, segmentId, stopIndex }) {
     if (!segmentId) return pointOf(route.stops[stopIndex].place);
     const { entry, exit } = restOf(state);
-    return [entry, exit].map((end) => ({ ...end, segmentId }));
+    // A ring's two ends do not tell which way round it goes.
+    return [
+      { ...entry, segmentId, reversed: state.backwards },
+      { ...exit, segmentId },
+    ];
   }
   // A closed pass is often the quickest way on. The part already ridden stays open, as the way back.
   const skipped = picks.filter(

@@ -174,7 +174,7 @@ test('repeated, late and vague fixes move nothing', () => {
 
 test('a roundabout stays on screen until its exit, and its street begins there', () => {
   // prettier-ignore
-  const spots = [[0, 0], [1000, 0], [1030, -30], [1060, 0], [1030, 30], [1030, 150], [2000, 150]];
+  const spots = [[0, 0], [1000, 0], [1030, -30], [1060, 0], [1030, 30], [1030, 90], [2000, 90]];
   const route = madeUpRoute(spots, {
     turns: { 1: 'roundabout', 5: 'right' },
     picks: { a: [5, 6] },

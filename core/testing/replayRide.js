@@ -3,6 +3,7 @@ import { projectOnLine, sliceLine } from '../geometry.js';
 import { needsNewLine } from '../guidance/reroute.js';
 import { IDLE, isUnderWay, step } from '../guidance/session.js';
 import { createRider } from '../guidance/simulator.js';
+import { summarise } from '../guidance/summary.js';
 
 const REPLY_S = 2;
 const PATIENCE_S = 60;
@@ -11,6 +12,8 @@ const EARLY_M = 100;
 const AHEAD_M = 30;
 /** A maneuver reached sooner than this after a dropout or a new line could not be warned of. */
 const NOTICE_S = 4;
+/** A maneuver may stay on screen for 20 m, and noise may hide the rider for some more. */
+const BEHIND_M = 100;
 
 const isNearStart = ({ line }, { coordinate }) =>
   projectOnLine(coordinate, sliceLine(line, 0, 150)).offM < 10;
@@ -37,15 +40,23 @@ function judgeManeuvers(watch, session, truth, effects) {
   if (dismissed?.index > 0 && dismissed.atM > truth.alongM + AHEAD_M) watch.skipped.add(dismissed);
 }
 
+/** Whether the screen shows a maneuver that is long over, or has dropped one that is not. */
+function isMisshown({ maneuvers }, { maneuver }, alongM) {
+  const overAtM = (one) => one.exitAtM ?? one.atM;
+  const before = maneuvers[maneuver.index - 1];
+  return alongM > overAtM(maneuver) + BEHIND_M || (before && alongM < overAtM(before) - AHEAD_M);
+}
+
 /**
  * `reroute(request)` gives a reply or null. `detourAt(session, truth)` may give a wrong turn to
- * take: a line, or true for the simulator's own. Other options are the simulator's.
+ * take: a line, or true for the simulator's own. `faultIn(session, summary, alongM)` may find a
+ * wrong 'instruction' or 'street' on the screen. Other options are the simulator's.
  */
-export async function replayRide(route, { reroute, detourAt, ...options }) {
+export async function replayRide(route, { reroute, detourAt, faultIn, ...options }) {
   let { session } = step(IDLE, { type: 'start', route, online: true, now: 0 });
   const rider = createRider(session.course.line, options);
   const watch = { skipped: new Set(), repeated: [], passed: 0 };
-  const result = { falseReroutes: 0, wrongTurns: 0, fixes: 0, trail: [] };
+  const result = { falseReroutes: 0, wrongTurns: 0, fixes: 0, trail: [], misshown: [] };
   let asked = null;
   let isOnRoads = false;
 
@@ -71,6 +82,13 @@ export async function replayRide(route, { reroute, detourAt, ...options }) {
     watch.heardS = fix ? watch.heardS + 1 : 0;
     if (fix) result.fixes++;
     send(fix ? { type: 'fix', fix } : { type: 'tick' });
+    if (watch.heardS > NOTICE_S && truth.alongM !== null && session.state === 'guiding') {
+      const summary = summarise(session);
+      const fault = isMisshown(session.course, summary, truth.alongM)
+        ? 'instruction'
+        : faultIn?.(session, summary, truth.alongM);
+      if (fault) result.misshown.push({ fault, ...truth, ...summary });
+    }
     waitedS = truth.isAtEnd ? waitedS + Number(Boolean(fix)) : 0;
 
     if (asked?.dueTs <= truth.ts) {

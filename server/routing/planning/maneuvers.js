@@ -10,6 +10,9 @@ const JUNCTION_M = 30;
 const MIN_NAME_M = 100;
 const OPPOSITE_DEG = 120;
 
+const facesAway = (heading, leg) =>
+  heading !== undefined && Math.abs(turnDeg(heading, startHeading(leg))) > OPPOSITE_DEG;
+
 function junctionAt(step, roads, marks) {
   const index = roads.findLastIndex(({ at }) => at <= step.begin_shape_index);
   // Valhalla can report a fork at a location passed through, in the middle of a road.
@@ -48,26 +51,33 @@ async function joinLegs(engine, legs) {
   return joined;
 }
 
-function saidAlong(steps, stopsAt, facesAway) {
+function saidAlong(steps, startsBackwards) {
   const said = [];
-  const stops = [...stopsAt];
   const add = (words, at) => words && said.push({ ...words, at, durationS: 0 });
-  function addStopsUpTo(at, street) {
-    while (stops[0] <= at) add({ type: 'stop', instruction: 'Stop here', street }, stops.shift());
-  }
   for (const [i, step] of steps.entries()) {
-    const street = namesOf(step)[0] ?? '';
     if (typeOf(step) === 'arrive') continue;
-    if (i > 0) addStopsUpTo(step.at, street);
     add(describe(steps, i, said.at(-1)), step.at);
-    if (i === 0) addStopsUpTo(0, street);
-    if (i === 0 && facesAway) add(turnAround(step), 0);
+    if (i === 0 && startsBackwards) add(turnAround(step), 0);
     said.at(-1).durationS += step.time;
   }
   const { street } = said.at(-1);
-  addStopsUpTo(Infinity, street);
   add({ type: 'arrive', instruction: 'Arrive at your destination', street }, steps.at(-1).at);
   return said;
+}
+
+/** A stop splits the maneuver that it lies in, and shares its time. */
+function withStop(said, at, roads, marks) {
+  const later = said.findIndex((one, i) => i > 0 && one.at >= at);
+  const [before, after] = [said[later - 1], said[later]];
+  const spanM = marks[after.at] - marks[before.at];
+  const durationS = spanM && (before.durationS * (marks[after.at] - marks[at])) / spanM;
+  const street = roads.findLast((road) => road.at <= at)?.names[0] ?? '';
+  return said.toSpliced(
+    later - 1,
+    1,
+    { ...before, durationS: before.durationS - durationS },
+    { type: 'stop', instruction: 'Stop here', street, at, durationS },
+  );
 }
 
 /** The changes of name between two indexes of the line, after a street. */
@@ -83,8 +93,16 @@ function streetsBetween(roads, marks, from, to, street) {
   return lasting.filter(({ name }, i) => name !== (lasting[i - 1]?.name ?? street));
 }
 
-export function toManeuvers(steps, { line, marks, roads = [], stopsAt = [], facesAway }) {
-  const said = saidAlong(steps, stopsAt, facesAway);
+/**
+ * Each leg arrives and departs; only the first departure and the last arrival are kept. `line` is
+ * all the legs' coordinates, `stopsAt` are indexes in it, and `heading` is a moving rider's.
+ */
+export async function maneuversFor(engine, legs, { line, marks, heading, stopsAt }) {
+  const { steps, roads } = await joinLegs(engine, legs);
+  const said = stopsAt.reduce(
+    (all, at) => withStop(all, at, roads, marks),
+    saidAlong(steps, facesAway(heading, legs[0])),
+  );
   return said.map(({ at, exitAt, ...words }, index) => {
     const nextAt = said[index + 1]?.at ?? at;
     return {
@@ -97,15 +115,4 @@ export function toManeuvers(steps, { line, marks, roads = [], stopsAt = [], face
       ...(exitAt !== undefined && { exitAtM: marks[exitAt] }),
     };
   });
-}
-
-/**
- * Each leg arrives and departs; only the first departure and the last arrival are kept. `line` is
- * all the legs' coordinates, `stopsAt` are indexes in it, and `heading` is a moving rider's.
- */
-export async function maneuversFor(engine, legs, { line, marks, heading, stopsAt }) {
-  const { steps, roads } = await joinLegs(engine, legs);
-  const facesAway =
-    heading !== undefined && Math.abs(turnDeg(heading, startHeading(legs[0]))) > OPPOSITE_DEG;
-  return toManeuvers(steps, { line, marks, roads, stopsAt, facesAway });
 }
