@@ -58,7 +58,8 @@ describeOnBothDatabases('base map', (db) => {
   before(async () => {
     await findPlaces(path, db);
     await drawBasemap(path, db);
-    app = await testApp(basemapEndpoints, { db });
+    const regions = { list: () => [{ sample: true, bbox: [-40.1, 35.9, -39.9, 36.1] }] };
+    app = await testApp(basemapEndpoints, { db, regions });
   });
 
   test('shows lesser roads as the view closes in, and never footpaths', async () => {

@@ -29,12 +29,16 @@ async function findLayers(db, { z, x, y }) {
   return row?.layers ?? new Uint8Array(0);
 }
 
-export function basemapEndpoints(app, { db }) {
+export function basemapEndpoints(app, { db, regions }) {
   app.register(async (tiles) => {
     await tiles.register(etag, { weak: true });
     tiles.get('/tiles/:z/:x/:y.mvt', { schema }, async ({ params: tile }, reply) => {
-      const [stored, places] = await Promise.all([findLayers(db, tile), labelsOf(db, tile)]);
-      const body = Buffer.concat([stored, encodeLayers({ sea: seaOf(tile), places })]);
+      const [stored, places, imported] = await Promise.all([
+        findLayers(db, tile),
+        labelsOf(db, tile),
+        regions.list(),
+      ]);
+      const body = Buffer.concat([stored, encodeLayers({ sea: seaOf(tile, imported), places })]);
       reply.header('cache-control', CACHING);
       return body.length > 0 ? reply.type(TILE_TYPE).send(body) : reply.code(204).send();
     });

@@ -1,35 +1,39 @@
 // The seas of the world, © OpenStreetMap contributors, ODbL.
 import loadSeas from '@geo-maps/earth-seas-10km';
 import GeoJSONVT from 'geojson-vt';
-import { boundsOverlap } from '../../core/bounds.js';
-import { OPEN_SEA } from '../sample/site.js';
+import { boundsOverlap, centreOf } from '../../core/bounds.js';
 import { EXTENT, tileBounds } from './vectorTile.js';
 
 /** The coasts are rough. Any closer, and they would put real roads in the sea. */
 const MAX_COAST_ZOOM = 6;
-
-const [west, south, east, north] = OPEN_SEA;
-const openSea = {
-  type: 'Polygon',
-  coordinates: [
-    [
-      [west, south],
-      [east, south],
-      [east, north],
-      [west, north],
-      [west, south],
-    ],
-  ],
-};
+/** The sample lies so far out that this much round it holds no real land. */
+const OPEN_SEA_DEG = 7;
 
 let world;
 
-function seaIndexFor(tile) {
-  if (tile.z <= MAX_COAST_ZOOM) return (world ??= new GeoJSONVT(loadSeas(), { extent: EXTENT }));
+function seaRoundSample(tile, regions) {
+  const sample = regions.find((region) => region.sample && region.bbox);
+  if (!sample) return null;
+  const { lng, lat } = centreOf(sample.bbox);
+  const [west, south] = [lng - OPEN_SEA_DEG, lat - OPEN_SEA_DEG];
+  const [east, north] = [lng + OPEN_SEA_DEG, lat + OPEN_SEA_DEG];
+  if (!boundsOverlap(tileBounds(tile), [west, south, east, north])) return null;
+  const ring = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
   // An index keeps each tile that it cuts, so this one is not kept.
-  return boundsOverlap(tileBounds(tile), OPEN_SEA) && new GeoJSONVT(openSea, { extent: EXTENT });
+  return new GeoJSONVT({ type: 'Polygon', coordinates: [ring] }, { extent: EXTENT });
 }
 
-/** The sea in a tile: everywhere in far views, and at every zoom round the sample island. */
-export const seaOf = (tile) =>
-  (seaIndexFor(tile) || null)?.getTile(tile.z, tile.x, tile.y)?.features ?? [];
+/** The sea in a tile: everywhere in far views, and at every zoom round the sample among `regions`. */
+export function seaOf(tile, regions) {
+  const index =
+    tile.z <= MAX_COAST_ZOOM
+      ? (world ??= new GeoJSONVT(loadSeas(), { extent: EXTENT }))
+      : seaRoundSample(tile, regions);
+  return index?.getTile(tile.z, tile.x, tile.y)?.features ?? [];
+}
