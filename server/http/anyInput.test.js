@@ -122,6 +122,10 @@ const REQUESTS = {
     const near = point().map(({ lat, lng }) => [lat, lng]);
     return orSpoilt(fc.record({ q, near }, { requiredKeys: ['q'] })).map(get('/geocode'));
   },
+  '/places/nearest-town': () =>
+    orSpoilt(fc.record({ near: point().map(({ lat, lng }) => [lat, lng]) })).map(
+      get('/places/nearest-town'),
+    ),
   '/tiles/:z/:x/:y.mvt': () => {
     const index = (z) => fc.oneof(fc.constantFrom(0, 2 ** z - 1), fc.nat(2 ** z));
     const tile = fc.nat(15).chain((z) => fc.tuple(fc.constant(z), index(z), index(z)));

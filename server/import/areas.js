@@ -4,6 +4,7 @@
 //   functions see each object with one of `keys`, and return its data or nothing. A way goes whole
 //   into each cell that holds one of its nodes. With `spread: 'box'` it goes into each that its box
 //   touches, and with 'middle' it becomes a point. `nodeKeys` asks for more of its nodes' tags.
+//   With `relation(tags)` it also keeps relations, each as a box: see cells/relations.js.
 // `tables`: the columns that it fills, as `{ table: columns }`.
 // `build({ cellsOf, runJobs, whenTilesAreBuilt, load, db })`: its steps. `cellsOf(name)` lists a
 //   layer's cells or a spill's keys. `runJobs(label, jobName, tasks)` calls the export of that name

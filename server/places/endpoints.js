@@ -1,8 +1,7 @@
 import { z } from 'zod';
+import { MAX_PLACE_QUERY_LENGTH } from '../../core/limits.js';
 import { placeSchema, pointSchema } from '../../core/schemas.js';
 import { worldCityNames } from './worldCities.js';
-
-export const MAX_PLACE_QUERY_LENGTH = 4000;
 
 const nearSchema = z
   .string()

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import fc from 'fast-check';
 import { toCoordinate } from '../../core/geometry.js';
-import { MAX_PLACE_QUERY_LENGTH } from './endpoints.js';
+import { MAX_PLACE_QUERY_LENGTH } from '../../core/limits.js';
 import { describeOnBothDatabases } from '../testing/databases.js';
 import { madeUpMap } from '../testing/madeUpMap.js';
 import { gazetteerOf } from './testing/gazetteer.js';

@@ -5,13 +5,14 @@ import { centreOf } from '../../core/bounds.js';
 import { metresBetween, toCoordinate, toPoint } from '../../core/geometry.js';
 import { layers as basemapLayers } from '../basemap/importArea.js';
 import { boundsOfCell, cellsAround } from '../import/cells/grid.js';
+import { readRelations } from '../import/cells/relations.js';
 import { groupStreets } from './groupStreets.js';
 import { isLandmark } from './importance.js';
 import { locateTowns, MAX_TOWN_DISTANCE_M, situate } from './locateTowns.js';
 import { addressOf, landmarkOf, SPOT_KEYS, spotOf, streetOf } from './placeTags.js';
 import { indexPoints } from './pointIndex.js';
 import { keyOf, wordsOf } from './searchText.js';
-import { distinctSpots, indexRoads, placeIdOf, spotsOfCell } from './spots.js';
+import { distinctSpots, indexRoads, placeAt, placeIdOf, spotInBox, spotsOfCell } from './spots.js';
 import { stagePlace } from './store.js';
 import { worldCities } from './worldCities.js';
 
@@ -22,7 +23,7 @@ const MAX_BUCKETS = 4096;
 export const layers = {
   ...basemapLayers,
   landmarks: { keys: ['place', 'mountain_pass', 'natural'], node: landmarkOf },
-  spots: { keys: SPOT_KEYS, node: spotOf, way: spotOf },
+  spots: { keys: SPOT_KEYS, node: spotOf, way: spotOf, relation: spotOf },
   streetParts: {
     keys: ['highway', 'addr:housenumber'],
     spread: 'middle',
@@ -48,25 +49,33 @@ export async function build({ cellsOf, runJobs }) {
       return { cell, cities, bucketCount: Math.min(cells.length, MAX_BUCKETS) };
     });
   }
+  await runJobs('Finding areas', 'findAreas', cellsOf('relations'));
   await runJobs('Finding towns', 'findTowns', tasksFor('landmarks', 'spots'));
   const tasks = tasksFor('situatedLandmarks', 'nearbySpots', 'streetParts');
   await runJobs('Finding places', 'findPlaces', tasks);
   await runJobs('Joining streets', 'stageBucket', cellsOf('namedParts'));
 }
 
+/** The road that leads to a spot may lie in the next cell. */
+function handToCells(spot, job) {
+  for (const cell of cellsAround(toCoordinate(spot), spot.roadWithinM ?? 0)) {
+    job.spill('nearbySpots', cell, spot);
+  }
+}
+
+export function findAreas(bucket, job) {
+  for (const relation of readRelations(job, 'spots', bucket)) {
+    handToCells(spotInBox('relation', relation, relation.box), job);
+  }
+}
+
 export function findTowns({ cell, cities }, job) {
   const index = indexPoints(cities);
-  const spots = spotsOfCell(cell, job.read('spots', cell));
-  for (const { data, lng, lat, ...object } of job.read('landmarks', cell).points) {
-    const landmark = situate({ ...data, placeId: placeIdOf(object), lng, lat }, index);
-    if (landmark.roadWithinM) spots.push(landmark);
+  for (const spot of spotsOfCell(cell, job.read('spots', cell))) handToCells(spot, job);
+  for (const point of job.read('landmarks', cell).points) {
+    const landmark = situate(placeAt(point), index);
+    if (landmark.roadWithinM) handToCells(landmark, job);
     else job.spill('situatedLandmarks', cell, landmark);
-  }
-  // The road that leads to a spot may lie in the next cell.
-  for (const spot of spots) {
-    for (const near of cellsAround(toCoordinate(spot), spot.roadWithinM ?? 0)) {
-      job.spill('nearbySpots', near, spot);
-    }
   }
 }
 
@@ -94,8 +103,9 @@ export function findPlaces({ cell, cities, bucketCount }, job) {
     if (reached) add('spots', located(reached));
   }
   for (const point of job.read('streetParts', cell).points) {
-    const { data, lng, lat } = point;
-    add('streets', { ...data, placeId: placeIdOf(point), lng, lat, where: whereIs(point) });
+    const { name, otherNames, numbers, city } = point.data;
+    const [{ lng, lat }, placeId, where] = [point, placeIdOf(point), whereIs(point)];
+    add('streets', { name, otherNames, numbers, city, placeId, lng, lat, where });
   }
 
   for (const [name, parts] of byName) {

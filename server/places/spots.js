@@ -22,24 +22,28 @@ export const placeIdOf = ({ type, id }) => `osm:${type[0]}${id}`;
 
 const rounded = ({ lng, lat }) => ({ lng: +lng.toFixed(7), lat: +lat.toFixed(7) });
 
-/** The spots that a cell owns. One mapped as an area lies at its centre, and has a `radiusM`. */
+/** A spot that is mapped as an area lies at the centre of its box, and has a `radiusM`. */
+export function spotInBox(type, { id, data }, box) {
+  const centre = rounded(centreOf(box));
+  const radiusM = Math.min(MAX_RADIUS_M, metresBetween(centre, toPoint(box)));
+  const roadWithinM = data.roadWithinM && data.roadWithinM + radiusM;
+  return { ...data, placeId: placeIdOf({ type, id }), ...centre, radiusM, roadWithinM };
+}
+
+export const placeAt = (point) => ({
+  ...point.data,
+  placeId: placeIdOf(point),
+  lng: point.lng,
+  lat: point.lat,
+});
+
+/** A way lies in each cell that it passes through, and belongs to that of its first node. */
 export function spotsOfCell(cell, { points, ways }) {
-  const areas = ways.flatMap(({ id, data, line }) => {
-    const outline = line.filter(Boolean);
-    if (cellAt(outline[0]) !== cell) return [];
-    const box = boundsOf(outline);
-    const centre = rounded(centreOf(box));
-    const radiusM = Math.min(MAX_RADIUS_M, metresBetween(centre, toPoint(box)));
-    const roadWithinM = data.roadWithinM && data.roadWithinM + radiusM;
-    return { ...data, placeId: placeIdOf({ type: 'way', id }), ...centre, radiusM, roadWithinM };
+  const areas = ways.flatMap((way) => {
+    const outline = way.line.filter(Boolean);
+    return cellAt(outline[0]) === cell ? spotInBox('way', way, boundsOf(outline)) : [];
   });
-  const spotAt = ({ data, lng, lat, ...object }) => ({
-    ...data,
-    placeId: placeIdOf(object),
-    lng,
-    lat,
-  });
-  return [...points.map(spotAt), ...areas];
+  return [...points.map(placeAt), ...areas];
 }
 
 /**

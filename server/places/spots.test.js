@@ -34,6 +34,15 @@ spot('Erämaanhuippu', 2000, 3000, { tourism: 'viewpoint' });
 spot('Tuulisola', 4000, -20, { natural: 'saddle' });
 spot('Polkusola', 4000, 300, { natural: 'saddle' });
 area('Lumirinne', [0, 2000], 1900, { landuse: 'winter_sports' });
+const shore = map.ring([-5000, -500], 400);
+map.addRelation(
+  [shore.slice(0, 13), shore.slice(12)].map((half) => ({
+    type: 'way',
+    ref: map.addWay(half, {}),
+    role: 'outer',
+  })),
+  { type: 'multipolygon', natural: 'water', name: 'Syväjärvi' },
+);
 
 for (const [east, north] of [
   [-100, -100],
@@ -87,6 +96,12 @@ describeOnBothDatabases('stops and destinations', (db) => {
     const found = await gazetteer.search('Lumirinne', near(0, 0));
     assert.equal(found.length, 1);
     assert.ok(distanceM(toCoordinate(found[0]), map.at(100, 100)) < 5);
+  });
+
+  test('an area drawn as several ways is found at their centre', async () => {
+    const [lake] = await gazetteer.search('Syväjärvi', near(0, 0));
+    assert.equal(lake.placeId, 'osm:r1');
+    assert.ok(distanceM(toCoordinate(lake), map.at(-5000, -500)) < 5);
   });
 
   test('a street over four cells is one street, with all its houses', () => {

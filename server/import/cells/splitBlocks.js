@@ -4,6 +4,7 @@ import { NodeStore, NodeWriter } from '../../osm/nodeStore.js';
 import { readExtract } from '../../osm/readExtract.js';
 import * as roads from '../../routing/tiles/routableRoads.js';
 import { cellAt, cellsIn } from './grid.js';
+import { isMember, spillMember, spillRelations } from './relations.js';
 import { createSpillWriter } from './spill.js';
 
 /** More than the buffer round a vector tile of a cell's size. */
@@ -21,15 +22,17 @@ async function layersOf(areas) {
 const hasAny = (tags, keys) => keys.some((key) => key in tags);
 const keysOf = (layers) => layers.flatMap(({ keys }) => keys);
 
-/** Stores where the nodes are, and spills those that a layer wants. */
+/** Stores where the nodes are, and spills the nodes and relations that a layer wants. */
 export async function splitNodes({ map, areas, spillFolder, nodePrefix }, range, number) {
   const layers = await layersOf(areas);
   const nodeLayers = layers.filter((layer) => layer.node);
   const wayNodeKeys = [...roads.NODE_KEYS, ...layers.flatMap(({ nodeKeys = [] }) => nodeKeys)];
   const [store, spill] = [new NodeWriter(), createSpillWriter(spillFolder)];
   let hasOthers = false;
+  const members = [];
   const select = {
     nodes: { keys: [...wayNodeKeys, ...keysOf(nodeLayers)], each: store.add.bind(store) },
+    relations: true,
     onSkip: () => (hasOthers = true),
   };
   for await (const block of readExtract(map, { select, range })) {
@@ -40,9 +43,11 @@ export async function splitNodes({ map, areas, spillFolder, nodePrefix }, range,
         if (data) spill.addPoint(name, cellAt([lng, lat]), { id, type: 'node', lng, lat, data });
       }
     }
+    hasOthers ||= block.relations.length > 0;
+    members.push(spillRelations(block.relations, layers, spill));
   }
   spill.flush();
-  return { pages: store.save(nodePrefix, number), hasOthers };
+  return { pages: store.save(nodePrefix, number), hasOthers, members: members.flat() };
 }
 
 function locate({ id, refs }, nodes) {
@@ -81,15 +86,18 @@ function cellsOf(line, spread) {
 }
 
 /** Spills the ways that a layer wants. Returns the router's ways and relations, as blocks. */
-export async function splitWays({ map, areas, spillFolder, nodeIndex }, range) {
+export async function splitWays({ map, areas, spillFolder, nodeIndex, memberIndex }, range) {
   const layers = (await layersOf(areas)).filter((layer) => layer.way);
   const [nodes, spill] = [new NodeStore(nodeIndex), createSpillWriter(spillFolder)];
-  const select = { ways: { keys: [...roads.WAY_KEYS, ...keysOf(layers)] }, relations: true };
+  const members = { has: (id) => isMember(memberIndex, id) };
+  const ways = { keys: [...roads.WAY_KEYS, ...keysOf(layers)], ids: members };
+  const select = { ways, relations: true };
   const [routable, relations] = [[], []];
   for await (const block of readExtract(map, { select, range })) {
     for (const way of block.ways) {
       let located;
       const withNodes = () => (located ??= locate(way, nodes));
+      if (members.has(way.id)) spillMember(memberIndex, withNodes(), spill);
       for (const layer of layers) {
         const data = hasAny(way.tags, layer.keys) && layer.way(way.tags, way);
         if (!data) continue;

@@ -5,6 +5,7 @@ import { encodeHeaderBlock } from '../../osm/encodeBlocks.js';
 import { indexNodes } from '../../osm/nodeStore.js';
 import { rangesOf } from '../../osm/readExtract.js';
 import { WORKER_COUNT } from '../workers.js';
+import { indexMembers } from './relations.js';
 
 const TASKS = new URL('./splitBlocks.js', import.meta.url).href;
 const RANGE_BYTES = 2 ** 20;
@@ -35,6 +36,7 @@ export async function splitMap(map, { areas, spillFolder, roadFile, call, onProg
   const parts = [];
   for await (const part of run('splitNodes', ranges, 0, NODES_DONE)) parts.push(part);
   const laterRanges = ranges.filter((_, i) => parts[i].hasOthers);
+  shared.memberIndex = indexMembers(parts.flatMap((part) => part.members));
   const pages = parts.splice(0).map((part) => part.pages);
   shared.nodeIndex = indexNodes(shared.nodePrefix, pages.splice(0));
 
