@@ -5,7 +5,12 @@ const LOG_EVERY_MS = 30_000;
 /** A step that ends sooner needs neither a forecast nor a word on its time. */
 const BRIEF_MS = 2000;
 
-function duration(ms) {
+function exactly(ms) {
+  const seconds = Math.round(ms / 1000);
+  return seconds < 60 ? `${seconds} s` : `${Math.floor(seconds / 60)} min ${seconds % 60} s`;
+}
+
+function roughly(ms) {
   const seconds = Math.round(ms / 1000);
   if (seconds < 120) return `${seconds} s`;
   return seconds < 7200 ? `${Math.round(seconds / 60)} min` : `${(seconds / 3600).toFixed(1)} h`;
@@ -13,7 +18,7 @@ function duration(ms) {
 
 function timeLeft(share, elapsedMs) {
   const isKnown = share > 0 && share < 1 && elapsedMs >= BRIEF_MS;
-  return isKnown ? `, about ${duration((elapsedMs * (1 - share)) / share)} left` : '';
+  return isKnown ? `, about ${roughly((elapsedMs * (1 - share)) / share)} left` : '';
 }
 
 /** Each display has `note(line)`, and `show(label)` → `{ update(status, share), end() }`. */
@@ -71,7 +76,7 @@ export function createProgress(stream = process.stdout) {
       clearInterval(timer);
       end();
     }
-    if (Date.now() - start >= BRIEF_MS) note(`${label} took ${duration(Date.now() - start)}.`);
+    if (Date.now() - start >= BRIEF_MS) note(`${label} took ${exactly(Date.now() - start)}.`);
     return result;
   }
 

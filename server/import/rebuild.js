@@ -73,23 +73,15 @@ export async function rebuild(regions, replaced, session) {
   const staging = createStaging({ db, rowFolder, step });
   await buildAll(roadFile, tileFolder, { db, staging, step, spillFolder, rowFolder, sample });
 
-  // Areas that are not yet built by cell: each of these lines goes when its area joins AREAS.
-  const oldSaves = [];
+  const totals = await withSegmentTotals(regions, db);
+  for (const folder of [tileFolder, paths.extracts]) syncFolderToDisk(folder);
 
-  for (const folder of [tileFolder, paths.extracts]) await syncFolderToDisk(folder);
-
-  let totals;
   await step('Switching to the new map', () =>
     staging.switchOver(async (tx) => {
       // The import's lock goes with its connection, which may have been lost.
       if ((await currentTileSet(tx)) !== previousTileSet) {
         throw new UserError('Another import changed the database meanwhile. Run this one again.');
       }
-      for (const save of oldSaves) await save(tx);
-      const [{ isStaged }] = await tx.query(
-        `SELECT to_regclass('staged_segments') IS NOT NULL AS "isStaged"`,
-      );
-      totals = await withSegmentTotals(regions, tx, isStaged ? 'staged_segments' : 'segments');
       await saveReplaced(tx, replaced);
       await saveRegions(tx, totals, tileSet);
     }),

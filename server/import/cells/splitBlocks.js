@@ -11,6 +11,8 @@ import { createSpillWriter } from './spill.js';
 const BOX_MARGIN_DEG = 0.01;
 /** A way with a wider box leaps across 180°, or is a mistake. */
 const MAX_BOX_DEG = 10;
+/** Above every id in a map. */
+const [FIRST_NEW_ID, NEW_IDS_PER_RANGE] = [2 ** 51, 2 ** 24];
 
 async function layersOf(areas) {
   const modules = await Promise.all(areas.map((url) => import(url)));
@@ -85,14 +87,25 @@ function cellsOf(line, spread) {
   return corner === cellAt([east, north]) ? [corner] : new Set(line.filter(Boolean).map(cellAt));
 }
 
-/** Spills the ways that a layer wants. Returns the router's ways and relations, as blocks. */
-export async function splitWays({ map, areas, spillFolder, nodeIndex, memberIndex }, range) {
+/**
+ * Spills the ways that a layer wants. Returns the router's ways and relations as `blocks`, and the
+ * `newNodes` that they need.
+ */
+export async function splitWays(
+  { map, areas, spillFolder, nodeIndex, memberIndex },
+  range,
+  number,
+) {
   const layers = (await layersOf(areas)).filter((layer) => layer.way);
   const [nodes, spill] = [new NodeStore(nodeIndex), createSpillWriter(spillFolder)];
   const members = { has: (id) => isMember(memberIndex, id) };
   const ways = { keys: [...roads.WAY_KEYS, ...keysOf(layers)], ids: members };
   const select = { ways, relations: true };
-  const [routable, relations] = [[], []];
+  const [routable, relations, newNodes] = [[], [], []];
+  function addNode([lng, lat]) {
+    newNodes.push({ id: FIRST_NEW_ID + number * NEW_IDS_PER_RANGE + newNodes.length, lng, lat });
+    return newNodes.at(-1).id;
+  }
   for await (const block of readExtract(map, { select, range })) {
     for (const way of block.ways) {
       let located;
@@ -113,7 +126,7 @@ export async function splitWays({ map, areas, spillFolder, nodeIndex, memberInde
         }
       }
       if (!hasAny(way.tags, roads.WAY_KEYS)) continue;
-      for (const road of roads.routableWays(way.tags, withNodes())) {
+      for (const road of roads.routableWays(way.tags, withNodes(), addNode)) {
         routable.push(road);
         for (const ref of road.refs) if (nodes.seek(ref)) nodes.mark();
       }
@@ -123,7 +136,7 @@ export async function splitWays({ map, areas, spillFolder, nodeIndex, memberInde
   spill.flush();
   nodes.close();
   const blocks = [encodeObjects('ways', routable), encodeObjects('relations', relations)];
-  return Buffer.concat(await Promise.all(blocks));
+  return { blocks: Buffer.concat(await Promise.all(blocks)), newNodes };
 }
 
 /** The nodes of the router's ways in a run of the store's pages, as blocks. */

@@ -1,7 +1,7 @@
 import { appendFile, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pMapIterable } from 'p-map';
-import { encodeHeaderBlock } from '../../osm/encodeBlocks.js';
+import { encodeHeaderBlock, encodeObjects } from '../../osm/encodeBlocks.js';
 import { indexNodes } from '../../osm/nodeStore.js';
 import { rangesOf } from '../../osm/readExtract.js';
 import { WORKER_COUNT } from '../workers.js';
@@ -42,11 +42,16 @@ export async function splitMap(map, { areas, spillFolder, roadFile, call, onProg
 
   // Valhalla reads each kind of object in a pass of its own, so the nodes may come last.
   await writeFile(roadFile, await encodeHeaderBlock());
-  await appendFile(roadFile, run('splitWays', laterRanges, NODES_DONE, WAYS_DONE));
+  const newNodes = [];
+  for await (const part of run('splitWays', laterRanges, NODES_DONE, WAYS_DONE)) {
+    await appendFile(roadFile, part.blocks);
+    newNodes.push(...part.newNodes);
+  }
   const pageRuns = Array.from(
     { length: Math.ceil(shared.nodeIndex.pageCount / PAGES_PER_TASK) },
     (_, i) => [i * PAGES_PER_TASK, (i + 1) * PAGES_PER_TASK],
   );
   await appendFile(roadFile, run('encodeRoadNodes', pageRuns, WAYS_DONE, 1));
+  await appendFile(roadFile, await encodeObjects('nodes', newNodes));
   await rm(nodeFolder, { recursive: true });
 }

@@ -48,6 +48,8 @@ export async function buildTiles(roadFile, tileFolder, { onProgress = () => {}, 
   const config = valhallaConfig(resolve(tileFolder));
   // Each way states its driving side, since most extracts lack the borders that would tell it.
   config.mjolnir.data_processing = { use_admin_db: false };
+  // The file holds no paths, so the builder's slow pass that takes them out would find nothing.
+  Object.assign(config.mjolnir, { include_bicycle: true, include_pedestrian: true });
   config.logging = { type: 'std_out', color: false };
 
   await mkdir(tileFolder, { recursive: true });

@@ -25,17 +25,31 @@ function sideNear(coordinate) {
 }
 
 /**
- * A located way as the router's ways. It breaks where the extract lacks a node, and at 180°, where
- * Valhalla would draw it the long way round the world.
+ * Valhalla looks for an edge across 180° along its whole latitude, and then finds it in place of the
+ * roads there. This shortens such an edge to nothing, with a node from `addNode` on either side.
  */
-export function routableWays(wayTags, { id, refs, line, nodeTags }) {
+function withSeams(refs, line, addNode) {
+  const isLeap = (i) => i > 0 && Math.abs(line[i][0] - line[i - 1][0]) > 180;
+  if (!line.some((_, i) => isLeap(i))) return refs;
+  return refs.flatMap((ref, i) => {
+    if (!isLeap(i)) return ref;
+    const ends = [line[i - 1], line[i]];
+    const [before, after] = ends.map(([lng]) => 180 - Math.abs(lng));
+    const lat = ends[0][1] + (ends[1][1] - ends[0][1]) * (before / (before + after) || 0);
+    const apart = ends.filter(([lng]) => Math.abs(lng) < 180);
+    return [...apart.map(([lng]) => addNode([180 * Math.sign(lng), lat])), ref];
+  });
+}
+
+/** A located way as the router's ways: it breaks where the extract lacks a node. */
+export function routableWays(wayTags, { id, refs, line, nodeTags }, addNode) {
   const tags = routerWayTags(wayTags, nodeTags);
   const ways = [];
   for (let from = 0, to = 1; tags && to <= line.length; to++) {
-    if (line[to] && line[to - 1] && Math.abs(line[to][0] - line[to - 1][0]) <= 180) continue;
+    if (line[to] && line[to - 1]) continue;
     if (to - from >= 2) {
       tags.driving_side ??= sideNear(line[from]);
-      ways.push({ id, refs: refs.slice(from, to), tags });
+      ways.push({ id, refs: withSeams(refs.slice(from, to), line.slice(from, to), addNode), tags });
     }
     from = to;
   }
