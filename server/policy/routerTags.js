@@ -31,7 +31,7 @@ export function routerWayTags(tags, nodeTags) {
   if (access === 'private' || rough || ford) given.motor_vehicle = 'destination';
   if (!tags.highway) return given;
 
-  given.surface = ford ? 'dirt' : rough ? 'gravel' : 'asphalt';
+  given.surface = ford ? 'grass' : rough ? 'gravel' : 'asphalt';
   if (tags.highway === 'track') given.maxspeed = TRACK_KPH;
   if (access === 'private') {
     given.service = 'private';
@@ -83,7 +83,7 @@ export const HAZARD_ATTRIBUTES = [
 
 /** Reads the verdicts back from a traced edge and the node at its end, as notice codes. */
 export function hazardsOn({ use, surface, unpaved, toll, end_node: node }) {
-  const isFord = surface === 'dirt';
+  const isFord = surface === 'path';
   return {
     unpaved: Boolean(unpaved) && !isFord,
     ford: isFord || node?.type === 'bollard',

@@ -1,29 +1,30 @@
 // Which end of a road to enter, where the order is given and the direction is left open.
 import { costingFor } from '../valhalla/costing.js';
 import { orNull, pinAt } from '../valhalla/leg.js';
-import { entryOf, exitOf, turned } from './stops.js';
+import { entryOf, exitOf, isMidway, turned } from './stops.js';
 
 const waysOf = (stop) => (stop.either ? [stop, turned(stop)] : [stop]);
 
 /** The trip's stops, with each `either` road entered at the end that is nearer by road. */
 export async function enterAtNearerEnds({ engine, origin, stops, options }) {
-  const ways = [origin, ...stops].map(waysOf);
+  const path = [origin, ...stops];
   // Each road is measured from both ends of the one before, so that none waits for another.
-  async function secondsTo(targets, i) {
-    if (targets.length === 1) return null;
+  async function measure(road, i) {
+    const from = path.slice(0, i).findLastIndex((stop) => !isMidway(stop, road));
     const request = {
       ...costingFor({ ...options, needsHighway: true }),
-      sources: ways[i].map((way) => pinAt(exitOf(way))),
-      targets: targets.map((way) => pinAt(entryOf(way))),
+      sources: waysOf(path[from]).map((way) => pinAt(exitOf(way))),
+      targets: waysOf(road).map((way) => pinAt(entryOf(way))),
       verbose: false,
     };
-    return (await engine.matrix(request).catch(orNull))?.sources_to_targets.durations;
+    const reply = await engine.matrix(request).catch(orNull);
+    return reply && { from, seconds: reply.sources_to_targets.durations };
   }
-  const tables = await Promise.all(ways.slice(1).map(secondsTo));
-  let way = 0;
-  return tables.map((seconds, i) => {
-    const [asGivenS, turnedS] = [0, 1].map((end) => seconds?.[way][end] ?? Infinity);
-    way = turnedS < asGivenS ? 1 : 0;
-    return ways[i + 1][way];
-  });
+  const tables = await Promise.all(path.map((stop, i) => stop.either && measure(stop, i)));
+  const ways = [];
+  for (const table of tables) {
+    const [asGivenS, turnedS] = table ? table.seconds[ways[table.from]] : [];
+    ways.push((turnedS ?? Infinity) < (asGivenS ?? Infinity) ? 1 : 0);
+  }
+  return stops.map((stop, i) => waysOf(stop)[ways[i + 1]]);
 }

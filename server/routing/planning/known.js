@@ -16,9 +16,9 @@ function areaAround(coordinates) {
 /** `{ segments, closures }` for a valid request, whose ride may also reach `further` coordinates. */
 export async function loadKnown(catalogue, { waypoints, closed = [] }, further = []) {
   const ids = readWaypoints(waypoints).stops.flatMap(({ id }) => id ?? []);
-  const [{ segments, missing }, closures = []] = await Promise.all([
+  const [{ segments, missing }, closures] = await Promise.all([
     catalogue.byIds([...ids, ...closed.flatMap(({ segmentId }) => segmentId ?? [])]),
-    catalogue.closuresIn?.(areaAround([...waypoints.map(toCoordinate), ...further])),
+    catalogue.closuresIn(areaAround([...waypoints.map(toCoordinate), ...further])),
   ]);
   // A rider may have skipped a road just because this server does not know it.
   const segmentId = missing.find((id) => ids.includes(id));

@@ -9,7 +9,7 @@ import { twistinessOf } from './twistiness.js';
 /** A twisty link takes at most so many times as long as the direct one. */
 const MAX_TWISTY_TIME = 1.5;
 /** The router's likings for bends, which are tried in turn until one keeps to that time. */
-const CURVATURES = [1, 0.85, 0.7];
+const CURVATURES = [0.95, 0.86, 0.78, 0.7, 0.6];
 const AT_JUNCTION_M = 1;
 const MAX_SEAM_M = 5;
 

@@ -103,6 +103,36 @@ const ferry = scene((map) => {
   return { origin: map.point(-1000, 0), picks: [map.pick(map.wave([2500, 0], [4500, 0]))] };
 });
 
+/** 6 km of straight road, and another way between its ends that `draw` gives, with some tags. */
+const orStraight = (draw, tags) =>
+  scene((map) => {
+    map.road(map.line([-200, 0], [0, 0], [6000, 0], [6200, 0]), { name: 'Straight' });
+    map.road([map.at(0, 0), ...draw(map), map.at(6000, 0)], { name: 'Other', ...tags });
+    return { origin: map.point(-200, 0), destination: map.point(6200, 0) };
+  });
+const bendsAt = (northM) => (map) => map.wave([100, northM], [5900, northM], { bends: 30 });
+const besideBends = orStraight(bendsAt(200));
+const notWorthIt = Object.entries({
+  'bends that take over 1.5 times as long': orStraight(bendsAt(1600)),
+  'an estate': orStraight(bendsAt(200), { highway: 'residential', maxspeed: '60' }),
+  gravel: orStraight(bendsAt(200), { surface: 'gravel', maxspeed: '80' }),
+});
+
+describe('twisty links', () => {
+  const takesOther = async (trip) => streetsOf(await build(trip)).includes('Other');
+
+  test('take the bends beside a straight road, which direct ones do not', async () => {
+    assert.equal(await takesOther(besideBends), false);
+    assert.equal(await takesOther({ ...besideBends, links: 'twisty' }), true);
+  });
+
+  for (const [name, trip] of notWorthIt) {
+    test(`gain nothing from ${name}`, async () => {
+      assert.equal(await takesOther({ ...trip, links: 'twisty' }), false);
+    });
+  }
+});
+
 describe('roads between picks are paved and legal', () => {
   for (const [name, trip] of unfit) {
     test(`a 20 km detour beats a 300 m shortcut: ${name}`, async () => {

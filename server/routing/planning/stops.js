@@ -59,6 +59,12 @@ function alongRoadM({ coordinate }, { line }) {
   return offM <= SAME_LINE_M ? alongM : NaN;
 }
 
+/** Whether a stop is a place on a road, and is called at whichever way that road is ridden. */
+export function isMidway(stop, road) {
+  const alongM = stop.kind === 'place' ? alongRoadM(stop, road) : NaN;
+  return alongM >= FAR_END_M && alongM <= lineLengthM(road.line) - FAR_END_M;
+}
+
 /**
  * A place on the road just before or after it, such as a café at the top of a pass, is called at on
  * the way. Returns the other stops, and gives each road `calls`: how far along it those places lie.

@@ -49,7 +49,8 @@ export function segmentOn(geometry, fields) {
 
 /**
  * Calls `draw(map)` now and returns its result. Besides the usual shapes, the map has `point(east,
- * north)` and `pick(line, tags, fields)`, which adds a road and returns its segment.
+ * north)`, `pick(line, tags, fields)`, which adds a road and returns its segment, and `close(line,
+ * seasonal)`, which lists a closure.
  */
 export function scene(draw, origin = [10.1 + sceneCount++, 46.1]) {
   assert.ok(!tiles, 'Draw every scene before the first test runs.');
@@ -64,7 +65,8 @@ export function scene(draw, origin = [10.1 + sceneCount++, 46.1]) {
     });
   }
   const point = (east, north) => toPoint(shapes.at(east, north));
-  return draw({ ...shapes, road, addNode, addRelation, pick, point });
+  const close = (geometry, seasonal) => closures.push({ geometry, seasonal });
+  return draw({ ...shapes, road, addNode, addRelation, pick, point, close });
 }
 
 /**
