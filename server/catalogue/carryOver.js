@@ -14,6 +14,16 @@ const MAX_END_SHIFT_M = 100;
 /** Most of a line must lie this near to the other, and the rest may be a new bridge or bypass. */
 const SAME_ROAD = { offM: 50, share: 0.75, spots: 40 };
 
+const EDGE_FIELDS = [
+  'length',
+  'roundabout',
+  'traversability',
+  'begin_shape_index',
+  'end_shape_index',
+];
+const ATTRIBUTES = ['shape', ...HAZARD_ATTRIBUTES, ...EDGE_FIELDS.map((field) => `edge.${field}`)];
+const MIN_END_KM = 0.015;
+
 function liesAlong(line, other) {
   const [marks, otherMarks] = [measureLine(line), measureLine(other)];
   const spots = Array.from({ length: SAME_ROAD.spots }, (_, i) =>
@@ -28,35 +38,53 @@ const isSameRoad = (old, today) =>
   liesAlong(old, today) &&
   liesAlong(today, old);
 
-/** `{line, toll, unpaved}` for the public road that runs along an old line, that way; or null. */
-async function matchLine(engine, old) {
-  const trace = await engine
+const traceOf = (engine, line) =>
+  engine
     .traceAttributes({
       costing: 'motorcycle',
-      encoded_polyline: encodeLine(old, VALHALLA_PRECISION),
+      encoded_polyline: encodeLine(line, VALHALLA_PRECISION),
       shape_match: 'map_snap',
-      filters: { action: 'include', attributes: ['shape', ...HAZARD_ATTRIBUTES] },
+      filters: { action: 'include', attributes: ATTRIBUTES },
     })
     .catch(orNull);
-  if (!trace?.edges.length) return null;
-  // The line may stop short of the last edge's end, and of a gate there.
-  const edges = trace.edges.with(-1, { ...trace.edges.at(-1), end_node: undefined });
-  const has = (hazard) => edges.some((edge) => hazardsOn(edge)[hazard]);
-  const line = decodeLine(trace.shape, VALHALLA_PRECISION);
+
+/** `{line, toll, unpaved}` where a trace follows an old line on public roads; or null. */
+function matchOf(old, trace, oneWay) {
+  // An old end may now lie a few metres into a side road, or at a new roundabout.
+  const isFirm = ({ length, roundabout, traversability }) =>
+    length >= MIN_END_KM && !roundabout && (oneWay || traversability === 'both');
+  const first = trace?.edges.findIndex(isFirm) ?? -1;
+  if (first < 0) return null;
+  const edges = trace.edges.slice(first, trace.edges.findLastIndex(isFirm) + 1);
+  const [from, to] = [edges[0].begin_shape_index, edges.at(-1).end_shape_index];
+  const line = decodeLine(trace.shape, VALHALLA_PRECISION).slice(from, to + 1);
+  // A gate at the very end is not passed.
+  const hazards = edges.with(-1, { ...edges.at(-1), end_node: null }).map(hazardsOn);
+  const has = (hazard) => hazards.some((found) => found[hazard]);
   if (has('private') || !isSameRoad(old, line)) return null;
   return { line, toll: has('toll'), unpaved: has('unpaved') || has('ford') };
 }
 
+/** Yields the ways to read an old line today, the most like it first. */
+async function* readingsOf(engine, old) {
+  const back = old.toReversed();
+  const along = await traceOf(engine, old);
+  const against = await traceOf(engine, back);
+  const [forth, home] = [matchOf(old, along, false), matchOf(back, against, false)];
+  if (forth && home) {
+    yield { ...forth, oneWay: false };
+    yield { ...home, line: home.line.toReversed(), oneWay: false };
+  }
+  // Where the directions have parted, as on a divided road, a line serves only one of them.
+  for (const match of [matchOf(old, along, true), matchOf(back, against, true)]) {
+    if (match) yield { ...match, oneWay: true };
+  }
+}
+
 async function carry(engine, tileFolder, old) {
-  const along = await matchLine(engine, old.geometry);
-  const against = await matchLine(engine, old.geometry.toReversed());
-  // Where the directions have parted, as on a divided road, one line serves only one of them.
-  const choices = [
-    ...(along && against ? [{ ...along, oneWay: false }] : []),
-    ...[along, against].filter(Boolean).map((match) => ({ ...match, oneWay: true })),
-  ];
-  for (const { line, oneWay, toll, unpaved } of choices) {
+  for await (const { line, oneWay, toll, unpaved } of readingsOf(engine, old.geometry)) {
     const today = { ...old, ...figuresOf(line), oneWay, toll, seasonal: null, retired: false };
+    // The router's check would refuse gravel, which a build rides with a notice.
     if (unpaved || (await keepRideable([today], { tileFolder })).length > 0) return today;
   }
   return { ...old, retired: true };

@@ -1,4 +1,5 @@
 // A whole road is a run of segments that a rider would take in one go, with what lies between them.
+import { DEGREES_PER_KM_PER_POINT } from '../../core/score.js';
 import { cutRoad } from './cutting/cutRoad.js';
 import { cutAtLoops, stopAtBarriers } from './cutting/obstacles.js';
 import { lengthOf } from './cutting/stretch.js';
@@ -11,6 +12,8 @@ const MAX_ROAD_M = 60_000;
 /** The bends may end this far short of the top. */
 const SHORT_OF_PASS_M = 1500;
 const CLIMB_M = 15_000;
+const BACK_LANES = ['unclassified', 'residential'];
+const MIN_STUB_TURNING_DEG = 900;
 
 const spanOf = (parts) => ({ fromM: parts[0].fromM, toM: parts.at(-1).toM });
 
@@ -53,13 +56,19 @@ function runsOf(road, stretches) {
   return runs;
 }
 
+/** A back lane to a farm or an inn must turn a lot to be worth riding up and down. */
+const isStub = ({ deadEnd, roadClass, score, lengthM }) =>
+  deadEnd &&
+  BACK_LANES.includes(roadClass) &&
+  (score * DEGREES_PER_KM_PER_POINT * lengthM) / 1000 < MIN_STUB_TURNING_DEG;
+
 /** The roads worth riding along a traced road, each as `{parts, whole}`. One part has no `whole`. */
 export function roadsAlong(road, surroundings) {
   const stretches = cutRoad(road);
   if (stretches.length === 0) return [];
   const passes = surroundings.landmarks.passesOn(road);
   const runs = runsOf(road, stretches).flatMap((run) => shorten(run, passes));
-  return runs.map((run) => {
+  const roads = runs.map((run) => {
     const span = spanOf(run);
     const own = passes.filter((pass) => metresFrom(span, pass) <= SHORT_OF_PASS_M);
     const describe = (stretch) => {
@@ -68,6 +77,7 @@ export function roadsAlong(road, surroundings) {
     };
     return { parts: run.map(describe), whole: run.length > 1 ? describe(span) : null };
   });
+  return roads.filter(({ parts, whole }) => !isStub(whole ?? parts[0]));
 }
 
 /** A road's records. Unless the router can ride the whole and each part, the parts stand alone. */

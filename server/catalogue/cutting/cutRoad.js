@@ -8,7 +8,13 @@ import {
 } from './obstacles.js';
 import { cutAtStraights, trimLeadIns } from './straights.js';
 import { wholeOf } from './stretch.js';
-import { dropEstates, dropGentle, dropScraps, dropZigzags } from './worthRiding.js';
+import {
+  dropEstates,
+  dropGentle,
+  dropScraps,
+  dropTownStreets,
+  dropZigzags,
+} from './worthRiding.js';
 
 const STEPS = [
   skipShutIn,
@@ -23,6 +29,7 @@ const STEPS = [
   dropScraps,
   dropZigzags,
   dropEstates,
+  dropTownStreets,
   dropGentle,
 ];
 

@@ -5,6 +5,9 @@ import { bendsIn, junctionsIn, lengthOf, MIN_SEGMENT_M, sharesOf, wholeOf } from
 
 /** About one quarter turn per kilometre. */
 const MIN_SCORE = 3;
+/** Under a limit of 30 km/h, only hairpins are any fun. */
+const MIN_SLOW_SCORE = 15;
+const MOST = 2 / 3;
 const MIN_BENDS = 3;
 const MIN_BENDING_DEG = 360;
 const SQUARE_CORNER = { minDeg: 70, maxDeg: 110, maxLengthM: 15 };
@@ -28,8 +31,15 @@ export const dropScraps = keepIf((road, stretch) => {
   );
 });
 
-export const dropGentle = keepIf(
-  ({ line, marks }, { fromM, toM }) => scoreLine(sliceLine(line, fromM, toM, marks)) >= MIN_SCORE,
+const shareWith = (road, stretch, trait) => sharesOf(road, stretch, trait).get(true) ?? 0;
+
+export const dropGentle = keepIf((road, stretch) => {
+  const least = shareWith(road, stretch, 'slow') > MOST ? MIN_SLOW_SCORE : MIN_SCORE;
+  return scoreLine(sliceLine(road.line, stretch.fromM, stretch.toM, road.marks)) >= least;
+});
+
+export const dropTownStreets = keepIf(
+  (road, stretch) => shareWith(road, stretch, 'builtUp') <= MOST,
 );
 
 /** A road that steps round blocks or fields turns a lot, but mostly in square corners. */

@@ -6,6 +6,9 @@ const MAIN_CLASSES = ['trunk', 'primary', 'secondary'];
 const MINOR_CLASSES = ['tertiary', 'unclassified', 'residential'];
 const OFFERED_CLASSES = new Set([...MAIN_CLASSES, ...MINOR_CLASSES]);
 const STREET_CLASSES = new Set([...OFFERED_CLASSES, 'motorway', 'living_street', 'road']);
+const TOWN_KPH = 50;
+const SLOW_KPH = 30;
+const KM_PER_MILE = 1.609;
 const CIRCLES = new Set(['roundabout', 'circular', 'jughandle']);
 
 /** Whether a way makes a junction where it meets a road, as a path or a driveway does not. */
@@ -15,6 +18,17 @@ const isGoodRoad = (verdict) => verdict?.access === 'open' && !verdict.rough && 
 
 const isThroughRoad = (tags) =>
   OFFERED_CLASSES.has(tags.highway) && !CIRCLES.has(tags.junction) && !tags.service;
+
+/** In km/h, or NaN where the map gives none. `DE:urban` and `DE:zone30` are signs too. */
+function speedLimitOf({ maxspeed = '' }) {
+  const number = maxspeed.endsWith(':urban') ? TOWN_KPH : Number(maxspeed.match(/\d+/)?.[0]);
+  return maxspeed.includes('mph') ? Math.floor((number * KM_PER_MILE) / 10) * 10 : number;
+}
+
+function isBuiltUp(tags) {
+  const hasKerbs = tags.lit === 'yes' || /^(both|left|right|yes|separate)$/.test(tags.sidewalk);
+  return hasKerbs && (tags.highway === 'residential' || speedLimitOf(tags) <= TOWN_KPH);
+}
 
 /** The traits of a way that may be offered, or null. `direction` is 0 for a two-way road. */
 export function roadTraits(tags, verdict = wayVerdict(tags)) {
@@ -26,6 +40,8 @@ export function roadTraits(tags, verdict = wayVerdict(tags)) {
     direction: verdict.direction,
     closure: verdict.closure,
     toll: verdict.toll,
+    builtUp: isBuiltUp(tags),
+    slow: speedLimitOf(tags) <= SLOW_KPH,
     surfaceUnknown: !tags.surface && MINOR_CLASSES.includes(tags.highway),
   };
 }
