@@ -10,6 +10,7 @@ export const MAX_STOPS = 10;
 export const MAX_WAYPOINTS = 2 * MAX_PICKS + MAX_STOPS + 2;
 export const MIN_RIDE_HOURS = 1;
 export const MAX_RIDE_HOURS = 8;
+export const MAX_SUGGEST_PAGE = 5;
 export const MIN_ONE_WAY_GAP_M = 200;
 export const MAX_DISTANCE_TO_ROAD_M = 2000;
 export const MAX_WAITING_BUILDS = 100;

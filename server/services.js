@@ -8,6 +8,7 @@ import { currentTileSet, listRegions } from './import/regions.js';
 import { createForecaster } from './weather/forecaster.js';
 import { createBuilders } from './routing/builders.js';
 import { createRouter } from './routing/router.js';
+import { createSuggester } from './suggest/suggester.js';
 import { createPlaces } from './places/geocoder.js';
 
 const QUERY_DEADLINE_MS = 5000;
@@ -41,6 +42,7 @@ export async function createServices(settings) {
     valhallaUrl: settings.valhallaUrl,
   });
   services.router = createRouter(services);
+  services.suggester = createSuggester(services);
   services.weather = createForecaster(services);
   services.feedback = createFeedbackInbox(db);
 

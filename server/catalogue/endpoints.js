@@ -33,7 +33,7 @@ const idsSchema = z
   .pipe(z.array(segmentIdSchema).min(1).max(MAX_IDS_PER_LOOKUP))
   .describe(`Up to ${MAX_IDS_PER_LOOKUP} segment ids, separated by commas.`);
 
-const segmentSchema = z.object({
+export const segmentSchema = z.object({
   id: segmentIdSchema,
   name: z.string(),
   countryCode: z.string().describe('ISO 3166-1 alpha-2, or ZZ outside every country.'),

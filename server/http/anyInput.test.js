@@ -10,7 +10,7 @@ import { importedDataFolder } from '../testing/twisty.js';
 import { addEndpoints } from './app.js';
 import { errorReplySchema } from './errorReplies.js';
 
-const RUNS = { seed: 7, numRuns: 100 };
+const runsFor = (route) => ({ seed: 7, numRuns: route === '/suggest' ? 12 : 100 });
 
 let services, app, box, segments;
 const routes = [];
@@ -135,6 +135,11 @@ const REQUESTS = {
     }));
   },
   '/route': () => orSpoilt(trips()).map(post('/route')),
+  '/suggest': () => {
+    const wishes = fc.record({ durationS: within(3600, 8 * 3600), page: fc.nat(1) });
+    const asked = fc.tuple(trips(), wishes).map((parts) => Object.assign({}, ...parts));
+    return orSpoilt(asked).map(post('/suggest'));
+  },
   '/forecast': () => {
     const timed = fc
       .tuple(point(), within(0, 1e5))
@@ -157,6 +162,7 @@ test('every endpoint has generated requests', () => {
 
 for (const [route, requests] of Object.entries(REQUESTS)) {
   test(`${route} answers or refuses whatever it is sent`, async () => {
+    const runs = runsFor(route);
     let answered = 0;
     async function check(request) {
       const reply = await app.inject(request);
@@ -164,7 +170,7 @@ for (const [route, requests] of Object.entries(REQUESTS)) {
       const { code } = errorReplySchema.parse(reply.json()).error;
       assert.ok(reply.statusCode < 500 || code === 'weather_unavailable', reply.body);
     }
-    await fc.assert(fc.asyncProperty(requests(), check), RUNS);
-    assert.ok(answered > RUNS.numRuns / 10, `only ${answered} requests got past the checks`);
+    await fc.assert(fc.asyncProperty(requests(), check), runs);
+    assert.ok(answered > runs.numRuns / 10, `only ${answered} requests got past the checks`);
   });
 }

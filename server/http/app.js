@@ -3,6 +3,7 @@ import { catalogueEndpoints } from '../catalogue/endpoints.js';
 import { feedbackEndpoints } from '../feedback/endpoints.js';
 import { routingEndpoints } from '../routing/endpoints.js';
 import { placesEndpoints } from '../places/endpoints.js';
+import { suggestEndpoints } from '../suggest/endpoints.js';
 import { weatherEndpoints } from '../weather/endpoints.js';
 import { createShell } from './shell.js';
 import { statusEndpoints } from './statusEndpoints.js';
@@ -12,6 +13,7 @@ export function addEndpoints(app, services) {
   statusEndpoints(app, services);
   catalogueEndpoints(app, services);
   routingEndpoints(app, services);
+  suggestEndpoints(app, services);
   placesEndpoints(app, services);
   basemapEndpoints(app, services);
   weatherEndpoints(app, services);

@@ -124,7 +124,7 @@ describe('with VALHALLA_URL', () => {
     for (const request of [trip, requestFor({ origin, picks: [cutOff] })]) {
       assert.deepEqual(await remote.post(request), await post(request));
     }
-    assert.equal(remote.valhalla.paths.size, 3);
+    assert.equal(remote.valhalla.paths.size, 4);
   });
 
   test('a server that is down or broken is unavailable, and no road is blamed', async (t) => {

@@ -38,7 +38,8 @@ export async function requestLeg(engine, request) {
     .flatMap((step) => splitAtReversals(step, { line, marks }))
     .map((step) => slowedByBends(step, { line, marks }));
   const durationS = steps.reduce((sum, step) => sum + step.time, 0);
-  return { shape, line, marks, lengthM: marks.at(-1), durationS, steps };
+  const vias = request.locations.slice(1, -1).map(({ lon, lat }) => [lon, lat]);
+  return { shape, line, marks, lengthM: marks.at(-1), durationS, steps, vias };
 }
 
 /** Valhalla times a road by its class or its speed limit, hairpins and all. */

@@ -37,7 +37,7 @@ const sideRanksOf = (node) =>
     .map(rankOf);
 
 /** Valhalla adds a coordinate at each location passed through, and then cannot walk its own line. */
-function withoutVias(line, vias = []) {
+export function withoutVias(line, vias = []) {
   if (vias.length === 0) return line;
   const inLine = line.filter(
     (at, i) =>

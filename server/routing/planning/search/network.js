@@ -1,0 +1,145 @@
+// The roads that a search has seen so far, as a small graph made of the router's own lines.
+// Lines from one map share their coordinates, so they join up wherever they meet. It is only for
+// estimates: every road in it is two-way, and every turn is allowed.
+import FlatQueue from 'flatqueue';
+import { distanceM } from '../../../../core/geometry.js';
+import { turnsAlong } from '../../../../core/score.js';
+
+/** A sharper turn at a single coordinate is a street corner, not a bend. */
+const CORNER_DEG = 50;
+const SLOWEST_MPS = 3;
+const FASTEST_MPS = 36;
+
+const keyOf = ([lng, lat]) => Math.round(lng * 1e5) * 2e7 + Math.round(lat * 1e5);
+const across = (edge, vertex) => (edge.from === vertex ? edge.to : edge.from);
+const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
+
+/** Joins the edges between two nodes into one stretch, which is all that a search has to count. */
+function joinStretches(nodes) {
+  const stretches = [];
+  const exits = nodes.map(() => []);
+  for (const start of nodes) {
+    for (const first of start.edges) {
+      if (stretches[first.stretch]?.last === first) continue;
+      const stretch = { id: stretches.length, metres: 0, seconds: 0, turningDeg: 0 };
+      let vertex = start;
+      for (let edge = first; edge;) {
+        edge.stretch = stretch.id;
+        stretch.last = edge;
+        stretch.metres += edge.metres;
+        stretch.seconds += edge.seconds;
+        stretch.turningDeg += edge.turningDeg;
+        vertex = across(edge, vertex);
+        edge = vertex.node < 0 && vertex.edges[vertex.edges[0] === edge ? 1 : 0];
+      }
+      stretches.push(stretch);
+      exits[start.node].push({ stretch, to: vertex.node });
+      exits[vertex.node].push({ stretch, to: start.node });
+    }
+  }
+  return { stretches, exits };
+}
+
+/** Dijkstra's search: for each node, the stretch and the node before it on the cheapest way there. */
+function growTree(exits, costs, root) {
+  const cost = new Float64Array(exits.length).fill(Infinity);
+  const via = new Int32Array(exits.length);
+  const before = new Int32Array(exits.length).fill(-1);
+  const queue = new FlatQueue();
+  queue.push(root, (cost[root] = 0));
+  while (queue.length > 0) {
+    const soFar = queue.peekValue();
+    const node = queue.pop();
+    if (soFar > cost[node]) continue;
+    for (const { stretch, to } of exits[node]) {
+      const total = soFar + costs[stretch.id];
+      if (total >= cost[to]) continue;
+      queue.push(to, (cost[to] = total));
+      via[to] = stretch.id;
+      before[to] = node;
+    }
+  }
+  return { via, before };
+}
+
+export function createNetwork() {
+  const vertices = new Map();
+  /** The vertices where a line ends or turns around, or where roads meet. */
+  const nodes = [];
+
+  function vertexAt(coordinate) {
+    const key = keyOf(coordinate);
+    let vertex = vertices.get(key);
+    if (!vertex) vertices.set(key, (vertex = { coordinate, edges: [], node: -1 }));
+    return vertex;
+  }
+
+  function asNode(vertex) {
+    if (vertex.node < 0) vertex.node = nodes.push(vertex) - 1;
+    return vertex.node;
+  }
+
+  function addEdge(from, to) {
+    const metres = distanceM(from.coordinate, to.coordinate);
+    const edge = { from, to, metres, seconds: -1, turningDeg: 0, stretch: -1 };
+    for (const vertex of [from, to]) if (vertex.edges.push(edge) > 2) asNode(vertex);
+    return edge;
+  }
+
+  return {
+    nodeAt: (coordinate) => asNode(vertexAt(coordinate)),
+
+    /** Adds a line that takes so many seconds, and returns its trail through the network. */
+    add(line, seconds) {
+      const passed = line.map(vertexAt).filter((vertex, i, all) => vertex !== all[i - 1]);
+      const edges = passed.slice(1).map((to, i) => {
+        const from = passed[i];
+        return from.edges.find((edge) => across(edge, from) === to) ?? addEdge(from, to);
+      });
+      const turns = passed.filter((_, i) => i > 0 && passed[i - 1] === passed[i + 1]);
+      [passed[0], passed.at(-1), ...turns].forEach(asNode);
+
+      // The time that the known edges do not account for is spread over the new ones.
+      let [newM, newS] = [0, seconds];
+      for (const edge of edges) {
+        if (edge.seconds < 0) newM += edge.metres;
+        else newS -= edge.seconds;
+      }
+      if (newM > 0) {
+        const pace = clamp(newS / newM, 1 / FASTEST_MPS, 1 / SLOWEST_MPS);
+        const bends = turnsAlong(passed.map(({ coordinate }) => coordinate));
+        edges.forEach((edge, i) => {
+          if (edge.seconds >= 0) return;
+          edge.seconds = edge.metres * pace;
+          edge.turningDeg = Math.abs(bends[i]) < CORNER_DEG ? Math.abs(bends[i]) : 0;
+        });
+      }
+      return { passed, edges, seconds, turnArounds: turns.length };
+    },
+
+    /**
+     * The network as it is until the next `add`: its stretches, and paths as lists of their ids.
+     * `costOf(stretch)` decides which of two ways is taken.
+     */
+    view(costOf) {
+      const { stretches, exits } = joinStretches(nodes);
+      const costs = Float64Array.from(stretches, costOf);
+      const trees = [];
+      return {
+        stretches,
+        pathOf: ({ passed, edges }) =>
+          edges.filter((_, i) => passed[i].node >= 0).map(({ stretch }) => stretch),
+        /** Null where no known roads join the two nodes. */
+        pathBetween(from, to) {
+          const { via, before } = (trees[from] ??= growTree(exits, costs, from));
+          const path = [];
+          for (let node = to; node !== from; node = before[node]) {
+            if (before[node] < 0) return null;
+            path.push(via[node]);
+          }
+          return path.reverse();
+        },
+      };
+    },
+  };
+}

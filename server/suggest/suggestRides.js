@@ -1,0 +1,87 @@
+// The task behind POST /suggest, which runs in a build worker.
+import { MAX_PICKS } from '../../core/limits.js';
+import { isClosedAt } from '../policy/dates.js';
+import { describeTour } from '../routing/planning/describeTour.js';
+import { enterAtNearerEnds } from '../routing/planning/directions.js';
+import { optimiseTour } from '../routing/planning/search/optimise.js';
+import { isRoad, roadStop, waypointsOf } from '../routing/planning/stops.js';
+import { openTrip } from '../routing/planning/trip.js';
+import { chooseCandidates } from './candidates.js';
+import { findTours } from './findTours.js';
+import { placesAround } from './shapingPlaces.js';
+
+/** What must be kept may take this much longer than the time asked. */
+const MOST_LATE = 1.05;
+/** Roads are few where the best ride fills less of the time, or is less twisty, than this. */
+const FEW = { filled: 0.9, twistyShare: 0.1 };
+const ENOUGH_ROADS = 8;
+const CLOSURE_STEP_S = 1800;
+
+function tooLittleTime({ durationS }) {
+  const neededS = Math.ceil(durationS);
+  const message = `These waypoints alone take ${Math.ceil(neededS / 60)} minutes.`;
+  return { refusal: { code: 'too_little_time', message, details: { neededS } } };
+}
+
+/** Whether a road suits the rider's options, and is open for as long as the ride lasts. */
+function suits(road, { options }, { durationS, closed = [] }) {
+  const times = Array.from(
+    { length: Math.ceil(durationS / CLOSURE_STEP_S) + 1 },
+    (_, step) => Date.parse(options.departure) + 1000 * step * CLOSURE_STEP_S,
+  );
+  return !(
+    (options.avoidTolls && road.toll) ||
+    (options.avoidHighways && road.roadClass === 'motorway') ||
+    closed.some(({ segmentId }) =>
+      [road.id, road.roadId, ...road.roadSegmentIds].includes(segmentId),
+    ) ||
+    times.some((time) => isClosedAt(road, time))
+  );
+}
+
+async function describeRide(tour, trip, request) {
+  const records = tour.stops.filter(isRoad).map(({ segment }) => segment);
+  return {
+    ...(await describeTour(tour, trip)),
+    waypoints: waypointsOf(request, tour.stops),
+    records,
+    curveCount: records.reduce((sum, { curveCount }) => sum + curveCount, 0),
+  };
+}
+
+function hasFewRoads([best], { durationS }) {
+  if (best.records.length === MAX_PICKS) return false;
+  return best.durationS < FEW.filled * durationS || best.twistyShare < FEW.twistyShare;
+}
+
+/**
+ * Takes a valid request, what `loadKnown` gave for it, and the records of the `roads` around.
+ * Returns `{ rides, notice }` or `{ refusal }`.
+ */
+export async function suggestRides(engine, request, known, roads) {
+  const { trip: asked, ...unopened } = await openTrip(engine, request, known);
+  if (!asked) return unopened;
+  const { tour: kept, ...unplanned } = await (request.optimise
+    ? optimiseTour(asked)
+    : asked.planTour(await enterAtNearerEnds(asked)));
+  if (!kept) return unplanned;
+  const { durationS, page } = request;
+  if (kept.durationS > MOST_LATE * durationS) return tooLittleTime(kept);
+
+  const trip = { ...asked, stops: kept.stops };
+  const waypoints = waypointsOf(request, kept.stops);
+  const spareS = Math.max(0, durationS - kept.durationS);
+  const open = roads.filter((road) => suits(road, trip, request));
+  const candidates = chooseCandidates(open, { waypoints, spareS, durationS }).map(roadStop);
+  const withPlaces = async () => [
+    ...candidates,
+    ...(await placesAround(engine, waypoints, spareS)),
+  ];
+  let tours = candidates.length < ENOUGH_ROADS ? [] : await findTours(trip, candidates, request);
+  if (tours.length === 0 && (page === 0 || candidates.length < ENOUGH_ROADS))
+    tours = await findTours(trip, await withPlaces(), request);
+  if (tours.length === 0 && page === 0) tours = [kept];
+
+  const rides = await Promise.all(tours.map((tour) => describeRide(tour, trip, request)));
+  return { rides, ...(page === 0 && hasFewRoads(rides, request) && { notice: 'few_roads' }) };
+}

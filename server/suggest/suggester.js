@@ -1,0 +1,51 @@
+import { boundsAround } from '../../core/bounds.js';
+import { coordinateAt, lineLengthM, toCoordinate, toPoint } from '../../core/geometry.js';
+import { ApiError } from '../errors.js';
+import { loadKnown } from '../routing/planning/known.js';
+import { REACH_MPS } from './candidates.js';
+
+/** Shares of the furthest that a ride could go. Near boxes keep far roads from crowding out all others. */
+const SCALES = [1, 0.45, 0.2];
+const ROADS_PER_SCALE = 100;
+const MOST_BOXES = 5;
+
+/** Boxes that cover the ground within a distance of a line. */
+function boxesAlong(line, radiusM) {
+  const lengthM = lineLengthM(line);
+  const count = Math.min(MOST_BOXES, Math.ceil(lengthM / (2 * radiusM)) || 1);
+  const partM = lengthM / count;
+  return Array.from({ length: count }, (_, i) =>
+    boundsAround(toPoint(coordinateAt(line, (i + 0.5) * partM)), radiusM + partM / 2),
+  );
+}
+
+/** The best segments that a ride could reach, and the whole roads that they are parts of. */
+async function loadRoads(catalogue, { waypoints, durationS }) {
+  const line = waypoints.map(toCoordinate);
+  const found = await Promise.all(
+    SCALES.flatMap((scale) => {
+      const boxes = boxesAlong(line, (scale * durationS * REACH_MPS) / 2);
+      const limit = Math.ceil(ROADS_PER_SCALE / Math.sqrt(boxes.length));
+      return boxes.map((bbox) => catalogue.roadsAround({ bbox, limit }));
+    }),
+  );
+  const segments = [...new Map(found.flat().map((segment) => [segment.id, segment])).values()];
+  const ids = new Set(segments.map(({ id }) => id));
+  const parts = segments.filter(
+    ({ id, roadId, roadSegmentIds }) =>
+      id !== roadId && roadSegmentIds.every((part) => ids.has(part)),
+  );
+  return [...segments, ...(await catalogue.byIds(parts.map(({ roadId }) => roadId))).segments];
+}
+
+export const createSuggester = ({ catalogue, builders }) => ({
+  /** The reply to a valid POST /suggest. Throws an ApiError where there is no ride. */
+  async suggest(request, caller) {
+    const roads = await loadRoads(catalogue, request);
+    const further = roads.map(({ centroid }) => toCoordinate(centroid));
+    const known = await loadKnown(catalogue, request, further);
+    const { refusal, ...reply } = await builders.run('suggest', [request, known, roads], caller);
+    if (refusal) throw new ApiError(422, refusal.code, refusal.message, refusal.details);
+    return reply;
+  },
+});
