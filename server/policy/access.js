@@ -7,6 +7,7 @@ const VEHICLE_KEYS = [
   ['motorcycle', 'motor_vehicle', 'vehicle', 'access'],
   ['motorcar', 'motor_vehicle', 'vehicle', 'access'],
 ];
+const ACCESS_KEY = /^(motorcycle|motorcar|motor_vehicle|vehicle|access)(:|$)/;
 /** From the most free to the least. */
 const LEVELS = ['open', 'private', 'shut'];
 const OPEN = /^(yes|permissive|designated|official|public|unknown)$/;
@@ -55,6 +56,8 @@ function accessFor(tags, keys, direction, byDefault) {
  * `direction` is 'forward' or 'backward' along a way.
  */
 export function accessOf(tags, { direction, byDefault = 'open' } = {}) {
+  if (!Object.keys(tags).some((key) => ACCESS_KEY.test(key)))
+    return { access: byDefault, bans: [] };
   const each = VEHICLE_KEYS.map((keys) => accessFor(tags, keys, direction, byDefault));
   return {
     access: LEVELS.findLast((level) => each.some(({ access }) => access === level)),

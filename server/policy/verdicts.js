@@ -25,8 +25,8 @@ const OPENS = /^(yes|gate|(lift|swing|sliding|hampshire|bump)_gate|sliding_beam|
 const says = (value) => Boolean(value) && value !== 'no';
 
 function tollOf(tags) {
-  const values = ['motorcycle', 'motorcar'].map(
-    (vehicle) => tags[`toll:${vehicle}`] ?? tags['toll:motor_vehicle'] ?? tags.toll,
+  const values = ['toll:motorcycle', 'toll:motorcar'].map(
+    (key) => tags[key] ?? tags['toll:motor_vehicle'] ?? tags.toll,
   );
   if (values.some(says)) return true;
   return values.every(Boolean) ? false : null;
@@ -70,12 +70,7 @@ function signedDirection({ oneway, junction }) {
   return ONE_WAY.get(oneway) ?? (junction === 'roundabout' || junction === 'circular' ? 1 : 0);
 }
 
-/**
- * `{access, direction, rough, ford, toll, closure}`, or null for a way that no rider may use.
- * `access` is 'open' or 'private'. `direction` is 1 along the way, -1 against it, and 0 for both.
- * `toll` is null where the way's own tags do not say.
- */
-export function wayVerdict(tags) {
+function judgeWay(tags) {
   if (!isRoutable(tags)) return null;
   const rough = isRough(tags);
   const byDefault = usualAccess(tags, rough);
@@ -95,6 +90,19 @@ export function wayVerdict(tags) {
     toll: tollOf(tags),
     closure: closureOf(first.bans, tags),
   };
+}
+
+let last = {};
+
+/**
+ * `{access, direction, rough, ford, toll, closure}`, or null for a way that no rider may use.
+ * `access` is 'open' or 'private'. `direction` is 1 along the way, -1 against it, and 0 for both.
+ * `toll` is null where the way's own tags do not say.
+ */
+export function wayVerdict(tags) {
+  // An import asks about each way several times in a row.
+  if (tags !== last.tags) last = { tags, verdict: judgeWay(tags) };
+  return last.verdict;
 }
 
 function barrierVerdict(tags) {

@@ -31,7 +31,8 @@ function isBuiltUp(tags) {
 }
 
 /** The traits of a way that may be offered, or null. `direction` is 0 for a two-way road. */
-export function roadTraits(tags, verdict = wayVerdict(tags)) {
+export function roadTraits(tags) {
+  const verdict = wayVerdict(tags);
   if (!isThroughRoad(tags) || !isGoodRoad(verdict)) return null;
   return {
     roadClass: tags.highway,
@@ -55,7 +56,7 @@ export function describeWay(tags) {
   const street = isStreet(tags);
   const connects = isGoodRoad(verdict) && tags.highway !== 'service';
   if (!street && !connects && !verdict?.closure) return null;
-  return { street, connects, closure: verdict?.closure, traits: roadTraits(tags, verdict) };
+  return { street, connects, closure: verdict?.closure, traits: roadTraits(tags) };
 }
 
 export function barrierTraits(tags) {
