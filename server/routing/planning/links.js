@@ -3,6 +3,7 @@
 import { distanceM } from '../../../core/geometry.js';
 import { costingFor } from '../valhalla/costing.js';
 import { pinAt, requestLeg } from '../valhalla/leg.js';
+import { addsHazards } from './hazards.js';
 import { byValue, memo } from './memo.js';
 import { twistinessOf } from './twistiness.js';
 
@@ -24,7 +25,8 @@ const pinOf = ({ coordinate, ride }, heading) => ({
  * round at either end: forcing a heading would send the rider to the top of a dead end.
  * `again(penalties, headings)` asks for a leg of the same kind, which may take up to `limitS`.
  */
-export function createLinkFinder(engine, options) {
+export function createLinkFinder(trip) {
+  const { engine, options } = trip;
   const request = memo(async (locations, wishes, penalties) => {
     const costing = costingFor({ ...options, ...wishes });
     const leg = await requestLeg(engine, { ...costing, locations, linear_cost_factors: penalties });
@@ -56,7 +58,8 @@ export function createLinkFinder(engine, options) {
       if (!leg || leg.durationS > limitS) continue;
       if (leg.shape === direct.shape) return linkOn(leg, curvature, limitS);
       const [own, plain] = await Promise.all([leg, direct].map((one) => twistinessOf(engine, one)));
-      if (own > plain) return linkOn(leg, curvature, limitS);
+      if (own > plain && !(await addsHazards(trip, leg, direct)))
+        return linkOn(leg, curvature, limitS);
     }
     return linkOn(direct, undefined, limitS);
   }

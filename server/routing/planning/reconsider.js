@@ -1,16 +1,21 @@
 // A second look at a tour's links, once it is known what each repeats and where it turns around.
+import { distanceM } from '../../../core/geometry.js';
 import { createTrail, SAME_LINE_M } from '../../../core/trail.js';
 import { endHeading, moves, turnsAroundAt } from '../valhalla/leg.js';
 import { penaltiesOn, PICK_AGAIN, repeatFaults, ROAD_AGAIN, TURN_AROUND_S } from './costPolicy.js';
+import { addsHazards } from './hazards.js';
 import { memo } from './memo.js';
 
+const ROUND_TRIP_GAP_M = 50;
 const AT_END_M = 20;
 
 /**
  * Returns `reconsider(links, rides)`, which gives a leg for each link. A link is what `findLink`
  * gave, with its ends `from` and `to`.
  */
-export function createReconsiderer({ turner, isTwisty, isRoundTrip }) {
+export function createReconsiderer(trip, turner) {
+  const isTwisty = trip.options.links === 'twisty';
+  const isRoundTrip = distanceM(trip.origin.coordinate, trip.finish.coordinate) < ROUND_TRIP_GAP_M;
   const trailOf = memo((ride) => createTrail([ride.line], SAME_LINE_M));
 
   /**
@@ -51,7 +56,8 @@ export function createReconsiderer({ turner, isTwisty, isRoundTrip }) {
     if (faults.length + headings.length === 0) return leg;
     const rival = await again(penaltiesOn(leg, faults), headings);
     if (!rival || rival.shape === leg.shape || rival.durationS > limitS) return leg;
-    return (await judge(rival, link)).burdenS < burdenS ? rival : leg;
+    const isLighter = (await judge(rival, link)).burdenS < burdenS;
+    return isLighter && !(await addsHazards(trip, rival, leg)) ? rival : leg;
   }
 
   return function reconsider(links, rides) {

@@ -1,5 +1,4 @@
 // Plans the legs for stops in a given order. What one order has worked out, the next reuses.
-import { distanceM } from '../../../core/geometry.js';
 import { endHeading, moves, startHeading } from '../valhalla/leg.js';
 import { CLOSED_S, penaltiesOn } from './costPolicy.js';
 import { createLinkFinder } from './links.js';
@@ -11,7 +10,6 @@ import { rideRoad } from './rideRoad.js';
 import { callOnTheWay, isRoad } from './stops.js';
 import { createTurner } from './turning.js';
 
-const ROUND_TRIP_GAP_M = 50;
 const MAX_CLOSURE_ROUNDS = 6;
 
 const leaving = (stop, ride) =>
@@ -28,14 +26,10 @@ const reaching = (stop, ride) =>
  * to a place to turn around, and back.
  */
 export function createTourPlanner(trip) {
-  const { engine, origin, finish, options, closures } = trip;
-  const findLink = createLinkFinder(engine, options);
+  const { engine, origin, finish, closures } = trip;
+  const findLink = createLinkFinder(trip);
   const turner = createTurner(trip);
-  const reconsider = createReconsiderer({
-    turner,
-    isTwisty: options.links === 'twisty',
-    isRoundTrip: distanceM(origin.coordinate, finish.coordinate) < ROUND_TRIP_GAP_M,
-  });
+  const reconsider = createReconsiderer(trip, turner);
   const rideOf = memo(
     (id, line) => rideRoad(engine, line),
     (id, line) => `${id} ${line[0]} ${line[1]} ${line.at(-1)}`,

@@ -1,0 +1,35 @@
+// What a leg passes that a rider should be spared, or else be told of.
+import { lengthOfStretches } from '../../../core/trail.js';
+import { roadsAlong } from '../valhalla/roadsAlong.js';
+
+/** A leg that ends at a junction may touch another road there. */
+const TOUCH_M = 1;
+const NOISE_M = 10;
+
+/** Each as `{ code, stretch }`. A toll is always one, and a highway only where it is avoided. */
+export async function hazardsAlong({ engine, options }, leg) {
+  const roads = await roadsAlong(engine, leg);
+  const between = (flags, from, to = leg.line.length - 1) =>
+    Object.keys(flags)
+      .filter((code) => flags[code] && leg.marks[to] - leg.marks[from] >= TOUCH_M)
+      .map((code) => ({ code, stretch: [leg.marks[from], leg.marks[to]] }));
+  function inStep({ ferry, highway, rough, toll, begin_shape_index: from, end_shape_index: to }) {
+    const flags = { ferry, highway: highway && options.avoidHighways };
+    return between(roads ? flags : { ...flags, unpaved: rough, toll }, from, to);
+  }
+  return [
+    ...leg.steps.flatMap(inStep),
+    ...(roads ?? []).flatMap(({ hazards, at }, i) => between(hazards, at, roads[i + 1]?.at)),
+  ];
+}
+
+/** No bend and no fresh road is worth more gravel, gates or avoided tolls than another leg has. */
+export async function addsHazards(trip, leg, other) {
+  const isUnwanted = ({ code }) => code !== 'toll' || trip.options.avoidTolls;
+  const [own, others] = await Promise.all(
+    [leg, other].map(async (one) => (await hazardsAlong(trip, one)).filter(isUnwanted)),
+  );
+  const lengthM = (hazards) => lengthOfStretches(hazards.map(({ stretch }) => stretch));
+  const isNewKind = ({ code }) => others.every((hazard) => hazard.code !== code);
+  return own.some(isNewKind) || lengthM(own) > lengthM(others) + NOISE_M;
+}
