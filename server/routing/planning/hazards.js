@@ -1,6 +1,6 @@
 // What a leg passes that a rider should be spared, or else be told of.
 import { lengthOfStretches } from '../../../core/trail.js';
-import { roadsAlong } from '../valhalla/roadsAlong.js';
+import { codesOf, roadsAlong } from '../valhalla/roadsAlong.js';
 
 /** A leg that ends at a junction may touch another road there. */
 const TOUCH_M = 1;
@@ -9,18 +9,17 @@ const NOISE_M = 10;
 /** Each as `{ code, stretch }`. A toll is always one, and a highway only where it is avoided. */
 export async function hazardsAlong({ engine, options }, leg) {
   const roads = await roadsAlong(engine, leg);
-  const between = (flags, from, to = leg.line.length - 1) =>
-    Object.keys(flags)
-      .filter((code) => flags[code] && leg.marks[to] - leg.marks[from] >= TOUCH_M)
-      .map((code) => ({ code, stretch: [leg.marks[from], leg.marks[to]] }));
+  function between(codes, from, to = leg.line.length - 1) {
+    const stretch = [leg.marks[from], leg.marks[to]];
+    return stretch[1] - stretch[0] < TOUCH_M ? [] : codes.map((code) => ({ code, stretch }));
+  }
   function inStep({ ferry, highway, rough, toll, begin_shape_index: from, end_shape_index: to }) {
     const flags = { ferry, highway: highway && options.avoidHighways };
-    return between(roads ? flags : { ...flags, unpaved: rough, toll }, from, to);
+    return between(codesOf(roads ? flags : { ...flags, unpaved: rough, toll }), from, to);
   }
-  return [
-    ...leg.steps.flatMap(inStep),
-    ...(roads ?? []).flatMap(({ hazards, at }, i) => between(hazards, at, roads[i + 1]?.at)),
-  ];
+  const onRoad = ({ hazards, hazardsAtEnd, at }, i) =>
+    between([...hazards, ...hazardsAtEnd], at, roads[i + 1]?.at);
+  return [...leg.steps.flatMap(inStep), ...(roads ?? []).flatMap(onRoad)];
 }
 
 /** No bend and no fresh road is worth more gravel, gates or avoided tolls than another leg has. */

@@ -41,6 +41,15 @@ const TURNS = [
     {},
     ({ onTo, side }) => [onTo(2500, 3200, 9000), side(2500, { highway: 'track' }), side(3200)],
   ],
+  [
+    'at a private gate',
+    2300,
+    {},
+    ({ onTo, addNode, at }) => [
+      onTo(2300, 3000),
+      addNode(at(2300, 0), { barrier: 'gate', access: 'private' }),
+    ],
+  ],
   ['on the spot, with no junction near', 2000, {}, ({ onTo, side }) => [onTo(6000), side(6000)]],
   [
     'at a far junction, on a main road',

@@ -44,8 +44,10 @@ export function createTurner({ engine, options, closures }) {
   async function survey(loop, leastM) {
     const roads = (await roadsAlong(engine, loop)) ?? [];
     const startM = (road) => (road ? loop.marks[road.at] : Infinity);
-    const isUnfit = ({ hazards }) =>
-      Object.keys(hazards).some((code) => hazards[code] && !roads[0].hazards[code]);
+    // The road ends where it turns to gravel or the like, and at a gate.
+    const isUnfit = ({ hazards }, i) =>
+      hazards.some((code) => !roads[0].hazards.includes(code)) ||
+      roads[i - 1]?.hazardsAtEnd.length > 0;
     const ferry = loop.steps.find((step) => step.ferry);
     const endM = Math.min(
       startM(roads.find(isUnfit)),

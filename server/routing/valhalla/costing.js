@@ -21,12 +21,12 @@ export const costingFor = ({ avoidHighways, avoidTolls, needsHighway, curvature 
       // Straight road costs several times more here, and so do turning off and side streets.
       ...(curvature && {
         use_curvature: curvature,
-        use_highways: 0.25,
+        use_highways: 0.4,
         alley_penalty: 300,
-        maneuver_penalty: 20,
+        maneuver_penalty: 10,
       }),
       // A stronger dislike would also send the rider off trunk roads and through side streets.
-      ...(avoidHighways && !curvature && { use_highways: 0.35 }),
+      ...(avoidHighways && { use_highways: 0.35 }),
       ...(avoidHighways && (needsHighway ? { use_highways: 0 } : { exclude_highways: true })),
       ...(avoidTolls && { use_tolls: 0, toll_booth_penalty: 2 * HOUR_S }),
     },

@@ -31,6 +31,8 @@ const MOTOR_USES = /road|ramp|turn_channel|track|alley|driveway|culdesac|living_
 const rankOf = (edge) => CLASSES.indexOf(edge.road_class);
 export const RANKS = Object.fromEntries(CLASSES.map((name, rank) => [name, rank]));
 
+export const codesOf = (flags) => Object.keys(flags).filter((code) => flags[code]);
+
 const sideRanksOf = (node) =>
   (node?.intersecting_edges ?? [])
     .filter(({ driveability, use }) => /both|ward/.test(driveability) && MOTOR_USES.test(use))
@@ -75,7 +77,8 @@ async function trace(engine, { line, vias }, from, to) {
       rank: rankOf(edge),
       oneWay: edge.traversability !== 'both',
       roundabout: Boolean(edge.roundabout),
-      hazards: hazardsOn(edge),
+      hazards: codesOf(hazardsOn({ ...edge, end_node: undefined })),
+      hazardsAtEnd: codesOf(hazardsOn({ end_node: edge.end_node })),
       sideRanks: sideRanksOf(reply.edges[i - 1]?.end_node),
     });
   }
