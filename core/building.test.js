@@ -34,6 +34,14 @@ test('a road is sent as its two ends, and the router may turn only those left to
   );
 });
 
+test('a flipped ring says so, since its ends are one', () => {
+  const road = zigzagRoad(1);
+  const ring = { ...road, geometry: [...road.geometry, road.geometry[0]] };
+  const entryOf = (direction) =>
+    buildRequestFor(plannedRoute({ stops: [roadStop(ring, direction)] }).plan).waypoints[1];
+  assert.deepEqual([entryOf('forward').reversed, entryOf('backward').reversed], [undefined, true]);
+});
+
 test('a departure that has passed is not sent', () => {
   const departure = '2027-05-01T08:00:00.000Z';
   const sentAt = (now) =>

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { midpointOf, toPoint } from './geometry.js';
 import { MAX_FORECAST_DAYS_AHEAD, MAX_FORECAST_POINTS } from './limits.js';
-import { buildFits, finishOf, isRoad } from './route.js';
+import { buildFits, finishOf, isRoad, placesOf } from './route.js';
 import { pointSchema } from './schemas.js';
+import { metresPer } from './units.js';
 
 const RAIN_WARNING_PCT = 60;
 const WIND_WARNING_KPH = 50;
@@ -37,11 +38,8 @@ export const weatherPointSchema = pointSchema.extend({
   condition: z.enum(CONDITIONS).nullable(),
 });
 
-export const latestDepartureMs = (nowMs) => nowMs + MAX_FORECAST_DAYS_AHEAD * 24 * HOUR_MS;
-
-/** Whether a forecast covers a departure. "Now" stays good for an hour, as the rider reads on. */
 export const isForecastable = (departureMs, nowMs) =>
-  departureMs >= nowMs - HOUR_MS && departureMs <= latestDepartureMs(nowMs);
+  departureMs <= nowMs + MAX_FORECAST_DAYS_AHEAD * 24 * HOUR_MS;
 
 /** Riding time to a distance along a built route. Passes are slow, so it goes by maneuver. */
 function secondsTo(alongM, { maneuvers }) {
@@ -61,7 +59,7 @@ export function weatherStopsOf(route) {
     lng,
     offsetS: build ? Math.round(secondsTo(alongM(), build)) : 0,
   });
-  const places = plan.stops.filter((stop) => !isRoad(stop));
+  const places = placesOf(plan);
   const entryOf = (stop) => {
     if (!isRoad(stop))
       return entry('stop', stop.place, () => build.stops[places.indexOf(stop)].atM);
@@ -89,3 +87,13 @@ export const warningsAt = ({ precipPct, windKph }) => ({
   rain: precipPct >= RAIN_WARNING_PCT,
   wind: windKph >= WIND_WARNING_KPH,
 });
+
+/** A wind in whole km/h or mph. One that is too light to warn of never reads as one that is not. */
+export function windIn(units, windKph) {
+  const rounded = (kph) => Math.round((kph * 1000) / metresPer(units));
+  const limit = warningsAt({ windKph }).wind ? Infinity : rounded(WIND_WARNING_KPH) - 1;
+  return Math.min(rounded(windKph), limit);
+}
+
+export const hasValues = ({ tempC, precipPct, windKph, condition }) =>
+  [tempC, precipPct, windKph, condition].some((value) => value !== null);

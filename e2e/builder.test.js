@@ -115,7 +115,10 @@ describe(
 
     test('Optimise order shortens the ride, and the list shows the order ridden', async (t) => {
       const app = await openApp(t, { at });
-      const asPicked = await planRoundTrip(app, 6);
+      await pickBest(app, 6);
+      await openBuilder(app);
+      await app.toggle('Optimise order').click();
+      const asPicked = await build(app);
       await expandSheet(app);
       await app.toggle('Optimise order').click();
       const optimised = await build(app);

@@ -45,7 +45,7 @@ describe('Handling', { skip: skipWithoutChromium() || skipWithoutExtracts() }, (
     await planRoundTrip(app, 1);
     await app.button('Weather').click();
     await goBack(app, 2);
-    await app.text('Leaving').waitFor({ state: 'hidden' });
+    await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
 
     await app.button('Start').click();
     await goBack(app, 2);
@@ -54,6 +54,7 @@ describe('Handling', { skip: skipWithoutChromium() || skipWithoutExtracts() }, (
     await app.text('End this ride?').waitFor({ state: 'hidden' });
     await app.button('End').click();
     await inDialog(app, 'End ride').click();
+    await app.button('Done').click();
     await app.part('route-status').waitFor();
 
     await goBack(app, 1);
@@ -66,7 +67,7 @@ describe('Handling', { skip: skipWithoutChromium() || skipWithoutExtracts() }, (
 
     await entriesAre(app, 1);
     await app.page.reload();
-    await app.button('Open Route Builder, 1 road picked').waitFor();
+    await app.button(/^Open Route Builder, 1 road picked/).waitFor();
     await entriesAre(app, 0);
   });
 

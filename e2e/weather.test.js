@@ -4,7 +4,6 @@ import { ANDORRA, skipWithoutExtracts } from '../server/testing/extracts.js';
 import { FAULTS, startOpenMeteoStandIn } from '../server/weather/testing/openMeteoStandIn.js';
 import { ANDORRA_LA_VELLA, eventually, skipWithoutChromium, useApp } from './support/app.js';
 import { planRoundTrip, statusIs } from './support/planning.js';
-import { field } from './support/saving.js';
 
 const DAY_MS = 24 * 3600_000;
 
@@ -40,7 +39,8 @@ describe('weather', { skip: skipWithoutChromium() || skipWithoutExtracts() }, ()
     assert.ok((await points.nth(2).innerText()).includes(route.segments[1].name));
     assert.equal(await app.text(/Rain warning/).count(), 0);
 
-    await field(app, 'Leaving').fill(`${day}T18:00`);
+    await app.page.getByRole('dialog').getByRole('radio', { name: 'Later' }).click();
+    await app.page.getByRole('dialog').getByLabel('Departure time').fill(`${day}T18:00`);
     await app.text('Rain warning: up to 60% chance.').waitFor();
     assert.equal(await points.count(), 4);
     assert.equal(source.requests.at(-1).searchParams.get('start_hour'), `${day}T09:00`);

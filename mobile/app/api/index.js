@@ -1,8 +1,17 @@
 import { catalogue } from './catalogue';
 import { sendFeedback } from './feedback';
+import { nearestTown } from './nearestTown';
 import { geocode } from './places';
-import { route } from './routing';
+import { route, suggest } from './routing';
 import { forecast } from './weather';
 
 /** The services as the backend gives them. `mobile/testing` holds their local versions. */
-export const serverServices = { catalogue, geocode, route, forecast, sendFeedback };
+export const serverServices = {
+  catalogue,
+  geocode,
+  nearestTown,
+  route,
+  suggest,
+  forecast,
+  sendFeedback,
+};

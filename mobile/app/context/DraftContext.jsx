@@ -82,6 +82,7 @@ export function DraftProvider({ children }) {
 
     return {
       setDraft,
+      readDraft: () => latest.current,
       emptyDraft,
       add,
       remove: (id) => remove(() => id),

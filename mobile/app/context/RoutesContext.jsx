@@ -1,9 +1,10 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { copyNameFor } from '../../../core/savedRoutes.js';
+import { copyNameFor, isSaved } from '../../../core/savedRoutes.js';
 import { routeStore } from '../storage/routeStore';
 import { newId } from '../utils/newId';
+import { useDraft } from './DraftContext';
 import { useMessages } from './MessagesContext';
 
 const RoutesContext = createContext(null);
@@ -15,6 +16,7 @@ const RoutesContext = createContext(null);
 export function RoutesProvider({ children }) {
   const { t } = useTranslation();
   const { toast } = useMessages();
+  const { setDraft, emptyDraft } = useDraft();
   const [list, setList] = useState({ summaries: [], unreadableIds: [], status: 'loading' });
 
   const refresh = useCallback(
@@ -68,8 +70,20 @@ export function RoutesProvider({ children }) {
         name: copyNameFor(route.name, takenNames),
         createdAt: new Date().toISOString(),
       });
-    return { ...list, ...actions, duplicate };
-  }, [list, actions]);
+
+    // The route leaves the Route Builder too. Changes made there since are kept, as a new route.
+    async function remove(id) {
+      if (!(await actions.remove(id))) return null;
+      const empty = emptyDraft();
+      setDraft((draft) => {
+        if (draft.id !== id) return draft;
+        return isSaved(draft, list.summaries) ? empty : { ...draft, id: empty.id, name: '' };
+      });
+      return true;
+    }
+
+    return { ...list, ...actions, duplicate, remove };
+  }, [list, actions, setDraft, emptyDraft]);
 
   return <RoutesContext value={value}>{children}</RoutesContext>;
 }

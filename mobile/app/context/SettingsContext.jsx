@@ -13,6 +13,9 @@ const settingsRecord = defineRecord(
     voice: z.boolean(),
     avoidHighways: z.boolean(),
     avoidTolls: z.boolean(),
+    // Remembered from the Weather and Suggest sheets.
+    weatherOnArrival: z.boolean().optional(),
+    rideHours: z.int().optional(),
   }),
 );
 

@@ -11,23 +11,23 @@ export function useOpenInBuilder() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm } = useMessages();
-  const { draft, setDraft } = useDraft();
+  const { readDraft, setDraft } = useDraft();
   const { summaries } = useRoutes();
 
-  // The rider can go on picking while a shared route's roads are fetched.
-  const latest = useRef();
+  // The rider can go on picking and saving while a shared route's roads are fetched.
+  const latestSummaries = useRef();
   useEffect(() => {
-    latest.current = { draft, summaries };
+    latestSummaries.current = summaries;
   });
 
-  return async (route) => {
-    const { draft, summaries } = latest.current;
+  return async (route, name = route.name) => {
+    const draft = readDraft();
     const mayReplace =
-      !wouldLosePicks(draft, route, summaries) ||
+      !wouldLosePicks(draft, route, latestSummaries.current) ||
       (await confirm({
         tone: 'warning',
         title: t('routes.replace.title'),
-        message: t('routes.replace.message', { count: draft.plan.stops.length, name: route.name }),
+        message: t('routes.replace.message', { count: draft.plan.stops.length, name }),
         confirmLabel: t('routes.replace.confirm'),
         cancelLabel: t('routes.replace.cancel'),
       }));

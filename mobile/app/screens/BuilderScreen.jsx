@@ -2,101 +2,180 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { endsBlocker } from '../../../core/building.js';
 import { followDevice } from '../../../core/draft.js';
-import { decodeLine } from '../../../core/polyline.js';
-import { flatRouteOf } from '../../../core/route.js';
+import { buildFits, statusOf } from '../../../core/route.js';
 import { BuilderActions } from '../components/builder/BuilderActions';
 import { BuilderHeader } from '../components/builder/BuilderHeader';
 import { RouteEditor } from '../components/builder/RouteEditor';
 import { useBuild } from '../components/builder/useBuild';
-import { endMarkersOf, focusOnRoute } from '../components/map/framing';
+import { useNearbyRoads } from '../components/builder/useNearbyRoads';
+import { blamedIdOf, useProblemText } from '../components/builder/useProblemText';
+import { useUndoable } from '../components/builder/useUndoable';
+import { SegmentSheet } from '../components/explore/SegmentSheet';
 import { LayerButton } from '../components/map/LayerButton';
 import { RoadMap } from '../components/map/RoadMap';
+import { useFramedRoute } from '../components/map/useRouteOnMap';
 import { MapScreen } from '../components/MapScreen';
 import { MapSheet, SHEET } from '../components/MapSheet';
 import { RoundButton } from '../components/RoundButton';
-import { sizes, spacing } from '../constants/theme';
+import { RidesSheet } from '../components/suggest/RidesSheet';
+import { palette, sizes, spacing } from '../constants/theme';
 import { useDraft } from '../context/DraftContext';
+import { useMessages } from '../context/MessagesContext';
 import { usePosition } from '../context/PositionContext';
+
+/** Notices after which the ride may not be the one that was asked for. */
+const isGrave = ({ code }) => /^(closed|retired)|off_road$/.test(code);
+
+/** The sheet's level. A finished build makes room for its line, and a fault is brought into view. */
+function useLevelFor(route, blamedId) {
+  const isBuilt = statusOf(route) === 'built';
+  const levelOfBuild = () => (route.build.notices.some(isGrave) ? SHEET.half : SHEET.low);
+  const [level, setLevel] = useState(isBuilt ? levelOfBuild : SHEET.half);
+  const [seen, setSeen] = useState({ build: route.build, blamedId });
+  if (seen.build !== route.build || seen.blamedId !== blamedId) {
+    setSeen({ build: route.build, blamedId });
+    if (isBuilt) setLevel(levelOfBuild());
+    else setLevel(Math.max(level, SHEET.half));
+  }
+  return [level, setLevel];
+}
 
 export function BuilderScreen({ navigation }) {
   const { t } = useTranslation();
-  const top = useSafeAreaInsets().top + spacing.md;
-  const { draft: stored, roads } = useDraft();
-  const draft = useMemo(() => flatRouteOf(stored), [stored]);
+  const insets = useSafeAreaInsets();
+  const top = insets.top + spacing.md;
+  const { toast } = useMessages();
+  const { draft, roads } = useDraft();
   const { position, locate } = usePosition();
-  const isBuilt = draft.status === 'built';
-  const [level, setLevel] = useState(SHEET.half);
+  const { fill } = useUndoable();
+  const problemText = useProblemText();
   const [cover, setCover] = useState({});
   const [barHeight, setBarHeight] = useState(0);
   const [openId, setOpenId] = useState(null);
+  const [tappedId, setTappedId] = useState(null);
+  const [stretch, setStretch] = useState(null);
+  const [isFilling, setIsFilling] = useState(false);
+  const [shownRide, setShownRide] = useState(null);
 
-  // The origin follows the device until the rider chooses one or builds.
-  const plan = useMemo(
-    () => (isBuilt ? stored : followDevice(stored, position)),
-    [stored, isBuilt, position],
+  // A line stays where it was built. Anything else starts from where the device now is.
+  const route = useMemo(
+    () => (buildFits(draft) ? draft : followDevice(draft, position)),
+    [draft, position],
   );
-  const building = useBuild(plan);
-  const blamedId = building.problem?.segmentId;
+  const onMap = useFramedRoute(route);
+  const nearby = useNearbyRoads();
+  const building = useBuild();
+  const blamedId = building.problem ? blamedIdOf(route.plan, building.problem) : undefined;
+  const [level, setLevel] = useLevelFor(route, blamedId);
 
   useEffect(() => {
     locate({ ask: false });
   }, [locate]);
 
-  // A finished build makes room for its line, and a road at fault is brought into view.
-  const [seen, setSeen] = useState({ isBuilt, blamedId });
-  if (seen.isBuilt !== isBuilt || seen.blamedId !== blamedId) {
-    setSeen({ isBuilt, blamedId });
-    if (isBuilt) setLevel(draft.notices.length > 0 ? SHEET.half : SHEET.low);
-    else if (blamedId) setLevel(Math.max(level, SHEET.half));
+  function startFilling() {
+    const code = endsBlocker(route.plan);
+    if (code) toast(problemText(route.plan, { code }));
+    else setIsFilling(true);
   }
 
-  const line = useMemo(() => decodeLine(draft.polyline), [draft.polyline]);
-  // The device may be far from the picks, so only a chosen origin is framed.
-  const focus = useMemo(() => focusOnRoute(draft, isBuilt ? line : []), [draft, isBuilt, line]);
+  function select(segment) {
+    const pick = roads.find(({ id }) => id === segment?.id);
+    nearby.setOpen(pick ? null : segment);
+    setOpenId(pick?.id);
+    setTappedId(pick?.id);
+    if (pick) setLevel(Math.max(level, SHEET.half));
+  }
+
+  const editor = (areaHeight) => (
+    <>
+      <MapSheet
+        areaHeight={areaHeight}
+        footerHeight={barHeight}
+        level={level}
+        onLevel={setLevel}
+        onCover={setCover}
+        header={<BuilderHeader route={route} onRebuild={building.build} />}
+      >
+        {(hiddenHeight) => (
+          <RouteEditor
+            route={route}
+            blamedId={blamedId}
+            shownId={tappedId}
+            openId={openId}
+            onOpen={setOpenId}
+            onFill={startFilling}
+            style={{ marginBottom: hiddenHeight }}
+          />
+        )}
+      </MapSheet>
+      <BuilderActions
+        route={route}
+        {...building}
+        onFill={startFilling}
+        onLayout={({ nativeEvent: { layout } }) => layout.height && setBarHeight(layout.height)}
+      />
+    </>
+  );
+
+  const filler = (areaHeight) => (
+    <RidesSheet
+      isFilling
+      route={followDevice(draft, position)}
+      title={t('suggest.fill')}
+      intro={t('suggest.fillIntro')}
+      areaHeight={areaHeight}
+      onCover={setCover}
+      onShow={setShownRide}
+      onClose={() => setIsFilling(false)}
+      onChoose={(filled) => {
+        fill(filled);
+        setIsFilling(false);
+      }}
+    />
+  );
+
+  const roadSheet = (areaHeight) => (
+    <SegmentSheet
+      segment={nearby.open}
+      areaHeight={areaHeight}
+      onCover={(bottom) =>
+        setCover((known) => (known.left || known.bottom === bottom ? known : { bottom }))
+      }
+      onStretch={setStretch}
+      onClose={() => nearby.setOpen(null)}
+    />
+  );
+
+  const overlay = isFilling ? filler : nearby.open && roadSheet;
 
   return (
     <MapScreen>
       {(height) => (
         <>
           <RoadMap
-            picks={roads}
-            selected={roads.find(({ id }) => id === openId)}
+            {...onMap}
+            segments={isFilling ? undefined : nearby.segments}
+            selected={overlay ? nearby.open : roads.find(({ id }) => id === openId)}
+            stretch={stretch}
             failedId={blamedId}
-            routeLine={line}
-            isStale={!isBuilt}
-            markers={endMarkersOf(flatRouteOf(plan))}
-            focus={focus}
             cover={{ ...cover, top: top + sizes.touch }}
-            onSelect={(segment) => setOpenId(segment?.id)}
+            onSelect={isFilling ? undefined : select}
+            onViewChange={nearby.onViewChange}
+            {...shownRide}
           />
           <View style={[styles.buttons, { top, left: (cover.left ?? 0) + spacing.gutter }]}>
             <RoundButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
             <LayerButton />
           </View>
-          <MapSheet
-            areaHeight={height - top - sizes.touch - spacing.sm}
-            footerHeight={barHeight}
-            level={level}
-            onLevel={setLevel}
-            onCover={setCover}
-            header={<BuilderHeader route={plan} />}
-          >
-            {(hiddenHeight) => (
-              <RouteEditor
-                route={plan}
-                blamedId={blamedId}
-                openId={openId}
-                onOpen={setOpenId}
-                style={{ marginBottom: hiddenHeight }}
-              />
-            )}
-          </MapSheet>
-          <BuilderActions
-            route={plan}
-            {...building}
-            onLayout={({ nativeEvent: { layout } }) => layout.height && setBarHeight(layout.height)}
-          />
+          {overlay ? (
+            <View style={[styles.aboveHomeBar, { borderBottomWidth: insets.bottom }]}>
+              {overlay(height - insets.bottom)}
+            </View>
+          ) : (
+            editor(height - top - sizes.touch - spacing.sm)
+          )}
         </>
       )}
     </MapScreen>
@@ -104,6 +183,12 @@ export function BuilderScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  aboveHomeBar: {
+    position: 'absolute',
+    inset: 0,
+    borderColor: palette.white,
+    pointerEvents: 'box-none',
+  },
   buttons: {
     position: 'absolute',
     right: spacing.gutter,

@@ -7,3 +7,12 @@ export function startOfFirstRoad({ stops }) {
   const entry = segment.geometry.at(direction === 'backward' ? -1 : 0);
   return { ...placeAt(toPoint(entry)), label: segment.name };
 }
+
+/** Stops are lettered, since the roads are numbered. */
+export const stopLetter = (index) => String.fromCharCode('A'.charCodeAt(0) + index);
+
+/** Each stop's number or letter, as its pin on the map has it. */
+export function marksOf({ stops }) {
+  const seen = { road: 0, place: 0 };
+  return stops.map((stop) => (isRoad(stop) ? ++seen.road : stopLetter(seen.place++)));
+}

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_PICKS } from '../../../../core/limits.js';
-import { roadsOf, statusOf } from '../../../../core/route.js';
+import { buildFits, roadsOf, statusOf } from '../../../../core/route.js';
 import { palette, radii, spacing } from '../../constants/theme';
-import { AppText } from '../AppText';
+import { AppText, TextLimit } from '../AppText';
 import { RouteFigures } from '../RouteFigures';
-import { SaveAction } from './SaveAction';
-import { WeatherAction } from './WeatherAction';
+import { RouteActions } from './RouteActions';
 
 // The header never scrolls, so it must leave room for the list below it.
 const MAX_TEXT_GROWTH = 1.2;
@@ -14,7 +13,7 @@ const MAX_TEXT_GROWTH = 1.2;
 const STATUS_GROUNDS = { draft: palette.fill, built: palette.successTint, stale: palette.tint };
 
 /** The route's name and state and, once it has been built, its figures. */
-export function BuilderHeader({ route }) {
+export function BuilderHeader({ route, onRebuild }) {
   const { t } = useTranslation();
   const status = statusOf(route);
   return (
@@ -43,11 +42,12 @@ export function BuilderHeader({ route }) {
         </AppText>
       </View>
       {status !== 'draft' && <RouteFigures route={route} />}
-      {status === 'built' && (
-        <View style={styles.actions}>
-          <WeatherAction route={route} style={styles.action} />
-          <SaveAction route={route} style={styles.action} />
-        </View>
+      {buildFits(route) && (
+        <TextLimit value={MAX_TEXT_GROWTH}>
+          <View style={styles.actions}>
+            <RouteActions route={route} onRebuild={onRebuild} style={styles.action} />
+          </View>
+        </TextLimit>
       )}
     </View>
   );

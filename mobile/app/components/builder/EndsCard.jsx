@@ -11,14 +11,20 @@ import { Touchable } from '../Touchable';
 
 const STILL_HERE_M = 50;
 
-function End({ field, caption, place }) {
+function End({ plan, field, caption }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { position } = usePosition();
+  const place = plan[field];
+
   // The stored label is the coordinates: "Current location" would mislead later, or a friend.
-  const isHere =
-    place && position && place.fromDevice && metresBetween(place, position) < STILL_HERE_M;
-  const name = isHere ? t('places.current') : (place?.label ?? t(`places.title.${field}`));
+  function nameOf() {
+    if (!place) return t(`builder.choose.${field}`);
+    if (!place.fromDevice) return place.label;
+    if (position && metresBetween(place, position) < STILL_HERE_M) return t('places.current');
+    return plan.followsDevice === field ? t('builder.whereYouWere') : place.label;
+  }
+  const name = nameOf();
 
   return (
     <Touchable
@@ -27,8 +33,8 @@ function End({ field, caption, place }) {
       style={styles.end}
     >
       <Icon
-        name={field === 'origin' ? 'location' : 'flag'}
-        color={field === 'origin' ? palette.orange : palette.text}
+        name={field === 'start' ? 'location' : 'flag'}
+        color={field === 'start' ? palette.orange : palette.text}
       />
       <View style={styles.fill}>
         <AppText variant="tiny" color="muted">
@@ -43,19 +49,19 @@ function End({ field, caption, place }) {
 }
 
 /** From and To. A round trip has no To. */
-export function EndsCard({ plan: { tripType, start, finish }, onSwap }) {
+export function EndsCard({ plan, onSwap }) {
   const { t } = useTranslation();
-  const isOneWay = tripType === 'oneway';
+  const isOneWay = plan.tripType === 'oneway';
   return (
     <View style={styles.card}>
       <View style={styles.fill}>
         <End
-          field="origin"
+          plan={plan}
+          field="start"
           caption={t(isOneWay ? 'builder.origin' : 'builder.originAndBack')}
-          place={start}
         />
         {isOneWay && <View style={styles.rule} />}
-        {isOneWay && <End field="destination" caption={t('builder.destination')} place={finish} />}
+        {isOneWay && <End plan={plan} field="finish" caption={t('builder.destination')} />}
       </View>
       {isOneWay && (
         <RoundButton

@@ -12,7 +12,7 @@ import { Notice } from '../Notice';
 import { RouteRow } from '../routes/RouteRow';
 
 /** Appends the roads of another saved route to the draft. */
-export function MergeAction() {
+export function MergeAction({ style }) {
   const { t } = useTranslation();
   const { toast } = useMessages();
   const { draft, add } = useDraft();
@@ -33,7 +33,12 @@ export function MergeAction() {
 
   return (
     <>
-      <Chip icon="git-merge" label={t('merge.action')} onPress={() => setIsOpen(true)} />
+      <Chip
+        icon="git-merge"
+        label={t('merge.action')}
+        onPress={() => setIsOpen(true)}
+        style={style}
+      />
       {isOpen && (
         <ModalSheet title={t('merge.title')} onClose={() => setIsOpen(false)}>
           {others.length === 0 ? (

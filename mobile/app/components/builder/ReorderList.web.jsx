@@ -12,12 +12,12 @@ const SILENT = {
 // The list stays still until a row nears its edge.
 const AUTO_SCROLL = { threshold: { x: 0, y: 0.12 }, acceleration: 4 };
 
-function SortableRow({ item, index, isShown, renderRow }) {
+function SortableRow({ id, item, index, isShown, renderRow }) {
   const { node, setNodeRef, listeners, transform, transition, isDragging } = useSortable({
-    id: item.id,
+    id,
   });
   useEffect(() => {
-    if (isShown) node.current.scrollIntoView({ block: 'start' });
+    if (isShown) node.current.scrollIntoView({ block: 'nearest' });
   }, [isShown, node]);
 
   const style = {
@@ -33,9 +33,9 @@ function SortableRow({ item, index, isShown, renderRow }) {
   );
 }
 
-export function ReorderList({ items, shownId, renderRow, onMove, header, footer, style }) {
+export function ReorderList({ items, idOf, shownId, renderRow, onMove, header, footer, style }) {
   const sensors = useSensors(useSensor(PointerSensor));
-  const ids = items.map(({ id }) => id);
+  const ids = items.map(idOf);
   return (
     <ScrollView style={style}>
       {header}
@@ -49,10 +49,11 @@ export function ReorderList({ items, shownId, renderRow, onMove, header, footer,
         <SortableContext items={ids} strategy={verticalListSortingStrategy}>
           {items.map((item, index) => (
             <SortableRow
-              key={item.id}
+              key={ids[index]}
+              id={ids[index]}
               item={item}
               index={index}
-              isShown={item.id === shownId}
+              isShown={ids[index] === shownId}
               renderRow={renderRow}
             />
           ))}

@@ -9,52 +9,54 @@ import {
   setAvoid,
   swapEnds,
 } from '../../../../core/draft.js';
-import { roadsOf, statusOf } from '../../../../core/route.js';
+import { MAX_STOPS } from '../../../../core/limits.js';
+import { buildFits, idOf, placesOf } from '../../../../core/route.js';
 import { spacing } from '../../constants/theme';
 import { useDraft } from '../../context/DraftContext';
 import { useMessages } from '../../context/MessagesContext';
+import { marksOf } from '../../utils/places';
 import { Chip } from '../Chip';
 import { Choice } from '../Choice';
 import { Notice } from '../Notice';
 import { RouteNotices } from '../RouteNotices';
 import { Toggle } from '../Toggle';
+import { DepartureField } from './DepartureField';
 import { EndsCard } from './EndsCard';
 import { MergeAction } from './MergeAction';
-import { PickRow } from './PickRow';
+import { OptionRow } from './OptionRow';
 import { ReorderList } from './ReorderList';
-import { SaveAction } from './SaveAction';
-import { WeatherAction } from './WeatherAction';
+import { RouteActions } from './RouteActions';
+import { StopRow } from './StopRow';
+import { useUndoable } from './useUndoable';
 
 const AVOID_LABELS = { highways: 'builder.avoidHighways', tolls: 'builder.avoidTolls' };
 
-/** Everything about the route that can be changed. `plan` is the draft with its default origin. */
-export function RouteEditor({ route: shown, blamedId, openId, onOpen, style }) {
+/** Everything about the route that can be changed. `route` is the draft, at the device's position. */
+export function RouteEditor({ route, blamedId, shownId, openId, onOpen, onFill, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { toast } = useMessages();
-  const { draft, setDraft, add, remove: removeStop, emptyDraft } = useDraft();
-  const { plan } = shown;
-  const roads = roadsOf(plan);
-  const hasPicks = roads.length > 0;
+  const { roads, setDraft } = useDraft();
+  const { removeStop, startAgain } = useUndoable();
+  const { plan } = route;
+  const hasRoads = roads.length > 0;
+  const marks = marksOf(plan);
 
-  const edit = (changes) => setDraft((route) => editPlan(route, changes));
-  const move = (from, to) => setDraft((route) => moveStop(route, from, to));
-  const offerUndo = (text, onPress) =>
-    toast(text, { action: { label: t('common.undo'), onPress } });
+  const edit = (changes) => setDraft((draft) => editPlan(draft, changes));
+  const move = (from, to) => setDraft((draft) => moveStop(draft, from, to));
 
-  function remove(segment, index) {
-    removeStop(segment.id);
-    offerUndo(t('builder.removed', { name: segment.name }), () => add([plan.stops[index]], index));
+  function addStop() {
+    if (placesOf(plan).length < MAX_STOPS) navigation.navigate('PlacePicker', { field: 'stop' });
+    else toast(t('picks.stopsFull', { max: MAX_STOPS }), { tone: 'error' });
   }
 
-  function startAgain() {
-    setDraft(emptyDraft());
-    offerUndo(t('builder.cleared'), () => setDraft(draft));
-  }
+  const action = (label, icon, onPress) => (
+    <Chip icon={icon} label={t(label)} onPress={onPress} style={styles.chip} />
+  );
 
   const header = (
     <View style={styles.section}>
-      <RouteNotices route={shown} />
+      <RouteNotices route={route} />
       <Choice
         label={t('builder.tripType')}
         value={plan.tripType}
@@ -65,7 +67,7 @@ export function RouteEditor({ route: shown, blamedId, openId, onOpen, style }) {
         onChange={(tripType) => edit({ tripType })}
       />
       <EndsCard plan={plan} onSwap={() => setDraft(swapEnds)} />
-      {hasPicks ? (
+      {hasRoads ? (
         <Toggle
           label={t('builder.optimise')}
           value={plan.order === 'optimised'}
@@ -80,29 +82,31 @@ export function RouteEditor({ route: shown, blamedId, openId, onOpen, style }) {
   const footer = (
     <View style={[styles.section, styles.footer]}>
       <View style={styles.chips}>
-        <Chip
-          icon="add"
-          label={t('builder.addRoads')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Explore' })}
-        />
-        <MergeAction />
-        <Chip
-          icon="swap-horizontal"
-          label={t('builder.reverse')}
-          disabled={!hasPicks}
-          onPress={() => setDraft(reverseRoute)}
-        />
-        <Chip icon="refresh" label={t('builder.clear')} onPress={startAgain} />
-        {statusOf(shown) !== 'built' && <WeatherAction route={shown} />}
-        {statusOf(shown) !== 'built' && <SaveAction route={shown} />}
+        {action('builder.addRoads', 'add', () => navigation.popTo('Tabs', { screen: 'Explore' }))}
+        {action('builder.addStop', 'pin-outline', addStop)}
+        {hasRoads && action('suggest.fill', 'sparkles-outline', onFill)}
+        {hasRoads && action('builder.reverse', 'swap-horizontal', () => setDraft(reverseRoute))}
+        <MergeAction style={styles.chip} />
+        {action('builder.clear', 'refresh', startAgain)}
+        {!buildFits(route) && <RouteActions route={route} style={styles.chip} />}
       </View>
+      <OptionRow
+        label={t('builder.links.label')}
+        value={plan.links}
+        options={['twisty', 'direct'].map((value) => ({
+          value,
+          label: t(`builder.links.${value}`),
+        }))}
+        onChange={(links) => edit({ links })}
+      />
+      <DepartureField />
       <View>
         {Object.entries(AVOID_LABELS).map(([option, label]) => (
           <Toggle
             key={option}
             label={t(label)}
             value={plan.avoid[option]}
-            onChange={(isOn) => setDraft((route) => setAvoid(route, { [option]: isOn }))}
+            onChange={(isOn) => setDraft((draft) => setAvoid(draft, { [option]: isOn }))}
           />
         ))}
       </View>
@@ -111,23 +115,25 @@ export function RouteEditor({ route: shown, blamedId, openId, onOpen, style }) {
 
   return (
     <ReorderList
-      items={roads}
-      shownId={blamedId}
+      items={plan.stops}
+      idOf={idOf}
+      shownId={blamedId ?? shownId}
       header={header}
       footer={footer}
       onMove={move}
       style={style}
       renderRow={({ item, index, ...drag }) => (
-        <PickRow
+        <StopRow
           {...drag}
-          segment={item}
+          stop={item}
           index={index}
-          isLast={index === roads.length - 1}
-          isOpen={item.id === openId}
-          isBlamed={item.id === blamedId}
-          onOpen={() => onOpen(item.id === openId ? null : item.id)}
+          mark={marks[index]}
+          isLast={index === plan.stops.length - 1}
+          isOpen={idOf(item) === openId}
+          isBlamed={idOf(item) === blamedId}
+          onOpen={() => onOpen(idOf(item) === openId ? null : idOf(item))}
           onMove={move}
-          onRemove={() => remove(item, index)}
+          onRemove={(name) => removeStop(index, name)}
         />
       )}
     />
@@ -137,5 +143,6 @@ export function RouteEditor({ route: shown, blamedId, openId, onOpen, style }) {
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   footer: { paddingVertical: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingBottom: spacing.sm },
+  chip: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -1,41 +1,77 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import { buildBlocker, buildRequestFor, isSamePlan, withBuild } from '../../../../core/building.js';
+import { followDevice } from '../../../../core/draft.js';
+import { statusOf } from '../../../../core/route.js';
 import { useDraft } from '../../context/DraftContext';
+import { useMessages } from '../../context/MessagesContext';
+import { usePosition } from '../../context/PositionContext';
 import { useServices } from '../../context/ServicesContext';
+import { useConnection } from '../../hooks/useConnection';
 import { feelSuccess } from '../../utils/haptics';
+import { useProblemText } from './useProblemText';
 
-export function useBuild(shown) {
+const MUTATION_KEY = ['build'];
+const FIX_PATIENCE_MS = 1000;
+
+/** A function that resolves to a fresh position, or to the last one if that takes long. */
+function useLocateSoon() {
+  const { position, locate } = usePosition();
+  return () =>
+    new Promise((resolve) => {
+      const timer = position && setTimeout(resolve, FIX_PATIENCE_MS, position);
+      locate({ ask: false }).then((fresh) => {
+        clearTimeout(timer);
+        resolve(fresh ?? position);
+      });
+    });
+}
+
+/**
+ * Builds the draft. `problem` is a blocker's or a refusal's `{ code }`, or `{ error }` where the
+ * server was not reached. An edit clears it. A build outlives the screen that began it.
+ */
+export function useBuild() {
+  const navigation = useNavigation();
   const { route } = useServices();
-  const { setDraft } = useDraft();
-  const [attempt, setAttempt] = useState(null);
-  const { plan } = shown;
+  const { isOnline } = useConnection();
+  const { toast } = useMessages();
+  const { draft, readDraft, setDraft } = useDraft();
+  const locateSoon = useLocateSoon();
+  const problemText = useProblemText();
 
-  async function build() {
-    if (buildBlocker(plan)) {
-      setAttempt({ blockedBy: buildBlocker(plan) });
-      return;
-    }
-    const finish = (problem) =>
-      setAttempt((current) => (current?.plan === plan ? { plan, problem } : current));
-    setDraft(shown);
-    setAttempt({ plan, isBuilding: true });
+  async function attempt(asked) {
+    const position = asked.followsDevice && (await locateSoon());
+    const { plan } = followDevice({ plan: asked }, position);
+    const blocker = buildBlocker(plan);
+    if (blocker) return { code: blocker };
 
     const { waypoints, ...options } = buildRequestFor(plan);
-    try {
-      const { route: reply, refusal } = await route(waypoints, options);
-      if (reply) {
-        setDraft((now) => (isSamePlan(now.plan, plan) ? withBuild(now, reply) : now));
-        feelSuccess();
-      }
-      finish(refusal);
-    } catch (error) {
-      finish({ error });
-    }
+    const { route: reply, refusal } = await route(waypoints, options);
+    if (refusal) return refusal;
+    setDraft((now) =>
+      isSamePlan(now.plan, asked) ? withBuild(followDevice(now, position), reply) : now,
+    );
+    feelSuccess();
+    return null;
   }
 
-  if (attempt?.blockedBy && attempt.blockedBy === buildBlocker(plan)) {
-    return { build, isBuilding: false, problem: { code: attempt.blockedBy } };
-  }
-  const current = attempt?.plan && isSamePlan(plan, attempt.plan) ? attempt : {};
-  return { build, isBuilding: Boolean(current.isBuilding), problem: current.problem ?? null };
+  const { mutate } = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: (plan) => attempt(plan).catch((error) => ({ error })),
+    onSuccess(problem, plan) {
+      const isUnseen = problem && !navigation.isFocused() && isSamePlan(plan, readDraft().plan);
+      if (isUnseen) toast(problemText(plan, problem), { tone: 'error' });
+    },
+  });
+
+  const last = useMutationState({ filters: { mutationKey: MUTATION_KEY } }).at(-1);
+  const isCurrent = last?.variables && isSamePlan(last.variables, draft.plan);
+  const { status, data: problem } = isCurrent && statusOf(draft) !== 'built' ? last : {};
+  const isOver = problem?.error?.code === 'offline' && isOnline;
+  return {
+    build: () => mutate(readDraft().plan),
+    isBuilding: status === 'pending',
+    problem: isOver ? undefined : problem,
+  };
 }

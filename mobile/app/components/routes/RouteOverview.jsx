@@ -1,13 +1,13 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { decodeLine } from '../../../../core/polyline.js';
-import { flatRouteOf } from '../../../../core/route.js';
+import { idOf, isRoad, statusOf } from '../../../../core/route.js';
 import { palette, radii, shadows, spacing } from '../../constants/theme';
 import { useDistanceText } from '../../hooks/useDistanceText';
+import { formatDateAndTime } from '../../utils/dates';
+import { marksOf } from '../../utils/places';
 import { Group } from '../Group';
-import { endMarkersOf, focusOnRoute } from '../map/framing';
 import { RoadMap } from '../map/RoadMap';
+import { useFramedRoute } from '../map/useRouteOnMap';
 import { Notice } from '../Notice';
 import { RouteFigures } from '../RouteFigures';
 import { Row } from '../Row';
@@ -17,54 +17,73 @@ import { ScoreBadge } from '../ScoreBadge';
 const MAX_NUMBERED_PICKS = 6;
 
 /** A still map of a route, over its figures. */
-export function RoutePreview({ route: saved }) {
+export function RoutePreview({ route }) {
   const { t } = useTranslation();
-  const route = useMemo(() => flatRouteOf(saved), [saved]);
-  const isBuilt = route.status === 'built';
-  const line = useMemo(() => (isBuilt ? decodeLine(route.polyline) : []), [route, isBuilt]);
-  const focus = useMemo(() => focusOnRoute(route, line), [route, line]);
+  const onMap = useFramedRoute(route);
+  const isBuilt = statusOf(route) === 'built';
   return (
     <View style={styles.card}>
       <View style={styles.map}>
         <RoadMap
+          {...onMap}
           interactive={false}
-          picks={route.segments}
-          numbered={route.segments.length <= MAX_NUMBERED_PICKS}
+          numbered={onMap.picks.length <= MAX_NUMBERED_PICKS}
           cover={{ top: spacing.md }}
-          routeLine={line}
-          markers={endMarkersOf(route)}
-          focus={focus}
         />
       </View>
       <View style={styles.figures}>
-        {isBuilt ? <RouteFigures route={saved} /> : <Notice text={t('routes.needsBuild')} />}
+        {isBuilt ? <RouteFigures route={route} /> : <Notice text={t('routes.needsBuild')} />}
       </View>
     </View>
   );
 }
 
-/** A route's start, its roads in order, and its end. */
-export function RouteStops({ route: saved }) {
-  const route = flatRouteOf(saved);
+function Options({ plan: { links, order, avoid, departure } }) {
+  const { t } = useTranslation();
+  const options = [
+    t(`route.option.${links}`),
+    t(`route.option.${order}`),
+    avoid.highways && t('builder.avoidHighways'),
+    avoid.tolls && t('builder.avoidTolls'),
+    departure && t('route.option.departure', { time: formatDateAndTime(departure) }),
+  ];
+  return (
+    <Row icon="options" label={t('route.options')} detail={options.filter(Boolean).join(' · ')} />
+  );
+}
+
+/** A route's start, its roads and stops in order, its end, and its options. */
+export function RouteStops({ route: { plan } }) {
   const { t } = useTranslation();
   const distanceText = useDistanceText();
-  const isOneWay = route.tripType === 'oneway';
+  const isOneWay = plan.tripType === 'oneway';
+  const marks = marksOf(plan);
   return (
-    <Group title={t(`route.${route.tripType}`)}>
+    <Group title={t(`route.${plan.tripType}`)}>
       <Row
         icon="location"
-        label={route.origin.label}
+        label={plan.start.label}
         detail={t(isOneWay ? 'routes.start' : 'routes.startAndFinish')}
       />
-      {route.segments.map(({ id, name, score, lengthM }, index) => (
-        <Row
-          key={id}
-          leading={<ScoreBadge score={score} />}
-          label={`${index + 1}. ${name}`}
-          detail={distanceText(lengthM)}
-        />
-      ))}
-      {isOneWay && <Row icon="flag" label={route.destination.label} detail={t('routes.finish')} />}
+      {plan.stops.map((stop, index) =>
+        isRoad(stop) ? (
+          <Row
+            key={idOf(stop)}
+            leading={<ScoreBadge score={stop.segment.score} />}
+            label={`${marks[index]}. ${stop.segment.name}`}
+            detail={distanceText(stop.segment.lengthM)}
+          />
+        ) : (
+          <Row
+            key={idOf(stop)}
+            icon="pin"
+            label={`${marks[index]}. ${stop.place.label}`}
+            detail={t('builder.stop')}
+          />
+        ),
+      )}
+      {isOneWay && <Row icon="flag" label={plan.finish.label} detail={t('routes.finish')} />}
+      <Options plan={plan} />
     </Group>
   );
 }

@@ -1,22 +1,18 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { MAX_FORECAST_DAYS_AHEAD } from '../../../../core/limits.js';
-import { buildFits } from '../../../../core/route.js';
-import {
-  forecastRequestFor,
-  isForecastable,
-  latestDepartureMs,
-  weatherStopsOf,
-} from '../../../../core/weather.js';
-import { palette, spacing } from '../../constants/theme';
+import { buildFits, departureOf } from '../../../../core/route.js';
+import { forecastRequestFor, isForecastable, weatherStopsOf } from '../../../../core/weather.js';
+import { palette } from '../../constants/theme';
+import { useSettings } from '../../context/SettingsContext';
 import { describeFailure } from '../../utils/format';
 import { AppText } from '../AppText';
+import { DepartureField } from '../builder/DepartureField';
 import { Chip } from '../Chip';
 import { ModalSheet } from '../ModalSheet';
 import { Notice } from '../Notice';
 import { Toggle } from '../Toggle';
-import { DateTimeField } from './DateTimeField';
 import { Forecast } from './Forecast';
 import { useForecast } from './useForecast';
 
@@ -39,59 +35,35 @@ function ForecastFailure({ error, onRetry }) {
   );
 }
 
-/** `timing` is `{ departureMs, onArrival }`. */
-export function WeatherSheet({ route, timing, onTiming, onClose }) {
+/** The forecast along the draft, for its departure. */
+export function WeatherSheet({ route, onClose }) {
   const { t } = useTranslation();
+  const { settings, changeSettings } = useSettings();
   const [nowMs] = useState(Date.now);
-  const { departureMs } = timing;
-  const isBuilt = buildFits(route);
-  const onArrival = timing.onArrival && isBuilt;
+  const time = departureOf(route.plan, nowMs) ?? new Date(nowMs).toISOString();
+  const hasTimes = buildFits(route);
+  const onArrival = hasTimes && Boolean(settings.weatherOnArrival);
 
   const stops = useMemo(() => weatherStopsOf(route), [route]);
-  const request = useMemo(
-    () =>
-      isForecastable(departureMs, nowMs)
-        ? forecastRequestFor(stops, new Date(departureMs).toISOString(), onArrival)
-        : null,
-    [stops, departureMs, nowMs, onArrival],
+  const isInReach = isForecastable(Date.parse(time), nowMs);
+  const { data, error, isLoading, refetch } = useForecast(
+    isInReach ? forecastRequestFor(stops, time, onArrival) : null,
   );
-  const { reply, error, retry } = useForecast(request);
 
   return (
     <ModalSheet tall title={t('weather.title')} onClose={onClose}>
-      <View style={styles.departure}>
-        <AppText variant="strong">{t('weather.departure')}</AppText>
-        <DateTimeField
-          label={t('weather.departure')}
-          valueMs={departureMs}
-          minMs={nowMs}
-          maxMs={latestDepartureMs(nowMs)}
-          onChange={(chosenMs) => onTiming({ ...timing, departureMs: chosenMs })}
-        />
-      </View>
-      {!request && (
-        <Notice tone="error" text={t('weather.outOfRange', { days: MAX_FORECAST_DAYS_AHEAD })} />
-      )}
-      {isBuilt && (
+      <DepartureField />
+      {hasTimes && (
         <Toggle
           label={t('weather.onArrival')}
           value={onArrival}
-          onChange={(isOn) => onTiming({ ...timing, onArrival: isOn })}
+          onChange={(weatherOnArrival) => changeSettings({ weatherOnArrival })}
         />
       )}
-      {request && !reply && !error && <ActivityIndicator color={palette.orange} />}
-      {error && <ForecastFailure error={error} onRetry={retry} />}
-      {reply && <Forecast stops={stops} {...reply} showsTimes={onArrival} />}
+      {!isInReach && <Notice text={t('weather.outOfRange', { days: MAX_FORECAST_DAYS_AHEAD })} />}
+      {isLoading && <ActivityIndicator color={palette.orange} />}
+      {error && !data && <ForecastFailure error={error} onRetry={() => refetch()} />}
+      {data && <Forecast stops={stops} {...data} showsTimes={onArrival} />}
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  departure: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-});

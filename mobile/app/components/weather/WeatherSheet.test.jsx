@@ -1,40 +1,63 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { openDraft, status } from '../../../testing/builderSteps';
 import { device } from '../../../testing/device';
 import { localForecast } from '../../../testing/localServices';
-import { press, renderApp, settle } from '../../../testing/renderApp';
+import { press, settle } from '../../../testing/renderApp';
 import { routeThrough } from '../../../testing/savedRoutes';
 import { ServiceError } from '../../api/http';
-import { WeatherAction } from '../builder/WeatherAction';
-import { DateTimeField } from './DateTimeField';
-
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 
 const DAY_MS = 24 * 3600_000;
+const UNKNOWN = { tempC: null, precipPct: null, windKph: null, condition: null };
 
 async function openWeather(forecast) {
-  await renderApp({
-    services: { forecast },
-    children: <WeatherAction route={await routeThrough()} />,
-  });
+  const app = await openDraft(routeThrough(), { forecast });
   await press('Weather');
+  return app;
 }
 
+/** Turns the wheels of the iPhone's picker in the Weather sheet. */
 async function leaveIn(days) {
-  const departure = new Date(Date.now() + days * DAY_MS);
-  fireEvent(screen.getByLabelText('Leaving'), 'valueChange', {}, departure);
+  const timestamp = Date.now() + days * DAY_MS;
+  fireEvent.press(screen.getAllByRole('radio', { name: 'Later' })[0]);
+  const [picker] = screen.getAllByLabelText('Departure time');
+  fireEvent(picker, 'change', { nativeEvent: { timestamp, utcOffset: 0 } });
   await settle();
-  return departure.toISOString();
+  return new Date(timestamp).toISOString();
 }
+
+test('the departure and "At the time I get there" outlast an edit and a rebuild', async () => {
+  const forecast = jest.fn(localForecast());
+  const { route } = await openWeather(forecast);
+  const departure = await leaveIn(2);
+  await press('At the time I get there', 'switch');
+  await press('Close');
+  expect(route.mock.lastCall[1].departure).toBe(departure);
+  expect(status()).toBe('Built');
+
+  await press('Reverse');
+  await press('Build');
+  await press('Weather');
+  const [points, time] = forecast.mock.lastCall;
+  expect([time, points.at(-1).offsetS > 0]).toEqual([departure, true]);
+});
+
+test('a time that has passed is refused', async () => {
+  await openWeather(localForecast());
+  await leaveIn(-1);
+  expect(screen.getByText('Choose a time from now to a year ahead.')).toBeTruthy();
+});
+
+test.each([
+  ['no values at all', localForecast(Array(4).fill(UNKNOWN))],
+  ['no points', async () => ({})],
+])('a forecast with %s is unavailable', async (name, forecast) => {
+  await openWeather(forecast);
+  expect(screen.getByText('Weather unavailable')).toBeTruthy();
+  expect(screen.queryByTestId('weather-point')).toBeNull();
+});
 
 test('wind warns from 50 km/h, and an unknown value is never shown as 0', async () => {
-  const unknown = { tempC: null, precipPct: null, windKph: null, condition: null };
-  await openWeather(localForecast([{ windKph: 49.9 }, unknown, { windKph: 50 }]));
+  await openWeather(localForecast([{ windKph: 49.9 }, UNKNOWN, { windKph: 50 }]));
   const points = screen.getAllByTestId('weather-point');
   expect(points[0]).toHaveTextContent(/Wind 49 km\/h/);
   expect(points[1]).toHaveTextContent('CorkscrewRain unknownWind unknownunknown');
@@ -71,7 +94,7 @@ test('a slow reply for an earlier choice of time is not shown', async () => {
   expect(screen.getAllByText('18°C')).toHaveLength(4);
 
   await leaveIn(15);
-  expect(screen.getByText('Choose a time from now to 14 days ahead.')).toBeTruthy();
+  expect(screen.getByText('The forecast reaches only 14 days ahead.')).toBeTruthy();
   expect(screen.queryByTestId('weather-point')).toBeNull();
 });
 
@@ -83,21 +106,4 @@ test('a server that cannot be reached is named, and can be tried again', async (
   expect(screen.getByText(/^Can't reach the server/)).toBeTruthy();
   await press('Try again');
   expect(screen.getAllByTestId('weather-point')).toHaveLength(4);
-});
-
-test('Android asks for the day, then for a time on that day', async () => {
-  const platform = jest.replaceProperty(Platform, 'OS', 'android');
-  const onChange = jest.fn();
-  await renderApp({
-    children: (
-      <DateTimeField label="Leaving" valueMs={0} minMs={0} maxMs={9 * DAY_MS} onChange={onChange} />
-    ),
-  });
-  await press(/^Leaving/);
-  const dialog = () => DateTimePickerAndroid.open.mock.lastCall[0];
-  dialog().onValueChange({}, new Date(DAY_MS));
-  expect(dialog()).toMatchObject({ mode: 'time', value: new Date(DAY_MS) });
-  dialog().onValueChange({}, new Date(1.5 * DAY_MS));
-  expect(onChange.mock.calls).toEqual([[1.5 * DAY_MS]]);
-  platform.restore();
 });

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-import { metresPer } from '../../../../core/units.js';
+import { windIn } from '../../../../core/weather.js';
 import { useSettings } from '../../context/SettingsContext';
 
 /** Functions that write weather values in the rider's units. A null is written as unknown. */
@@ -17,7 +17,6 @@ export function useWeatherText() {
       ? writer('weather.fahrenheit', (celsius) => Math.round(celsius * 1.8 + 32))
       : writer('weather.celsius', Math.round),
     chance: writer('units.percent', Math.round),
-    // Rounded down, so that a wind under the warning limit never reads as the limit.
-    speed: writer(`weather.speed.${units}`, (kph) => Math.floor((kph * 1000) / metresPer(units))),
+    speed: writer(`weather.speed.${units}`, (kph) => windIn(units, kph)),
   };
 }

@@ -17,8 +17,10 @@ export function DateTimeField({ label, valueMs, minMs, maxMs, onChange }) {
         {...picker}
         mode="datetime"
         display="compact"
+        themeVariant="light"
         accentColor={palette.orangeText}
-        aria-label={label}
+        // Only React Native's own views read aria-label, and this one is the library's.
+        accessibilityLabel={label}
       />
     );
   }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { palette, radii, sizes, spacing, typography } from '../../constants/theme';
 
 /** The local time, as the input writes it. */
@@ -6,16 +7,24 @@ function inputText(timeMs) {
   return new Date(timeMs - offsetMs).toISOString().slice(0, 16);
 }
 
-// The input keeps its own text: while it is half typed, it has no value, and reports NaN.
 export function DateTimeField({ label, valueMs, minMs, maxMs, onChange }) {
+  // While it is half typed, the input has no value.
+  const [typed, setTyped] = useState(null);
+
+  function type({ target: { value } }) {
+    setTyped(value);
+    if (value) onChange(new Date(value).getTime());
+  }
+
   return (
     <input
       type="datetime-local"
       aria-label={label}
-      defaultValue={Number.isNaN(valueMs) ? '' : inputText(valueMs)}
+      value={typed ?? inputText(valueMs)}
       min={inputText(minMs)}
       max={inputText(maxMs)}
-      onChange={({ target }) => onChange(new Date(target.value).getTime())}
+      onChange={type}
+      onBlur={() => setTyped(null)}
       style={FIELD}
     />
   );
