@@ -58,3 +58,13 @@ export function chooseRegions(earlier, added) {
   );
   return { regions: accepted.filter((region) => !replaced.includes(region)), replaced, refusals };
 }
+
+/** Chosen regions as mergeExtracts takes them: each gives way to newer ones inside their ground. */
+export const inputsToMerge = (regions) =>
+  regions.map(({ path, isPlain, footprint }, own) => {
+    const interiors = regions.map(
+      (other, i) => i > own && other.footprint.interiorBeside(footprint),
+    );
+    const newestAt = (at) => interiors.findLastIndex((interior) => interior && interior.covers(at));
+    return { path, isPlain, newestAt };
+  });

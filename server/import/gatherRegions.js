@@ -11,6 +11,7 @@ import {
   regionNameOf,
 } from './sources.js';
 import { surveyExtract } from './surveyExtract.js';
+import { withWorkers } from './workers.js';
 
 /** Downloads what is not on disk: `{ id, name, source, urlDigest, file }` for each distinct extract. */
 export async function fetchExtracts(sources, { paths, progress }) {
@@ -37,7 +38,7 @@ export async function keepExtract({ id, file }, paths) {
 }
 
 /** Checks each new extract, or the kept copy of each earlier region, and adds what it finds. */
-export async function surveyRegions(regions, { paths, progress, threads }) {
+export async function surveyRegions(regions, { paths, progress }) {
   const surveyed = [];
   for (const region of regions) {
     const file = region.file ?? paths.extract(region.id);
@@ -48,7 +49,7 @@ export async function surveyRegions(regions, { paths, progress, threads }) {
     }
     const name = region.file ? region.source : file;
     const survey = await progress.step(`Checking ${region.name}`, (options) =>
-      surveyExtract(file, { ...options, name, call: threads.call }),
+      withWorkers('thread', [file], (call) => surveyExtract(file, { ...options, name, call })),
     );
     surveyed.push({ ...region, ...survey });
   }

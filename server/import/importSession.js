@@ -5,7 +5,6 @@ import { UserError } from '../errors.js';
 import { importPaths } from './dataFolder.js';
 import { currentTileSet, listRegions } from './regions.js';
 import { dropStagedTables } from './staging.js';
-import { createWorkers } from './workers.js';
 
 /** With less room than this, a failure is put down to the disk. */
 const FULL_DISK_BYTES = 2 ** 20;
@@ -49,13 +48,12 @@ async function runSession({ db, settings, progress }, paths, work) {
   for (const folder of [paths.extracts, paths.tileSets]) await mkdir(folder, { recursive: true });
   const tileSet = await currentTileSet(db);
   const regions = await listRegions(db);
-  const threads = createWorkers('thread');
   // Servers on PostgreSQL run through an import, and may be midway through a route on the old tiles.
   const tidy = () => sweep(db, paths, settings.databaseUrl && tileSet);
   try {
     await tidy();
     await mkdir(paths.scratch);
-    await work({ db, paths, progress, tileSet, regions, threads }).finally(threads.end);
+    await work({ db, paths, progress, tileSet, regions });
   } catch (error) {
     const explained = await explain(error, settings);
     await tidy().catch(() => {});
@@ -65,7 +63,7 @@ async function runSession({ db, settings, progress }, paths, work) {
 }
 
 /**
- * Runs `work({ db, paths, progress, tileSet, regions, threads })` as the only import into the data
+ * Runs `work({ db, paths, progress, tileSet, regions })` as the only import into the data
  * folder and the database, and tidies up before and after.
  */
 export async function withImportSession(context, work) {

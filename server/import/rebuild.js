@@ -7,45 +7,37 @@ import { syncFolderToDisk } from '../syncToDisk.js';
 import { AREAS } from './areas.js';
 import { buildArea } from './cells/buildArea.js';
 import { splitMap } from './cells/splitMap.js';
+import { inputsToMerge } from './chooseRegions.js';
 import { currentTileSet, saveRegions, saveReplaced } from './regions.js';
 import { withSegmentTotals } from './segmentTotals.js';
 import { createStaging } from './staging.js';
-import { createWorkers } from './workers.js';
+import { withWorkers } from './workers.js';
 
 /** The path of one plain file that holds all the regions. */
 async function mergeRegions(regions, { paths, progress }) {
-  if (regions.length === 1 && regions[0].isPlain) return paths.extract(regions[0].id);
+  const inputs = inputsToMerge(regions.map((one) => ({ ...one, path: paths.extract(one.id) })));
+  if (inputs.length === 1 && inputs[0].isPlain) return inputs[0].path;
   const map = path.join(paths.scratch, 'merged.osm.pbf');
-  const extracts = regions.map(({ id, isPlain, footprint }, i) => {
-    const interiors = regions
-      .slice(i + 1)
-      .map((newer) => newer.footprint.interiorBeside(footprint));
-    const overruledBy = (at) => i + 1 + interiors.findLastIndex((interior) => interior.covers(at));
-    return { path: paths.extract(id), isPlain, newestAt: overruledBy };
-  });
-  await progress.step('Merging the map', (options) => mergeExtracts(extracts, map, options));
+  await progress.step('Merging the map', (options) => mergeExtracts(inputs, map, options));
   return map;
 }
 
 /** Builds the tiles and the areas' tables side by side. The first failure stops the rest. */
-async function buildAll(roadFile, tileFolder, context) {
+async function buildAll({ map, roadFile, tileFolder }, context) {
   const stop = new AbortController();
-  const { signal } = stop;
   const whenTilesAreBuilt = context
     .step('Building routing tiles', (options) =>
-      buildTiles(roadFile, tileFolder, { ...options, signal }),
+      buildTiles(roadFile, tileFolder, { ...options, signal: stop.signal }),
     )
     .then(() => tileFolder);
-  const { call, end } = createWorkers('process');
-  const parts = [
-    whenTilesAreBuilt,
-    ...AREAS.map((area) => buildArea(area, { ...context, call, whenTilesAreBuilt })),
-  ];
+  const parts = [whenTilesAreBuilt];
   try {
-    await Promise.all(parts);
+    await withWorkers('process', [map], (call) => {
+      parts.push(...AREAS.map((area) => buildArea(area, { ...context, call, whenTilesAreBuilt })));
+      return Promise.all(parts);
+    });
   } finally {
     stop.abort();
-    await end();
     await Promise.allSettled(parts);
   }
 }
@@ -66,12 +58,16 @@ export async function rebuild(regions, replaced, session) {
 
   const map = await mergeRegions(regions, session);
   await step('Reading the map', (options) =>
-    splitMap(map, { ...options, areas: AREAS, spillFolder, roadFile, call: session.threads.call }),
+    withWorkers('thread', [map], (call) =>
+      splitMap(map, { ...options, areas: AREAS, spillFolder, roadFile, call }),
+    ),
   );
-  await session.threads.end();
 
   const staging = createStaging({ db, rowFolder, step });
-  await buildAll(roadFile, tileFolder, { db, staging, step, spillFolder, rowFolder, sample });
+  await buildAll(
+    { map, roadFile, tileFolder },
+    { db, staging, step, spillFolder, rowFolder, sample },
+  );
 
   const totals = await withSegmentTotals(regions, db);
   for (const folder of [tileFolder, paths.extracts]) syncFolderToDisk(folder);

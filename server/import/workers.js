@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import workerpool from 'workerpool';
@@ -6,6 +7,8 @@ import { UserError } from '../errors.js';
 /** Each takes some hundreds of megabytes, and more would only wait for the disk and the database. */
 export const WORKER_COUNT = Math.min(availableParallelism(), 12);
 
+/** For less, a worker takes longer to start than it saves. */
+const MAP_BYTES_PER_WORKER = 2 ** 21;
 /** Idle workers end, which leaves their memory to the tile builder. */
 const IDLE_MS = 3000;
 const SCRIPT = fileURLToPath(new URL('./worker.js', import.meta.url));
@@ -22,16 +25,16 @@ function rethrow(error) {
 }
 
 /**
- * A pool whose workers start when needed. `call(moduleUrl, exportName, args)` runs a function in one
+ * A pool for work on a map of so many bytes, whose workers start when needed. `call(moduleUrl, exportName, args)` runs a function in one
  * of them. Threads can share memory. Processes can each have a router of their own.
  */
-export function createWorkers(workerType) {
+function createWorkers(workerType, mapBytes) {
   const options = {
     workerType,
-    maxWorkers: WORKER_COUNT,
+    maxWorkers: Math.min(WORKER_COUNT, Math.ceil(mapBytes / MAP_BYTES_PER_WORKER) || 1),
     // The router keeps a cache for each thread that it runs on.
     forkOpts: { env: { ...process.env, UV_THREADPOOL_SIZE: '1' }, execArgv: [] },
-    workerThreadOpts: { execArgv: [] },
+    workerThreadOpts: { execArgv: [], resourceLimits: { maxYoungGenerationSizeMb: 96 } },
   };
   let [pool, calls, idleTimer, hasEnded] = [null, 0, null, false];
 
@@ -59,4 +62,11 @@ export function createWorkers(workerType) {
       await stop();
     },
   };
+}
+
+/** Runs `work(call)` with a pool for work on these files, and ends the pool. */
+export async function withWorkers(workerType, files, work) {
+  const bytes = files.reduce((sum, file) => sum + statSync(file).size, 0);
+  const { call, end } = createWorkers(workerType, bytes);
+  return work(call).finally(end);
 }

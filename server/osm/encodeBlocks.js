@@ -11,7 +11,17 @@ export const OBJECTS_PER_BLOCK = 8000;
 const MEMBER_TYPES = { node: 0, way: 1, relation: 2 };
 const compress = promisify(deflate);
 
-const deltas = (values) => values.map((value, i) => value - (i ? values[i - 1] : 0));
+/** A packed field of each value's step from the one before. */
+function writeDeltas(pbf, field, items, valueOf = (item) => item) {
+  pbf.writeMessage(field, () => {
+    let last = 0;
+    for (const item of items) {
+      const value = valueOf(item);
+      pbf.writeSVarint(value - last);
+      last = value;
+    }
+  });
+}
 
 function encode(write) {
   const pbf = new PbfWriter();
@@ -52,9 +62,9 @@ function writeNodes(group, nodes, stringId) {
     keysAndValues.push(0);
   }
   group.writeMessage(2, (_, dense) => {
-    dense.writePackedSVarint(1, deltas(nodes.map(({ id }) => id)));
-    dense.writePackedSVarint(8, deltas(nodes.map(({ lat }) => toUnits(lat))));
-    dense.writePackedSVarint(9, deltas(nodes.map(({ lng }) => toUnits(lng))));
+    writeDeltas(dense, 1, nodes, ({ id }) => id);
+    writeDeltas(dense, 8, nodes, ({ lat }) => toUnits(lat));
+    writeDeltas(dense, 9, nodes, ({ lng }) => toUnits(lng));
     dense.writePackedVarint(10, keysAndValues);
   });
 }
@@ -68,7 +78,7 @@ function writeIdAndTags(pbf, { id, tags }, stringId) {
 function writeWays(group, ways, stringId) {
   const writeWay = (way, pbf) => {
     writeIdAndTags(pbf, way, stringId);
-    pbf.writePackedSVarint(8, deltas(Array.from(way.refs)));
+    writeDeltas(pbf, 8, way.refs);
   };
   for (const way of ways) group.writeMessage(3, writeWay, way);
 }
@@ -80,7 +90,7 @@ function writeRelations(group, relations, stringId) {
     const types = column(({ type }) => MEMBER_TYPES[type]);
     writeIdAndTags(pbf, relation, stringId);
     pbf.writePackedVarint(8, roles);
-    pbf.writePackedSVarint(9, deltas(column(({ ref }) => ref)));
+    writeDeltas(pbf, 9, relation.members, ({ ref }) => ref);
     pbf.writePackedVarint(10, types);
   };
   for (const relation of relations) group.writeMessage(4, writeRelation, relation);

@@ -21,7 +21,11 @@ async function layersOf(areas) {
   return Object.entries(layers).map(([name, layer]) => ({ name, ...layer }));
 }
 
-const hasAny = (tags, keys) => keys.some((key) => key in tags);
+function hasAny(tags, keys) {
+  for (const key in tags) if (keys.includes(key)) return true;
+  return false;
+}
+
 const keysOf = (layers) => layers.flatMap(({ keys }) => keys);
 
 /** Stores where the nodes are, and spills the nodes and relations that a layer wants. */
@@ -125,7 +129,7 @@ export async function splitWays(
           spill.addWay(layer.name, cell, located);
         }
       }
-      if (!hasAny(way.tags, roads.WAY_KEYS)) continue;
+      if (!hasAny(way.tags, roads.WAY_KEYS) || !roads.isRoutable(way.tags)) continue;
       for (const road of roads.routableWays(way.tags, withNodes(), addNode)) {
         routable.push(road);
         for (const ref of road.refs) if (nodes.seek(ref)) nodes.mark();

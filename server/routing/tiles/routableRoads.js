@@ -5,9 +5,11 @@ import {
   routerRelationTags,
   routerWayTags,
 } from '../../policy/routerTags.js';
+import { wayVerdict } from '../../policy/verdicts.js';
 
 export { NODE_KEYS } from '../../policy/routerTags.js';
 export const WAY_KEYS = ['highway', 'route'];
+export const isRoutable = (tags) => wayVerdict(tags) !== null;
 
 /** Finer than the bundled borders. */
 const SIDE_SQUARES_PER_DEGREE = 100;
@@ -29,10 +31,10 @@ function sideNear(coordinate) {
  * roads there. This shortens such an edge to nothing, with a node from `addNode` on either side.
  */
 function withSeams(refs, line, addNode) {
-  const isLeap = (i) => i > 0 && Math.abs(line[i][0] - line[i - 1][0]) > 180;
-  if (!line.some((_, i) => isLeap(i))) return refs;
+  const isLeap = (_, i) => i > 0 && Math.abs(line[i][0] - line[i - 1][0]) > 180;
+  if (!line.some(isLeap)) return refs;
   return refs.flatMap((ref, i) => {
-    if (!isLeap(i)) return ref;
+    if (!isLeap(ref, i)) return ref;
     const ends = [line[i - 1], line[i]];
     const [before, after] = ends.map(([lng]) => 180 - Math.abs(lng));
     const lat = ends[0][1] + (ends[1][1] - ends[0][1]) * (before / (before + after) || 0);
