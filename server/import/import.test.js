@@ -43,6 +43,7 @@ describeOnBothDatabases('an import', (db) => {
     segments: await search(),
     regions: await listRegions(db),
     tileSet: await currentTileSet(db),
+    tables: await db.query(`SELECT tablename FROM pg_tables WHERE tablename LIKE 'staged%'`),
     files: [paths.extracts, paths.tileSets].map((folder) =>
       readdirSync(folder, { recursive: true }),
     ),
@@ -86,6 +87,14 @@ describeOnBothDatabases('an import', (db) => {
     assert.deepEqual(await regionNames(), ['West']);
     assert.equal(readdirSync(paths.extracts).length, 1);
     assert.deepEqual((await createCatalogue(db).byIds([id])).missing, []);
+
+    // As at each restart with the old file's name, and then on purpose.
+    await assert.rejects(run([west]), /A newer extract has replaced .*--replace/);
+    const refusals = [];
+    await run([west], { onRefusal: (message) => refusals.push(message) });
+    assert.deepEqual([refusals.length, await roadNames()], [1, ['Pass 1']]);
+    await run([west], { replace: true });
+    assert.deepEqual(await roadNames(), ['Pass 1', 'Pass 2']);
   });
 
   test('of other ground under the same file name loses nothing', async () => {
@@ -102,6 +111,7 @@ describeOnBothDatabases('an import', (db) => {
     );
     await run([`${url}/far%20hills-latest.osm.pbf?token=1`]);
     assert.deepEqual(await regionNames(), ['West', 'Far Hills']);
+    assert.doesNotMatch(JSON.stringify(await db.query('SELECT * FROM regions')), /token/);
     assert.deepEqual(await roadNames(), ['Pass 1', 'Pass 2', 'Pass 3']);
   });
 

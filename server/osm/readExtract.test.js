@@ -134,3 +134,8 @@ test('corrupted bytes give objects or a clear error, never a crash or a hang', a
   });
   await fc.assert(property, { seed: 1, numRuns: 600 });
 });
+
+test('skips a kind of block that it does not know, as the format asks', async () => {
+  const [index, rest] = [blob('OSMIndex', Buffer.from('?'), 7), whole.subarray(header.length)];
+  assert.deepEqual(await readAll(Buffer.concat([header, index, rest, index])), EXTRACT);
+});
