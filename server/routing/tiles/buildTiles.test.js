@@ -4,6 +4,7 @@ import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { UserError } from '../../errors.js';
+import { buildTilesOf } from '../../testing/areas.js';
 import { tempFolder } from '../../testing/folders.js';
 import { madeUpMap } from '../../testing/madeUpMap.js';
 import { buildTiles } from './buildTiles.js';
@@ -36,7 +37,7 @@ test('says so when the map has no roads', async () => {
   for (const tags of [{ highway: 'footway' }, { waterway: 'river' }]) {
     const map = madeUpMap();
     map.addWay(map.line([0, 0], [1000, 0]), tags);
-    await assert.rejects(buildTiles(await map.save(), tempFolder()), refusedWith(/no roads/));
+    await assert.rejects(buildTilesOf(await map.save(), tempFolder()), refusedWith(/no roads/));
   }
 });
 

@@ -5,13 +5,15 @@ import { MAX_REACH } from '../valhalla/valhallaConfig.js';
 
 /** A small network is an island, unless a larger one lies this close: then it is cut off. */
 const NEIGHBOURHOOD_M = 10_000;
-/** Paved public roads that number this many, or lead this far, are no pocket. */
+/** Paved public roads that number this many, or lead as far as the last search, are no pocket. */
 const POCKET_EDGES = 60;
-const POCKET_KM = 15;
+const SEARCH_KM = [2, 5, 15];
+/** Valhalla searches 10 km or 10 minutes further than it is asked to, so a slow search is small. */
+const SEARCH_KPH = 10;
 const BARRED_S = 40_000;
 
 /**
- * Where a coordinate joins the router's network, as `{ coordinate, edgeIds, reach }`; or null if
+ * Where a coordinate joins the router's network, as `{ coordinate, reach }`; or null if
  * it is cut off from the roads around it by gaps, barriers or one-way streets.
  */
 export async function findFoothold(engine, coordinate) {
@@ -24,7 +26,7 @@ export async function findFoothold(engine, coordinate) {
     const around = await roadsWithin(NEIGHBOURHOOD_M, larger);
     if (around.some((road) => road.reach >= larger)) return null;
   }
-  return { coordinate, edgeIds: here.map((road) => road.edge_id.value), reach };
+  return { coordinate, reach };
 }
 
 /**
@@ -32,8 +34,9 @@ export async function findFoothold(engine, coordinate) {
  * adds a penalty for what is private, so a huge one shows in the cost. Only a car can be barred
  * from gravel.
  */
-async function openEdgesFrom(engine, coordinate) {
+async function openEdgesFrom(engine, coordinate, minutes) {
   const auto = {
+    fixed_speed: SEARCH_KPH,
     exclude_unpaved: true,
     destination_only_penalty: BARRED_S,
     private_access_penalty: BARRED_S,
@@ -43,34 +46,21 @@ async function openEdgesFrom(engine, coordinate) {
     costing: 'auto',
     costing_options: { auto },
     locations: [pinAt(coordinate)],
-    contours: [{ distance: POCKET_KM }],
+    contours: [{ time: minutes }],
     skip_opposites: true,
     generalize: 10_000,
-    expansion_properties: ['edge_id', 'cost', 'distance'],
+    expansion_properties: ['cost', 'duration'],
   });
   return features.map(({ properties }) => properties).filter(({ cost }) => cost < BARRED_S);
 }
 
-/**
- * The footholds in a pocket: a few paved public roads that join the rest only by gravel or private
- * ones. One search clears every foothold that it passes, so there are few searches.
- */
-export async function findPockets(engine, footholds) {
-  const byEdge = new Map();
-  for (const foothold of footholds) {
-    for (const id of foothold.edgeIds) byEdge.set(id, [...(byEdge.get(id) ?? []), foothold]);
+/** Whether a foothold is among a few paved public roads that join the rest only by gravel or private ones. */
+export async function isInPocket(engine, { coordinate, reach }) {
+  for (const km of SEARCH_KM) {
+    const minutes = (60 * km) / SEARCH_KPH;
+    const edges = (await openEdgesFrom(engine, coordinate, minutes).catch(orNull)) ?? [];
+    if (edges.length >= Math.min(POCKET_EDGES, reach / 2)) return false;
+    if (edges.every(({ duration }) => duration < 60 * minutes)) return true;
   }
-  const cleared = new Set();
-  const pockets = new Set();
-  for (const foothold of footholds) {
-    if (cleared.has(foothold)) continue;
-    const edges = (await openEdgesFrom(engine, foothold.coordinate).catch(orNull)) ?? [];
-    const isOpen =
-      edges.length >= POCKET_EDGES ||
-      edges.some(({ distance }) => distance >= POCKET_KM * 1000) ||
-      2 * edges.length >= foothold.reach;
-    if (!isOpen) pockets.add(foothold);
-    else for (const edge of edges) byEdge.get(edge.edge_id)?.forEach((met) => cleared.add(met));
-  }
-  return pockets;
+  return false;
 }

@@ -22,6 +22,14 @@ const through = (barrier) => (map, line) => {
 const kept = {
   'a dead end': beyond(by({})),
   'a seasonal pass': beyond(by({}), { 'access:conditional': 'no @ (Oct-May)' }),
+  'a pass that is open only in summer': beyond(by({}), {
+    motor_vehicle: 'no',
+    'motor_vehicle:conditional': 'yes @ (Jun-Sep)',
+  }),
+  'beyond years of works': beyond(by({ 'access:conditional': 'no @ (2020 Jan 01-2099 Dec 31)' })),
+  'beyond a gate that shuts in winter': beyond(
+    through({ barrier: 'gate', 'access:conditional': 'no @ (Oct-May)' }),
+  ),
   'beyond a toll': beyond(by({ toll: 'yes' })),
   'beyond a public gate': beyond(through({ barrier: 'gate', access: 'yes' })),
   'beyond a cattle grid': beyond(through({ barrier: 'cattle_grid' })),
@@ -61,8 +69,7 @@ const gated = ['private', 'no'].flatMap((access) =>
   ),
 );
 
-const survivors = async (segments, options) =>
-  keepRideable(segments, { tileFolder: await sceneTiles(), ...options });
+const survivors = async (segments) => keepRideable(segments, { tileFolder: await sceneTiles() });
 
 for (const [name, segment] of Object.entries(kept)) {
   test(`keeps a road: ${name}`, async () =>
@@ -81,12 +88,8 @@ test('keeps the road up to a gate, where a ride may also start, and drops the re
   }
 });
 
-test('keeps the order, and reports progress up to 1', async () => {
-  const shares = [];
-  const onProgress = (share) => shares.push(share);
+test('keeps the order', async () => {
   const all = [...Object.values(dropped), ...Object.values(kept)];
-  assert.deepEqual(await survivors(all, { onProgress }), Object.values(kept));
-  assert.deepEqual(shares, shares.toSorted());
-  assert.equal(shares.at(-1), 1);
+  assert.deepEqual(await survivors(all), Object.values(kept));
   assert.deepEqual(await survivors([]), []);
 });
