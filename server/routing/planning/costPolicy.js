@@ -4,6 +4,7 @@
 import { sliceLine } from '../../../core/geometry.js';
 import { encodeLine } from '../../../core/polyline.js';
 import { VALHALLA_PRECISION } from '../valhalla/leg.js';
+import { roadsAlong } from '../valhalla/roadsAlong.js';
 
 /** How many times its riding time a road counts for, when it is ridden a second time. */
 export const PICK_AGAIN = 2.5;
@@ -24,14 +25,27 @@ export const repeatFaults = (leg, stretches, times) =>
     .filter(([fromM, toM]) => toM - fromM > MIN_REPEAT_M)
     .map((stretch) => ({ stretch, costS: (times - 1) * ridingS(leg, ...stretch) }));
 
+/**
+ * A penalty that lies within one edge goes to whichever of its two directions Valhalla finds first.
+ * So one that crosses no junction is drawn on to the next, or else back to the last.
+ */
+function anchored([fromM, toM], junctionsM) {
+  const nextM = junctionsM.find((atM) => atM > fromM);
+  if (nextM !== undefined) return [fromM, Math.max(toM, nextM)];
+  return [junctionsM.at(-1) ?? fromM, toM];
+}
+
 /** Faults of a leg as the router's `linear_cost_factors`, which hold in that leg's direction. */
-export const penaltiesOn = (leg, faults) =>
-  faults.map(({ stretch: [startM, endM], costS }) => {
-    // Valhalla can lose a penalty that runs exactly from junction to junction.
+export async function penaltiesOn(engine, leg, faults) {
+  const roads = (faults.length > 0 && (await roadsAlong(engine, leg))) || [];
+  const junctionsM = roads.slice(1).map(({ at }) => leg.marks[at]);
+  return faults.map(({ stretch: [startM, endM], costS }) => {
+    // It is also lost where it runs exactly from junction to junction.
     const shortM = Math.min(CLEAR_OF_JUNCTION_M, (endM - startM) / 4);
-    const [fromM, toM] = [startM + shortM, endM - shortM];
+    const [fromM, toM] = anchored([startM + shortM, endM - shortM], junctionsM);
     return {
       shape: encodeLine(sliceLine(leg.line, fromM, toM, leg.marks), VALHALLA_PRECISION),
       factor: 1 + costS / ridingS(leg, fromM, toM),
     };
   });
+}

@@ -54,8 +54,10 @@ export function createReconsiderer(trip, turner) {
     const { leg, limitS, again } = link;
     const { faults, headings, burdenS } = await judge(leg, link);
     if (faults.length + headings.length === 0) return leg;
-    const rival = await again(penaltiesOn(leg, faults), headings);
+    const rival = await again(await penaltiesOn(trip.engine, leg, faults), headings);
     if (!rival || rival.shape === leg.shape || rival.durationS > limitS) return leg;
+    // A heading can leave the router no way on but the closed one.
+    if (trip.closures.on(rival, 0).length > trip.closures.on(leg, 0).length) return leg;
     const isLighter = (await judge(rival, link)).burdenS < burdenS;
     return isLighter && !(await addsHazards(trip, rival, leg)) ? rival : leg;
   }

@@ -96,7 +96,7 @@ export function createTourPlanner(trip) {
           .map(({ stretch }) => ({ stretch, costS: CLOSED_S }));
         if (faults.length === 0 || tried.has(index + leg.shape)) continue;
         tried.add(index + leg.shape);
-        shut[index] = [...shut[index], ...penaltiesOn(leg, faults)];
+        shut[index] = [...shut[index], ...(await penaltiesOn(engine, leg, faults))];
       }
       const next = tried.size > triedBefore && (await join(path, rides, shut));
       if (!next.parts) break;
