@@ -3,6 +3,7 @@ import pMap from 'p-map';
 import { coordinateAt, distanceM, measureLine, projectOnLine } from '../../core/geometry.js';
 import { decodeLine, encodeLine } from '../../core/polyline.js';
 import { HAZARD_ATTRIBUTES, hazardsOn } from '../policy/routerTags.js';
+import { rideRoad } from '../routing/planning/rideRoad.js';
 import { keepRideable } from '../routing/tiles/rideable.js';
 import { openEngine } from '../routing/valhalla/engine.js';
 import { orNull, VALHALLA_PRECISION } from '../routing/valhalla/leg.js';
@@ -81,11 +82,17 @@ async function* readingsOf(engine, old) {
   }
 }
 
+/** The full check would refuse gravel, which a build rides with a notice. */
+async function isRideable({ line, oneWay, unpaved }, engine, tileFolder) {
+  if (!unpaved) return (await keepRideable([{ geometry: line, oneWay }], { tileFolder })).length > 0;
+  return (await rideRoad(engine, line)) && (oneWay || rideRoad(engine, line.toReversed()));
+}
+
 async function carry(engine, tileFolder, old) {
-  for await (const { line, oneWay, toll, unpaved } of readingsOf(engine, old.geometry)) {
-    const today = { ...old, ...figuresOf(line), oneWay, toll, seasonal: null, retired: false };
-    // The router's check would refuse gravel, which a build rides with a notice.
-    if (unpaved || (await keepRideable([today], { tileFolder })).length > 0) return today;
+  for await (const reading of readingsOf(engine, old.geometry)) {
+    if (!(await isRideable(reading, engine, tileFolder))) continue;
+    const { line, oneWay, toll } = reading;
+    return { ...old, ...figuresOf(line), oneWay, toll, seasonal: null, retired: false };
   }
   return { ...old, retired: true };
 }

@@ -46,7 +46,7 @@ export function routerWayTags(tags, nodeTags) {
 /** The tags of a node in the router's map, or null for none. */
 export function routerNodeTags(tags) {
   const verdict = nodeVerdict(tags);
-  if (verdict?.access === 'shut') return { barrier: 'bollard' };
+  if (verdict?.access === 'shut') return { barrier: 'sump_buster', motor_vehicle: 'no' };
   if (verdict?.access === 'private') return { barrier: 'gate', access: 'private' };
   if (verdict?.ford) return { barrier: 'bollard', access: 'private' };
   // Both cost a short halt.
@@ -87,7 +87,7 @@ export function hazardsOn({ use, surface, unpaved, toll, end_node: node }) {
   return {
     unpaved: Boolean(unpaved) && !isFord,
     ford: isFord || node?.type === 'bollard',
-    private: use === 'other' || node?.type === 'gate',
+    private: use === 'other' || node?.type === 'gate' || node?.type === 'sump_buster',
     toll: Boolean(toll),
   };
 }
