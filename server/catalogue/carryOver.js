@@ -84,7 +84,8 @@ async function* readingsOf(engine, old) {
 
 /** The full check would refuse gravel, which a build rides with a notice. */
 async function isRideable({ line, oneWay, unpaved }, engine, tileFolder) {
-  if (!unpaved) return (await keepRideable([{ geometry: line, oneWay }], { tileFolder })).length > 0;
+  if (!unpaved)
+    return (await keepRideable([{ geometry: line, oneWay }], { tileFolder })).length > 0;
   return (await rideRoad(engine, line)) && (oneWay || rideRoad(engine, line.toReversed()));
 }
 

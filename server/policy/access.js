@@ -74,7 +74,8 @@ export function gateBans({ 'locked:conditional': locked, opening_hours: hours })
   return open !== '24/7' && isDated(open) ? [...bans, { when: null, unless: [open] }] : bans;
 }
 
-const anyOf = (conditions) => conditions.join(';').replace(/\s*;\s*/g, ' or ');
+/** A semicolon with a space after it parts two bans, so those inside a condition lose theirs. */
+const anyOf = (conditions) => conditions.join(' or ').replace(/;\s*/g, ';');
 
 function describeBan({ when, unless }) {
   if (!when) return `outside ${anyOf(unless)}`;

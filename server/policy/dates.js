@@ -18,6 +18,8 @@ const spelledOut = new RegExp(`\\b${MONTH}[a-z]+`, 'gi');
 const dayFirst = new RegExp(`\\b(\\d\\d?)\\.? ${MONTH}\\b(?! \\d\\d?\\b)( \\d{4})?`, 'gi');
 const monthsOfYears = new RegExp(`(\\d{4} ${MONTH}) ?- ?(\\d{4} ${MONTH})(?! \\d)`, 'gi');
 
+const HOLIDAYS = /,\s*[PS]H\b|\b[PS]H\s*,|;\s*[PS]H\b[^;]*/g;
+
 /** Rewrites the forms that mappers often use, and that the syntax does not have. */
 const tidy = (condition, isSouth) =>
   condition
@@ -37,7 +39,7 @@ function parse(condition, country = '', isSouth = false) {
   const place = { address: { country_code: country, state: '' } };
   const text = tidy(condition, isSouth);
   // The library does not know every country's holidays.
-  for (const attempt of [text, text.replace(/[,;]\s*[PS]H\b|\b[PS]H\s*,/g, '')]) {
+  for (const attempt of [text, text.replace(HOLIDAYS, '')]) {
     try {
       const hours = new OpeningHours(attempt, place);
       hours.getState();

@@ -115,6 +115,9 @@ test('a closure holds on its dates, however mappers write them', () => {
   const butSundays = 'access:conditional=no @ (Oct-May); yes @ Su';
   assert.equal(closedAt(butSundays, '2030-01-12T12:00Z'), true);
   assert.equal(closedAt(butSundays, '2030-01-13T12:00Z'), false);
+  const byDay = 'access=no|access:conditional=yes @ (06:00-20:00; Dec-Mar off; PH off)';
+  assert.equal(closedAt(byDay, '2030-01-15T12:00Z'), true);
+  assert.equal(closedAt(byDay, '2030-07-15T12:00Z'), false);
   assert.equal(closedAt('seasonal=dry_season', '2030-01-15T12:00Z'), false);
   assert.equal(closedAt('access:conditional=no @ snow', '2030-01-15T12:00Z'), false);
 });
