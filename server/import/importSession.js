@@ -1,13 +1,12 @@
-import { mkdir, readdir, rm, statfs } from 'node:fs/promises';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { tryFileLock } from '../db/fileLock.js';
+import { isDiskFull } from '../diskSpace.js';
 import { UserError } from '../errors.js';
 import { importPaths } from './dataFolder.js';
 import { currentTileSet, listRegions } from './regions.js';
 import { dropStagedTables } from './staging.js';
 
-/** With less room than this, a failure is put down to the disk. */
-const FULL_DISK_BYTES = 2 ** 20;
 const DATABASE_DISK_FULL = '53100';
 
 const remove = (file) => rm(file, { recursive: true, force: true });
@@ -32,14 +31,12 @@ async function sweep(db, paths, spareTileSet) {
   await dropStagedTables(db);
 }
 
-/** A full disk shows in many ways: the tile builder, which maps its files, dies of SIGBUS. */
-async function explain(error, { dataFolder, databaseUrl }) {
-  const { bavail, bsize } = await statfs(dataFolder);
-  const isOurs = ['ENOSPC', 'EDQUOT'].includes(error.code) || bavail * bsize < FULL_DISK_BYTES;
+function explain(error, { dataFolder, databaseUrl }) {
+  const isOurs = isDiskFull(dataFolder, error);
   if (!isOurs && error.code !== DATABASE_DISK_FULL) return error;
   const disk = isOurs || !databaseUrl ? dataFolder : 'the database';
   return new UserError(
-    `The disk that holds ${disk} is full. An import needs about ten times the extracts' size.`,
+    `The disk that holds ${disk} is full. An import needs about 20 times the extracts' size.`,
     { cause: error },
   );
 }
@@ -55,7 +52,7 @@ async function runSession({ db, settings, progress }, paths, work) {
     await mkdir(paths.scratch);
     await work({ db, paths, progress, tileSet, regions });
   } catch (error) {
-    const explained = await explain(error, settings);
+    const explained = explain(error, settings);
     await tidy().catch(() => {});
     throw explained;
   }

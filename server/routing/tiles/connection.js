@@ -5,11 +5,15 @@ import { MAX_REACH } from '../valhalla/valhallaConfig.js';
 
 /** A small network is an island, unless a larger one lies this close: then it is cut off. */
 const NEIGHBOURHOOD_M = 10_000;
-/** Paved public roads that number this many, or lead as far as the last search, are no pocket. */
+/** Paved public roads that number this many, or lead this far, are no pocket. */
 const POCKET_EDGES = 60;
-const SEARCH_KM = [2, 5, 15];
-/** Valhalla searches 10 km or 10 minutes further than it is asked to, so a slow search is small. */
+const POCKET_KM = 15;
+/**
+ * Valhalla searches 10 km or 10 minutes further than it is asked to, so only a slow search by time is
+ * small. It may leave out a long edge, and so can clear a road but not condemn it.
+ */
 const SEARCH_KPH = 10;
+const CONTOURS = [{ time: 12 }, { time: 30 }, { distance: POCKET_KM }];
 const BARRED_S = 40_000;
 
 /**
@@ -34,7 +38,7 @@ export async function findFoothold(engine, coordinate) {
  * adds a penalty for what is private, so a huge one shows in the cost. Only a car can be barred
  * from gravel.
  */
-async function openEdgesFrom(engine, coordinate, minutes) {
+async function openEdgesFrom(engine, coordinate, contour) {
   const auto = {
     fixed_speed: SEARCH_KPH,
     exclude_unpaved: true,
@@ -46,21 +50,20 @@ async function openEdgesFrom(engine, coordinate, minutes) {
     costing: 'auto',
     costing_options: { auto },
     locations: [pinAt(coordinate)],
-    contours: [{ time: minutes }],
+    contours: [contour],
     skip_opposites: true,
     generalize: 10_000,
-    expansion_properties: ['cost', 'duration'],
+    expansion_properties: ['cost', 'distance'],
   });
   return features.map(({ properties }) => properties).filter(({ cost }) => cost < BARRED_S);
 }
 
 /** Whether a foothold is among a few paved public roads that join the rest only by gravel or private ones. */
 export async function isInPocket(engine, { coordinate, reach }) {
-  for (const km of SEARCH_KM) {
-    const minutes = (60 * km) / SEARCH_KPH;
-    const edges = (await openEdgesFrom(engine, coordinate, minutes).catch(orNull)) ?? [];
+  for (const contour of CONTOURS) {
+    const edges = (await openEdgesFrom(engine, coordinate, contour).catch(orNull)) ?? [];
     if (edges.length >= Math.min(POCKET_EDGES, reach / 2)) return false;
-    if (edges.every(({ duration }) => duration < 60 * minutes)) return true;
+    if (edges.some(({ distance }) => distance >= POCKET_KM * 1000)) return false;
   }
-  return false;
+  return true;
 }

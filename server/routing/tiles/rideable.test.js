@@ -21,6 +21,17 @@ const through = (barrier) => (map, line) => {
 
 const kept = {
   'a dead end': beyond(by({})),
+  ...Object.fromEntries(
+    [4, 9, 30].map((km) => [
+      `a dead end whose top ${km} km have no junction`,
+      scene((map) => {
+        const corners = Array.from({ length: 12 }, (_, i) => [i * 100, 0]);
+        map.road(map.line(...corners));
+        for (const [x] of corners) map.road(map.line([x, 0], [x, -100]));
+        return map.pick(map.wave([0, km * 1000], [0, 0], { bends: km * 8 }));
+      }),
+    ]),
+  ),
   'a seasonal pass': beyond(by({}), { 'access:conditional': 'no @ (Oct-May)' }),
   'a pass that is open only in summer': beyond(by({}), {
     motor_vehicle: 'no',

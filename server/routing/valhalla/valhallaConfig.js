@@ -26,7 +26,7 @@ const serviceLimits = {
     max_distance: MAX_TRIP_M,
     max_contours: 1,
     max_time_contour: 120,
-    max_distance_contour: 0,
+    max_distance_contour: 100,
   },
   trace: {
     max_distance: MAX_TRIP_M,

@@ -1,0 +1,9 @@
+import { statfsSync } from 'node:fs';
+
+const FULL_BELOW_BYTES = 2 ** 20;
+
+/** A full disk shows in many ways: the tile builder dies of SIGBUS, and the embedded database aborts. */
+export function isDiskFull(folder, error) {
+  const { bavail, bsize } = statfsSync(folder);
+  return /ENOSPC|EDQUOT/.test(error.message) || bavail * bsize < FULL_BELOW_BYTES;
+}
