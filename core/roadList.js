@@ -15,7 +15,7 @@ export function wholeRoadOf(parts) {
 }
 
 /**
- * `{ road, parts }` for each road among `segments`, which come best first. By 'score' a road stands
+ * `{ road, parts, bestScore }` for each road among `segments`, which come best first. By 'score' a road stands
  * where its best part does, and by 'curves' its own count decides. A road in one piece has no parts.
  */
 export function listRoads(segments, sortBy) {
@@ -27,7 +27,11 @@ export function listRoads(segments, sortBy) {
   const place = ({ id, roadSegmentIds }) => roadSegmentIds.indexOf(id);
   const roads = [...found.values()].map((parts) =>
     isPart(parts[0])
-      ? { road: wholeRoadOf(parts), parts: parts.sort((a, b) => place(a) - place(b)) }
+      ? {
+          road: wholeRoadOf(parts),
+          bestScore: parts[0].score,
+          parts: parts.sort((a, b) => place(a) - place(b)),
+        }
       : { road: parts[0], parts: [] },
   );
   return sortBy === 'curves' ? roads.sort((a, b) => b.road.curveCount - a.road.curveCount) : roads;

@@ -4,8 +4,16 @@ import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { after, describe, test } from 'node:test';
 import { midpointOf } from '../core/geometry.js';
-import { ANDORRA_LA_VELLA, eventually, skipWithoutChromium, useApp } from './support/app.js';
-import { mapAtRest, moveMap, shadesIn, tapMap } from './support/map.js';
+import { darkerStretches } from '../core/twistStrip.js';
+import {
+  ANDORRA_LA_VELLA,
+  eventually,
+  skipWithoutChromium,
+  SMALL_PHONE,
+  useApp,
+} from './support/app.js';
+import { rowOf } from './support/list.js';
+import { mapAtRest, moveMap, shadesIn, strokesIn, tapMap } from './support/map.js';
 import { expandSheet, findTwisties, pickBest, storedDraft } from './support/planning.js';
 
 const DARKEST_BLUE = '#051A4F';
@@ -95,15 +103,83 @@ describe('Explore, on the sample region', { skip: skipWithoutChromium() }, () =>
     const app = await openApp(t);
     const road = (await findTwisties(app)).segments[1];
     await expandSheet(app);
-    await app.part(`result-${road.id}`).getByRole('button').first().press('Enter');
+    await (await rowOf(app, road)).getByRole('button', { name: /, score / }).press('Enter');
     await app.button('Add to route').press('Enter');
     await app.text('1 picked').waitFor();
     await mapAtRest(app);
-    const [west, south, east, north] = (await app.stored('view')).bounds;
+    const [[west, south], [east, north]] = await app
+      .part('map')
+      .evaluate(({ map }) => map.getBounds().toArray());
     assert.ok(east - west < 0.2);
     for (const [lng, lat] of road.geometry) {
       assert.ok(lng > west && lng < east && lat > south && lat < north);
     }
+  });
+
+  test('close up a road shows its darker stretches, and its strip marks one', async (t) => {
+    const app = await openApp(t);
+    const { segments } = await findTwisties(app);
+    const road = segments.find((segment) => darkerStretches(segment).length > 0);
+    const keysIn = async (layer) => (await strokesIn(app, layer)).map(({ key }) => key);
+    assert.ok((await keysIn('found')).every((key) => !key.includes(' stretch ')));
+    await moveMap(app, darkerStretches(road)[0].line[0], 13);
+    assert.ok((await keysIn('found')).some((key) => key.startsWith(`${road.id} found stretch`)));
+    await tapMap(app, darkerStretches(road)[0].line[0]);
+    await app.part('twist-strip').click();
+    await app.text(/^Scores \d+, .* along$/).waitFor();
+    assert.ok((await keysIn('marked')).includes('touched'));
+  });
+
+  test("a pick's pin opens its road, and keeps town names from under it", async (t) => {
+    const app = await openApp(t);
+    const [road] = await pickBest(app, 1);
+    await app.text(CAPPED).click();
+    await moveMap(app, midpointOf(road.geometry), 9);
+    await tapMap(app, midpointOf(road.geometry), { dy: -20 });
+    await app.button('Remove from route').waitFor();
+
+    await app.button('Close').click();
+    await mapAtRest(app);
+    const underPin = await app.part('map').evaluate((element) => {
+      const { x, y, right, bottom } = element
+        .querySelector('[data-marker]')
+        .getBoundingClientRect();
+      const box = [
+        [x, y],
+        [right, bottom],
+      ];
+      return ['pin-room', 'places'].map(
+        (layer) => element.map.queryRenderedFeatures(box, { layers: [layer] }).length,
+      );
+    });
+    assert.deepEqual(underPin, [1, 0]);
+  });
+
+  test('on a small phone the half-open sheet shows roads or all filters, under any suggestions', async (t) => {
+    const app = await openApp(t, { viewport: SMALL_PHONE });
+    const { y: tabsTop } = await app.tab('Explore').boundingBox();
+    const showsWhole = (locator) =>
+      eventually(async () => {
+        const { y, height } = await locator.boundingBox();
+        assert.ok(y + height <= tabsTop, `it ends at ${y + height}, under the tabs`);
+      });
+    await findTwisties(app);
+    await expandSheet(app);
+    await showsWhole(app.page.getByTestId(/^result-/).nth(1));
+    await app.button('Filters').click();
+    await showsWhole(app.radio('10 km+'));
+
+    await expandSheet(app);
+    await app.page.getByRole('searchbox').fill('46.5, 10.4');
+    await app.part('place-results').getByRole('button').click();
+    await app.page.locator('[data-marker="place"]').waitFor();
+  });
+
+  test('Satellite in Settings says that this server has no imagery', async (t) => {
+    const app = await openApp(t);
+    await app.tab('Settings').click();
+    await app.radio('Satellite').click();
+    await app.text('Satellite imagery is in the phone app.').waitFor();
   });
 });
 

@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.sm,
   },
-  small: { minWidth: 30, minHeight: 24, marginLeft: 10, borderRadius: radii.sm - 2 },
+  small: { minWidth: 30, minHeight: 24, borderRadius: radii.sm - 2 },
   large: { minWidth: 52, minHeight: 52, borderRadius: radii.md },
 });

@@ -21,7 +21,7 @@ export function useSegmentText(segment) {
     numbers.parts > 1 && t(numbers.part > 0 ? 'segment.part' : 'segment.allParts', numbers);
 
   const height = pass?.elevationM && heightIn(units, pass.elevationM);
-  const passName = pass && (pass.name && pass.name !== name ? pass.name : t('segment.pass'));
+  const passName = pass && (pass.name && !name.includes(pass.name) ? pass.name : t('segment.pass'));
   const traits = [
     height ? `${passName}, ${t(`units.${height.unit}`, { value: height.value })}` : passName,
     roadClass && t(`segment.kinds.${ROAD_KINDS[roadClass] ?? 'lane'}`),

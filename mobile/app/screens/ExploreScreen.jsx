@@ -14,11 +14,15 @@ import { useRouteOnMap } from '../components/map/useRouteOnMap';
 import { MapScreen } from '../components/MapScreen';
 import { SHEET } from '../components/MapSheet';
 import { SEARCH_BAR_HEIGHT } from '../components/places/PlaceSearch';
-import { spacing } from '../constants/theme';
+import { sizes, spacing } from '../constants/theme';
 import { useDraft } from '../context/DraftContext';
 import { usePosition } from '../context/PositionContext';
 import { useCoverage } from '../hooks/useCoverage';
 import { useIsWide } from '../hooks/useIsWide';
+
+const BUTTONS_HEIGHT = spacing.sm + sizes.touch;
+
+const frame = ({ geometry }) => ({ ...focusOn(geometry), margin: spacing.lg });
 
 export function ExploreScreen() {
   const top = useSafeAreaInsets().top + spacing.md;
@@ -39,8 +43,10 @@ export function ExploreScreen() {
   const placeSearch = useRef(null);
   const searchesOnArrival = useRef(false);
 
-  const cover = { ...resultsCover, top: top + SEARCH_BAR_HEIGHT };
-  if (selected) cover.bottom = segmentCover;
+  const barBottom = top + SEARCH_BAR_HEIGHT;
+  const cover = { ...resultsCover, top: barBottom };
+  // A road is framed clear of the buttons too.
+  if (selected) Object.assign(cover, { top: barBottom + BUTTONS_HEIGHT, bottom: segmentCover });
 
   function searchIn(bounds) {
     searchesOnArrival.current = isNowhere();
@@ -84,14 +90,14 @@ export function ExploreScreen() {
   const selectAndFrame = useCallback(
     (segment) => {
       setSelected(segment);
-      peekAt(focusOn(segment.geometry));
+      peekAt(frame(segment));
     },
     [peekAt],
   );
 
   function markStretch(line) {
     setStretch(line);
-    if (line && !showsStretch(view, line)) peekAt(focusOn(selected.geometry));
+    if (line && !showsStretch(view, line)) peekAt(frame(selected));
   }
 
   const markers = useMemo(
@@ -131,7 +137,7 @@ export function ExploreScreen() {
           />
           <ResultsSheet
             sheet={{
-              areaHeight: height - cover.top - spacing.sm,
+              areaHeight: height - barBottom - spacing.sm,
               level: selected ? SHEET.low : level,
               hidden: Boolean(selected) && !isWide,
               onLevel: changeLevel,

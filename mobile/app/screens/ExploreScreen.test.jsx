@@ -82,6 +82,8 @@ test('rows and sheets say what kind of road it is, and only a sheet mentions its
 test('the list holds parts under their road, and sorts by score or by curves', async () => {
   await search();
   const rows = () => screen.getAllByTestId(/^result-/).map(({ props }) => props.testID.slice(7));
+  expect(rows()).toEqual(['corkscrew', 'winter-pass', 'high-road', 'farm-lane']);
+  await press('Parts of High Road, scoring up to 47');
   const highRoad = ['high-road', 'high-road-1', 'high-road-2'];
   expect(rows()).toEqual(['corkscrew', 'winter-pass', ...highRoad, 'farm-lane']);
   await press(/twisty roads, best first/);
@@ -100,6 +102,7 @@ test('a whole road takes the place of its picked part, and the badge adds up the
   await press('Remove whole road');
   await press('Close');
   await press('Add High Road to the route');
+  await press(/^Parts of High Road/);
   expect(screen.getAllByRole('button', { name: /^Remove High Road/ })).toHaveLength(3);
 });
 

@@ -1,9 +1,7 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { listRoads } from '../../../../core/roadList.js';
+import { StyleSheet, View } from 'react-native';
 import { palette, radii, sizes, spacing } from '../../constants/theme';
-import { useDraft } from '../../context/DraftContext';
 import { useIsWide } from '../../hooks/useIsWide';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -12,7 +10,7 @@ import { MapSheet, SHEET } from '../MapSheet';
 import { RoundButton } from '../RoundButton';
 import { Filters } from './Filters';
 import { Legend } from './Legend';
-import { ResultRow } from './ResultRow';
+import { RoadList } from './RoadList';
 import { SearchStatus } from './SearchStatus';
 
 /** Find twisties, the legend and the filters, over the ranked list. */
@@ -20,24 +18,13 @@ export function ResultsSheet(props) {
   const { result, isOutdated, filters, lengthSteps, sheet } = props;
   const { onSearch, onFilters, onOpen } = props;
   const { t } = useTranslation();
-  const list = useRef(null);
   const [showsFilters, setShowsFilters] = useState(false);
   const [sortBy, setSortBy] = useState('score');
-  const { isPicked, pick, unpick } = useDraft();
   const { segments, total, error, isSearching } = result;
   const isWide = useIsWide();
   const isListOpen = sheet.level > SHEET.low;
   const hasSearched = total !== null;
   const isFiltered = filters.minScore > 0 || filters.minLengthM > 0;
-
-  const rows = useMemo(
-    () => listRoads(segments, sortBy).flatMap(({ road, parts }) => [road, ...parts]),
-    [segments, sortBy],
-  );
-
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [rows, showsFilters]);
 
   function toggleFilters() {
     const opens = !showsFilters || !(isListOpen || isWide);
@@ -83,7 +70,7 @@ export function ResultsSheet(props) {
               }
             />
           </View>
-          {(isListOpen || isWide) && rows.length > 1 && (
+          {(isListOpen || isWide) && segments.length > 1 && (
             <Chip
               icon="swap-vertical"
               label={t(`explore.sort.${sortBy}`)}
@@ -100,28 +87,16 @@ export function ResultsSheet(props) {
   return (
     <MapSheet {...sheet} header={header}>
       {(hiddenHeight) => (
-        <FlatList
-          ref={list}
-          aria-label={t('explore.results')}
-          data={rows}
-          extraData={isPicked}
-          initialNumToRender={8}
-          windowSize={5}
-          renderItem={({ item }) => (
-            <ResultRow
-              road={item}
-              isPicked={isPicked(item)}
-              onOpen={onOpen}
-              onPick={pick}
-              onUnpick={unpick}
-            />
-          )}
-          ListHeaderComponent={
+        <RoadList
+          segments={segments}
+          sortBy={sortBy}
+          onOpen={onOpen}
+          header={
             showsFilters ? (
               <Filters filters={filters} lengthSteps={lengthSteps} onChange={onFilters} />
             ) : null
           }
-          ListEmptyComponent={
+          empty={
             hasSearched ? null : (
               <AppText color="muted" style={styles.intro}>
                 {t('explore.intro')}
