@@ -147,7 +147,7 @@ describe('Handling', { skip: skipWithoutChromium() || skipWithoutExtracts() }, (
 
   test('a keyboard reaches the list under a low sheet, and Space works a switch', async (t) => {
     const app = await openApp(t, { at });
-    const [{ id }] = (await findTwisties(app)).segments;
+    const [{ roadId: id }] = (await findTwisties(app)).segments;
     const add = app.part(`result-${id}`).getByRole('button', { name: /^Add / });
     await add.focus();
     await comesInSight(add);
@@ -163,8 +163,11 @@ describe('Handling', { skip: skipWithoutChromium() || skipWithoutExtracts() }, (
 
   test('on a small phone, double-size text and a long name leave the map and the status whole', async (t) => {
     const app = await openApp(t, { at, viewport: SMALL_PHONE, textScale: 2 });
-    const [{ id }] = (await findTwisties(app)).segments;
-    await app.part(`result-${id}`).getByRole('button').first().press('Enter');
+    const [{ roadId: id }] = (await findTwisties(app)).segments;
+    await app
+      .part(`result-${id}`)
+      .getByRole('button', { name: /, score / })
+      .press('Enter');
     await comesInSight(app.button('Add to route'));
     await app.button('Add to route').click();
     await openBuilder(app);
