@@ -140,9 +140,7 @@ export function BuilderScreen({ navigation }) {
     <SegmentSheet
       segment={nearby.open}
       areaHeight={areaHeight}
-      onCover={(bottom) =>
-        setCover((known) => (known.left || known.bottom === bottom ? known : { bottom }))
-      }
+      onCover={setCover}
       onStretch={setStretch}
       onClose={() => nearby.setOpen(null)}
     />

@@ -1,12 +1,14 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { pointOf } from '../../../core/geometry.js';
+import { Button } from '../components/Button';
 import { ExploreControls } from '../components/explore/ExploreControls';
 import { ResultsSheet } from '../components/explore/ResultsSheet';
 import { SegmentSheet } from '../components/explore/SegmentSheet';
+import { useAreaSearch } from '../components/explore/useAreaSearch';
 import { useExploreView } from '../components/explore/useExploreView';
-import { useFilters } from '../components/explore/useFilters';
-import { useRoadSearch } from '../components/explore/useRoadSearch';
 import { showsStretch } from '../components/map/detail';
 import { focusOn } from '../components/map/framing';
 import { RoadMap } from '../components/map/RoadMap';
@@ -14,10 +16,10 @@ import { useRouteOnMap } from '../components/map/useRouteOnMap';
 import { MapScreen } from '../components/MapScreen';
 import { SHEET } from '../components/MapSheet';
 import { SEARCH_BAR_HEIGHT } from '../components/places/PlaceSearch';
-import { sizes, spacing } from '../constants/theme';
+import { SuggestSheet } from '../components/suggest/SuggestSheet';
+import { radii, shadows, sizes, spacing } from '../constants/theme';
 import { useDraft } from '../context/DraftContext';
 import { usePosition } from '../context/PositionContext';
-import { useCoverage } from '../hooks/useCoverage';
 import { useIsWide } from '../hooks/useIsWide';
 
 const BUTTONS_HEIGHT = spacing.sm + sizes.touch;
@@ -25,71 +27,52 @@ const BUTTONS_HEIGHT = spacing.sm + sizes.touch;
 const frame = ({ geometry }) => ({ ...focusOn(geometry), margin: spacing.lg });
 
 export function ExploreScreen() {
+  const { t } = useTranslation();
   const top = useSafeAreaInsets().top + spacing.md;
   const isWide = useIsWide();
   const route = useRouteOnMap(useDraft().draft);
   const { position } = usePosition();
-  const coverage = useCoverage();
-  const { view, area, focus, noteView, isNowhere, stay, goTo, peekAt, endPeek } = useExploreView();
-  const { filters, setFilters, lengthSteps } = useFilters();
-  const [searched, setSearched] = useState(null);
-  const result = useRoadSearch(searched && { ...searched, ...filters });
-  const [selected, setSelected] = useState(null);
-  const [stretch, setStretch] = useState(null);
+  const exploreView = useExploreView();
+  const { view, focus, stay, peekAt, endPeek } = exploreView;
+  const search = useAreaSearch(exploreView);
+  const placeSearch = useRef(null);
   const [place, setPlace] = useState(null);
   const [level, setLevel] = useState(SHEET.low);
   const [resultsCover, setResultsCover] = useState({});
-  const [segmentCover, setSegmentCover] = useState(0);
-  const placeSearch = useRef(null);
-  const searchesOnArrival = useRef(false);
+
+  // One sheet at a time lies over the results: `{ road }`, or `{ isSuggesting }`.
+  const [overlay, setOverlay] = useState(null);
+  const [overlayCover, setOverlayCover] = useState({});
+  const [stretch, setStretch] = useState(null);
+  const [suggestion, setSuggestion] = useState(null);
+  const { road, isSuggesting } = overlay ?? {};
 
   const barBottom = top + SEARCH_BAR_HEIGHT;
-  const cover = { ...resultsCover, top: barBottom };
-  // A road is framed clear of the buttons too.
-  if (selected) Object.assign(cover, { top: barBottom + BUTTONS_HEIGHT, bottom: segmentCover });
+  // A road or a ride is framed clear of the buttons too.
+  const cover = overlay
+    ? { ...resultsCover, ...overlayCover, top: barBottom + BUTTONS_HEIGHT }
+    : { ...resultsCover, top: barBottom };
+  const raisedBy = isWide ? 0 : Math.max(0, (cover.bottom ?? 0) - (cover.lowest ?? 0));
 
-  function searchIn(bounds) {
-    searchesOnArrival.current = isNowhere();
-    stay();
-    if (bounds) setSearched((last) => ({ bounds, attempt: (last?.attempt ?? 0) + 1 }));
-    coverage.refresh();
+  const closePlaces = () => placeSearch.current?.close();
+
+  function closeOverlay() {
+    setOverlay(null);
+    endPeek();
   }
-
-  function changeFilters(changes) {
-    setFilters({ ...filters, ...changes });
-    searchIn(area);
-  }
-
-  function goAndSearch(target) {
-    setSelected(null);
-    setLevel(SHEET.low);
-    searchesOnArrival.current = true;
-    goTo(target);
-  }
-
-  function changeView(seen) {
-    const newArea = noteView(seen, Math.max(0, cover.bottom - resultsCover.lowest) || 0);
-    if (newArea && searchesOnArrival.current) searchIn(newArea);
-  }
-
-  function changeLevel(reached) {
-    if (selected) return;
-    stay();
-    setLevel(reached);
-  }
-
-  const closeSuggestions = () => placeSearch.current?.close();
 
   function select(segment) {
-    closeSuggestions();
-    setSelected(segment);
-    if (segment) stay();
-    else if (selected) endPeek();
+    closePlaces();
+    if (isSuggesting) return;
+    if (segment) {
+      setOverlay({ road: segment });
+      stay();
+    } else if (road) closeOverlay();
   }
 
-  const selectAndFrame = useCallback(
+  const openRow = useCallback(
     (segment) => {
-      setSelected(segment);
+      setOverlay({ road: segment });
       peekAt(frame(segment));
     },
     [peekAt],
@@ -97,71 +80,99 @@ export function ExploreScreen() {
 
   function markStretch(line) {
     setStretch(line);
-    if (line && !showsStretch(view, line)) peekAt(frame(selected));
+    if (line && !showsStretch(view, line)) peekAt(frame(road));
   }
 
-  const markers = useMemo(
-    () =>
-      [
-        position && { ...position, kind: 'position' },
-        ...route.markers,
-        place && { ...pointOf(place), kind: 'place', text: place.label },
-      ].filter(Boolean),
-    [position, route.markers, place],
-  );
+  // The middle of the map may be the ride's start, so it stays the middle as the sheet rises.
+  function suggest() {
+    closePlaces();
+    setOverlay({ isSuggesting: true });
+    if (view) peekAt({ centre: view.centre, zoom: view.zoom });
+  }
+
+  function goAndSearch(target) {
+    // Until a ride is shown, going somewhere chooses where it starts.
+    if (road || suggestion?.routeLine) setOverlay(null);
+    setLevel(SHEET.low);
+    search.goTo(target);
+  }
+
+  function changeLevel(reached) {
+    if (overlay) return;
+    stay();
+    setLevel(reached);
+  }
+
+  const markers = [
+    position && { ...position, kind: 'position' },
+    ...(isSuggesting ? (suggestion?.markers ?? []) : route.markers),
+    place && { ...pointOf(place), kind: 'place', text: place.label },
+  ].filter(Boolean);
 
   return (
     <MapScreen>
-      {(height) => (
-        <>
-          <RoadMap
-            {...route}
-            segments={result.segments}
-            selected={selected}
-            stretch={stretch}
-            markers={markers}
-            focus={focus}
-            cover={cover}
-            onSelect={select}
-            onRiderMove={closeSuggestions}
-            onViewChange={changeView}
-          />
-          <ExploreControls
-            searchRef={placeSearch}
-            view={view}
-            place={place}
-            top={top}
-            left={cover.left ?? 0}
-            onGo={goAndSearch}
-            onPlace={setPlace}
-          />
-          <ResultsSheet
-            sheet={{
-              areaHeight: height - barBottom - spacing.sm,
-              level: selected ? SHEET.low : level,
-              hidden: Boolean(selected) && !isWide,
-              onLevel: changeLevel,
-              onCover: setResultsCover,
-            }}
-            result={result}
-            isOutdated={searched?.bounds !== area}
-            filters={filters}
-            lengthSteps={lengthSteps}
-            onSearch={() => searchIn(area)}
-            onFilters={changeFilters}
-            onOpen={selectAndFrame}
-          />
-          {selected && (
-            <SegmentSheet
-              segment={selected}
-              areaHeight={height}
-              onCover={setSegmentCover}
-              onStretch={markStretch}
-              onClose={() => select(null)}
+      {(height) => {
+        const sheet = { areaHeight: height, onCover: setOverlayCover, onClose: closeOverlay };
+        return (
+          <>
+            <RoadMap
+              focus={focus}
+              {...(isSuggesting ? suggestion : { ...route, segments: search.result.segments })}
+              selected={road}
+              stretch={stretch}
+              markers={markers}
+              cover={cover}
+              onSelect={select}
+              onRiderMove={closePlaces}
+              onViewChange={(seen) => search.noteView(seen, raisedBy)}
             />
-          )}
-        </>
-      )}
+            <ExploreControls
+              searchRef={placeSearch}
+              view={view}
+              place={place}
+              top={top}
+              left={cover.left ?? 0}
+              onGo={goAndSearch}
+              onPlace={setPlace}
+            />
+            {!overlay && (isWide || level === SHEET.low) && (
+              <Button
+                kind="white"
+                icon="sparkles"
+                label={t('suggest.action')}
+                onPress={suggest}
+                style={[styles.suggest, { bottom: (cover.bottom ?? 0) + spacing.xl }]}
+              />
+            )}
+            <ResultsSheet
+              sheet={{
+                areaHeight: height - barBottom - spacing.sm,
+                level: overlay ? SHEET.low : level,
+                hidden: Boolean(overlay) && !isWide,
+                onLevel: changeLevel,
+                onCover: setResultsCover,
+              }}
+              search={search}
+              onOpen={openRow}
+            />
+            {road && <SegmentSheet {...sheet} segment={road} onStretch={markStretch} />}
+            {isSuggesting && (
+              <SuggestSheet {...sheet} centre={view?.centre} onShow={setSuggestion} />
+            )}
+          </>
+        );
+      }}
     </MapScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  suggest: {
+    position: 'absolute',
+    right: spacing.gutter,
+    minHeight: sizes.touch,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    ...shadows.float,
+  },
+});

@@ -139,6 +139,18 @@ test("the current route's line and start are on the map", async () => {
   expect(pinned).toContain(route.plan.start.lat);
 });
 
+test('Suggest a ride draws its ride in place of the roads found, until it is closed', async () => {
+  await search();
+  await press('Suggest a ride');
+  expect(blueLines()).toEqual([]);
+  await press('1 hour', 'radio');
+  expect(blueLines()[0].strokeColor).toBe(BLUES[4]);
+  expect(drawnLines().some(({ zIndex }) => zIndex === 21)).toBe(true);
+  await press('Close');
+  expect(drawnLines()).toHaveLength(2 * SEGMENTS.length);
+  expect(screen.getByRole('button', { name: 'Find twisties' })).toBeTruthy();
+});
+
 test('a band sets the minimum score, which is remembered, and picks stay on the map', async () => {
   const view = await search();
   await press('Add Farm Lane to the route');

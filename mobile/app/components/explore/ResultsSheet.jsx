@@ -14,9 +14,8 @@ import { RoadList } from './RoadList';
 import { SearchStatus } from './SearchStatus';
 
 /** Find twisties, the legend and the filters, over the ranked list. */
-export function ResultsSheet(props) {
-  const { result, isOutdated, filters, lengthSteps, sheet } = props;
-  const { onSearch, onFilters, onOpen } = props;
+export function ResultsSheet({ search, sheet, onOpen }) {
+  const { result, isOutdated, filters, lengthSteps, changeFilters } = search;
   const { t } = useTranslation();
   const [showsFilters, setShowsFilters] = useState(false);
   const [sortBy, setSortBy] = useState('score');
@@ -40,7 +39,7 @@ export function ResultsSheet(props) {
           kind={hasSearched && !isOutdated && !error ? 'secondary' : 'primary'}
           label={t(hasSearched && isOutdated ? 'explore.findHere' : 'explore.find')}
           busy={isSearching}
-          onPress={onSearch}
+          onPress={search.again}
           style={styles.grows}
         />
         <RoundButton
@@ -56,7 +55,7 @@ export function ResultsSheet(props) {
       <Legend
         result={result}
         minScore={filters.minScore}
-        onMinScore={(minScore) => onFilters({ minScore })}
+        onMinScore={(minScore) => changeFilters({ minScore })}
       />
       {(hasSearched || error) && (
         <View style={styles.actions}>
@@ -93,7 +92,7 @@ export function ResultsSheet(props) {
           onOpen={onOpen}
           header={
             showsFilters ? (
-              <Filters filters={filters} lengthSteps={lengthSteps} onChange={onFilters} />
+              <Filters filters={filters} lengthSteps={lengthSteps} onChange={changeFilters} />
             ) : null
           }
           empty={

@@ -1,5 +1,4 @@
 import { boundsAround, boundsOf, centreOf } from '../../../../core/bounds.js';
-import { toCoordinate } from '../../../../core/geometry.js';
 
 /** The space kept round what the map frames, in points. */
 export const marginOf = ({ margin = 28 }) => margin;
@@ -21,10 +20,3 @@ export const endMarkersOf = ({ origin, destination, tripType }) =>
     origin && { ...origin, kind: 'origin' },
     tripType === 'oneway' && destination && { ...destination, kind: 'destination' },
   ].filter(Boolean);
-
-/** A focus on a route's picks, its ends and its line. */
-export function focusOnRoute(route, line = []) {
-  const picked = route.segments.flatMap(({ geometry }) => geometry);
-  const coordinates = [...picked, ...endMarkersOf(route).map(toCoordinate), ...line];
-  return coordinates.length > 0 ? focusOn(coordinates) : null;
-}

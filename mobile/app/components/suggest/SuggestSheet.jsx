@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { knownNamesOf, startNear } from '../../../../core/suggestions.js';
 import { useDraft } from '../../context/DraftContext';
@@ -21,19 +21,20 @@ export function SuggestSheet({ centre, onShow, ...sheet }) {
   const [heldCentre, setHeldCentre] = useState(null);
   const [isHeld, setIsHeld] = useState(false);
   if (!isHeld && heldCentre !== centre) setHeldCentre(centre);
-  const show = useCallback(
-    (onMap) => {
-      if (onMap) setIsHeld(true);
-      onShow(onMap);
-    },
-    [onShow],
-  );
+  const [ride, setRide] = useState(null);
+  if (ride && !isHeld) setIsHeld(true);
 
   const route = startNear(emptyDraft(), position, heldCentre);
+  const { lat, lng } = route.plan.start ?? {};
+  useEffect(() => {
+    onShow(ride ?? { markers: lat === undefined ? [] : [{ kind: 'origin', lat, lng }] });
+    return () => onShow(null);
+  }, [onShow, ride, lat, lng]);
+
   if (!route.plan.start) return null;
 
-  async function choose(ride) {
-    if (await openInBuilder(ride, knownNamesOf(ride.plan).join(', '))) sheet.onClose();
+  async function choose(chosen) {
+    if (await openInBuilder(chosen, knownNamesOf(chosen.plan).join(', '))) sheet.onClose();
   }
 
   return (
@@ -42,7 +43,7 @@ export function SuggestSheet({ centre, onShow, ...sheet }) {
       route={route}
       title={t('suggest.action')}
       intro={t(route.plan.start.fromDevice ? 'suggest.fromRider' : 'suggest.fromMap')}
-      onShow={show}
+      onShow={setRide}
       onChoose={choose}
     />
   );
