@@ -15,7 +15,7 @@ const NONE = [];
  * The map of every screen. It fills its parent.
  *
  * - `segments`, `picks` (`numbered` by default), `selected`, `failedId`: the roads. `stretch`: a
- *   part of the selected one, as coordinates.
+ *   part of the selected one, as coordinates. `segmentsAside` thins the unpicked ones.
  * - `routeLine`, `isStale`: the route, as coordinates. `turnLine`: its next turn.
  * - `markers`: `{ kind, lat, lng, text, heading, onPress }`, of the kinds in MapMarker.
  * - `focus`: `{ bounds }`, or `{ centre, heading, zoom }`. The map holds it until the rider moves

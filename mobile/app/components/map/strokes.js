@@ -11,6 +11,7 @@ const STREET_METRES_PER_POINT = 5;
 
 // A marked road is wider than a found one, so that its blue outweighs its edge.
 const MARKS = {
+  aside: { gain: -1.5, z: 1 },
   found: { gain: 0, z: 1 },
   picked: { gain: 1.5, color: palette.orange, edge: 3, z: 30 },
   failed: { gain: 1.5, color: palette.errorText, edge: 9, z: 40 },
@@ -25,7 +26,7 @@ export function widthOf(score) {
 
 const shade = (road, mark, band) => ({
   color: bandShades[band].color,
-  width: widthOf(road.score) + MARKS[mark].gain,
+  width: Math.max(scoreWidths[0], widthOf(road.score) + MARKS[mark].gain),
   z: MARKS[mark].z + 3 + band,
 });
 

@@ -28,9 +28,10 @@ function useRoadStrokes(markedRoads, detail, maxStretches) {
 /** A map's strokes in three layers, so that marking one road leaves the found ones as they are. */
 export function useStrokeLayers(props, detail) {
   const { segments, picks, selected, failedId, stretch, routeLine, isStale, turnLine } = props;
+  const foundMark = props.segmentsAside ? 'aside' : 'found';
 
   const found = useRoadStrokes(
-    useMemo(() => segments.map((road) => ({ road, mark: 'found' })), [segments]),
+    useMemo(() => segments.map((road) => ({ road, mark: foundMark })), [segments, foundMark]),
     detail,
     MAX_STRETCHES.found,
   );
