@@ -1,6 +1,6 @@
 import { feature } from '@rapideditor/country-coder';
 import { iso31662 } from 'iso-3166';
-import { isLandmark } from './importance.js';
+import { isDestination, isLandmark } from './importance.js';
 import { wordsOf } from './searchText.js';
 
 const NUMBER_FIRST = ['US', 'CA', 'GB', 'IE', 'FR', 'LU', 'MC', 'AU', 'NZ', 'ZA', 'IN', null];
@@ -33,7 +33,8 @@ export const whereWords = (place) =>
   place.town ? [...wordsOf(place.town), ...areaWords(place)] : areaWords(place);
 
 function detailOf(place) {
-  const town = place.town && (isLandmark(place) ? `Near ${place.town}` : place.town);
+  const isOutside = isLandmark(place) || isDestination(place);
+  const town = place.town && (isOutside ? `Near ${place.town}` : place.town);
   return [town, regionName(place), countryName(place)].filter(Boolean).join(', ');
 }
 

@@ -90,7 +90,12 @@ const TYPED_FORMS = {
   [`улица Мира | ${HOME}`]: ['ул. Мира', 'Мира ул.', 'ulitsa mira'],
   [`Тверская улица | ${HOME}`]: ['ул. Тверская', 'Тверская ул'],
   [`Brunnen Gasse | ${HOME}`]: ['Brunnengasse'],
-  [`Kapellenweg | ${HOME}`]: ['Kapellen Weg', 'Kapellen-Weg Großmühlau', 'Kapelenweg'],
+  [`Kapellenweg | ${HOME}`]: [
+    'Kapellen Weg',
+    'Kapellen-Weg Großmühlau',
+    'Kapelenweg',
+    'Kpaellenweg',
+  ],
   [`富士スバルライン | ${HOME}`]: ['富士スバルライン', '富士 スバルライン', 'スバルライン'],
   [`河口湖 大橋 | ${HOME}`]: ['河口湖大橋'],
   '中央通り | 甲府市, Austria': ['甲府市中央通り', '甲府市 中央通り'],
@@ -137,6 +142,33 @@ describeOnBothDatabases('place search', (db) => {
         assert.equal(await gazetteer.first(text, near(0, 0)), expected, text);
     });
   }
+
+  test('any one slip in a name still finds it', () => {
+    const slipped = fc
+      .tuple(
+        fc.constantFrom('quellbrunn', 'kapellenweg', 'gurkapass'),
+        fc.nat(7),
+        fc.constantFrom(...'aeiouxnt'),
+      )
+      .chain(([name, at, letter]) => {
+        const [start, end] = [name.slice(0, at), name.slice(at)];
+        const ends = [
+          end.slice(1),
+          letter + end,
+          letter + end.slice(1),
+          end[1] + end[0] + end.slice(2),
+        ];
+        return fc.constantFrom(...ends.map((other) => [name, start + other]));
+      });
+    const property = fc.asyncProperty(slipped, async ([name, text]) => {
+      const found = await gazetteer.search(text, near(0, 0));
+      assert.ok(
+        found.some(({ label }) => label.toLowerCase() === name),
+        text,
+      );
+    });
+    return fc.assert(property, { seed: 6, numRuns: 40 });
+  });
 
   test('gives a house its own position and id', async () => {
     const [[found], [road]] = await Promise.all(

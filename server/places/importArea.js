@@ -7,7 +7,6 @@ import { layers as basemapLayers } from '../basemap/importArea.js';
 import { boundsOfCell, cellsAround } from '../import/cells/grid.js';
 import { readRelations } from '../import/cells/relations.js';
 import { groupStreets } from './groupStreets.js';
-import { isLandmark } from './importance.js';
 import { locateTowns, MAX_TOWN_DISTANCE_M, situate } from './locateTowns.js';
 import { addressOf, landmarkOf, SPOT_KEYS, spotOf, streetOf } from './placeTags.js';
 import { indexPoints } from './pointIndex.js';
@@ -18,7 +17,9 @@ import { worldCities } from './worldCities.js';
 
 export { TABLES as tables } from './store.js';
 
-const MAX_BUCKETS = 4096;
+/** A bucket must fit in memory, and each cell writes to every bucket. */
+const CELLS_PER_BUCKET = 3;
+const MAX_BUCKETS = 1024;
 
 export const layers = {
   ...basemapLayers,
@@ -43,10 +44,11 @@ export async function build({ cellsOf, runJobs }) {
   const world = await worldCities();
   function tasksFor(...names) {
     const cells = [...new Set(names.flatMap((name) => cellsOf(name)))];
+    const bucketCount = Math.min(Math.ceil(cells.length / CELLS_PER_BUCKET), MAX_BUCKETS);
     return cells.map((cell) => {
       const { centre, radiusM } = surroundingsOf(cell);
       const cities = world.nearest(centre, Infinity, radiusM);
-      return { cell, cities, bucketCount: Math.min(cells.length, MAX_BUCKETS) };
+      return { cell, cities, bucketCount };
     });
   }
   await runJobs('Finding areas', 'findAreas', cellsOf('relations'));
@@ -83,24 +85,20 @@ export function findPlaces({ cell, cities, bucketCount }, job) {
   const { centre, radiusM } = surroundingsOf(cell);
   const landmarksOf = (one) => job.spilled('situatedLandmarks', one);
   const around = cellsAround(toCoordinate(centre), radiusM).flatMap(landmarksOf);
-  const { townNear, whereIs } = locateTowns(around, indexPoints(cities));
-  const located = (place) => ({
-    ...place,
-    ...(isLandmark(place) ? { town: townNear(place) } : whereIs(place)),
-  });
+  const { whereIs, locate } = locateTowns(around, indexPoints(cities));
 
   const byName = new Map();
   function add(kind, part) {
     if (!byName.has(part.name)) byName.set(part.name, { landmarks: [], spots: [], streets: [] });
     byName.get(part.name)[kind].push(part);
   }
-  for (const landmark of landmarksOf(cell)) add('landmarks', located(landmark));
+  for (const landmark of landmarksOf(cell)) add('landmarks', locate(landmark));
   let roads;
   for (const spot of job.spilled('nearbySpots', cell)) {
     const reached = spot.roadWithinM
       ? (roads ??= indexRoads(job.read('drawnWays', cell).ways)).approach(spot)
       : spot;
-    if (reached) add('spots', located(reached));
+    if (reached) add('spots', locate(reached));
   }
   for (const point of job.read('streetParts', cell).points) {
     const { name, otherNames, numbers, city } = point.data;

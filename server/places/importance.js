@@ -13,6 +13,8 @@ export const SETTLEMENT_KINDS = ['city', 'town', 'village'];
 /** Whether the map shows its name, and text may say that something else is there. */
 export const isLandmark = ({ kind }) => kind === 'pass' || SETTLEMENT_KINDS.includes(kind);
 
+export const isDestination = ({ kind }) => kind === 'viewpoint' || kind === 'attraction';
+
 export const importanceOf = (population) => Math.min(7.5, Math.log10(Math.max(30, population)));
 
 /** A million people show from zoom 2, ten thousand from 7, and a hamlet from 12. */

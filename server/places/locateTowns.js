@@ -1,6 +1,6 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
 import { metresBetween, toCoordinate } from '../../core/geometry.js';
-import { isSameSettlement, reachM } from './importance.js';
+import { isDestination, isLandmark, isSameSettlement, reachM } from './importance.js';
 import { indexPoints } from './pointIndex.js';
 
 export const MAX_TOWN_DISTANCE_M = 30_000;
@@ -31,9 +31,9 @@ export function situate(place, cities) {
 }
 
 /**
- * From situated landmarks and an index of bundled cities: `townNear(landmark)` names the town near
- * a village or pass, and `whereIs(point)` gives the settlement that a point most likely belongs to,
- * as `{ town, region, country }`.
+ * From situated landmarks and an index of bundled cities: `whereIs(point)` gives the settlement that
+ * a point most likely belongs to, as `{ town, region, country }`. `locate(place)` adds those to a
+ * place. A village, a pass or a destination gets the town that it is near.
  */
 export function locateTowns(landmarks, cities) {
   const isTown = ({ kind }) => kind === 'city' || kind === 'town';
@@ -54,18 +54,25 @@ export function locateTowns(landmarks, cities) {
   }
 
   const bySquare = new Map();
-  return {
-    townNear: (place) =>
-      isTown(place)
-        ? null
-        : nearby(towns, place).find(({ country }) => country === place.country)?.name,
-    whereIs({ lng, lat }) {
-      const [east, north] = [Math.round(lng / SQUARE_DEG), Math.round(lat / SQUARE_DEG)];
-      const square = east * 1e5 + north;
-      if (!bySquare.has(square)) {
-        bySquare.set(square, settlementAt({ lng: east * SQUARE_DEG, lat: north * SQUARE_DEG }));
-      }
-      return bySquare.get(square);
-    },
-  };
+  function whereIs({ lng, lat }) {
+    const [east, north] = [Math.round(lng / SQUARE_DEG), Math.round(lat / SQUARE_DEG)];
+    const square = east * 1e5 + north;
+    if (!bySquare.has(square)) {
+      bySquare.set(square, settlementAt({ lng: east * SQUARE_DEG, lat: north * SQUARE_DEG }));
+    }
+    return bySquare.get(square);
+  }
+
+  const nearestName = (index, place) =>
+    nearby(index, place).find(({ country }) => country === place.country)?.name;
+  function locate(place) {
+    if (isTown(place)) return place;
+    if (isLandmark(place)) return { ...place, town: nearestName(towns, place) };
+    const located = { ...place, ...whereIs(place) };
+    return {
+      ...located,
+      town: (isDestination(place) && nearestName(postal, located)) || located.town,
+    };
+  }
+  return { whereIs, locate };
 }

@@ -4,6 +4,7 @@ import { cleanText } from '../osm/cleanText.js';
 import {
   DESTINATION_IMPORTANCE,
   importanceOf,
+  isDestination,
   PASS_IMPORTANCE,
   SERVICE_IMPORTANCE,
 } from './importance.js';
@@ -95,7 +96,7 @@ export function spotOf(tags) {
   );
   if (!name) return null;
   const spot = { kind, name, otherNames: otherNames(tags, tags.brand) };
-  return kind === 'viewpoint' || kind === 'attraction'
+  return isDestination(spot)
     ? { ...spot, importance: DESTINATION_IMPORTANCE, roadWithinM: DESTINATION_REACH_M }
     : { ...spot, importance: SERVICE_IMPORTANCE };
 }

@@ -1,10 +1,12 @@
 import {
+  foldWords,
   isGeneric,
+  isPassWord,
   keyOf,
   numberKeyOf,
   passKeyOf,
+  speltWordsOf,
   unspacedWordsOf,
-  wordsOf,
 } from './searchText.js';
 
 const MAX_WORDS = 14;
@@ -39,7 +41,7 @@ export function typedWordsOf(text) {
   const words = unspacedWordsOf(text)?.slice(0, MAX_WORDS) ?? [];
   const spaced = words.map((_, i) => words.toSpliced(i, 0, ' ').join(''));
   return [...new Set([text, ...spaced.map((one) => one.trim())])].map((one) =>
-    wordsOf(one.replace(NOT_ON_THE_MAP, ' ')).slice(0, MAX_WORDS),
+    speltWordsOf(one.replace(NOT_ON_THE_MAP, ' ')).slice(0, MAX_WORDS),
   );
 }
 
@@ -48,13 +50,13 @@ export function typedWordsOf(text) {
  * or after it that say where it is, and a house number. The data decides which reading is right.
  * Only the part that comes last may be half typed.
  */
-export function readingsOf(words) {
+export function readingsOf(typed) {
   const readings = new Map();
-  for (const { number, rest } of numberGuesses(words)) {
+  for (const { number, rest } of numberGuesses(foldWords(typed))) {
     const add = (name, others, isNameLast) => {
       const where = others.filter((word) => !isPostcode(word));
       if (where.some(isNumber) || (others.length > 0 && name.every(isNumber))) return;
-      if (where.length > 0 && name.length === 1 && isGeneric(name)) return;
+      if (where.length > 0 && name.length === 1 && (isGeneric(name) || isPassWord(name[0]))) return;
       const skipped = others.length - where.length;
       const passKey = number ? null : passKeyOf(name);
       const reading = { name, key: keyOf(name), passKey, where, number, skipped, isNameLast };

@@ -61,6 +61,14 @@ describe('place search on real extracts', { skip: skipWithoutExtracts() }, () =>
     assert.match(towns[0].placeId, /^osm:/);
   });
 
+  test('finds fuel, and a ski area that is mapped twice over', async () => {
+    const fuel = await gazetteer.search('fuel', '42.5,1.52');
+    assert.deepEqual([...new Set(fuel.map(({ kind }) => kind))], ['fuel']);
+    const lines = await gazetteer.lines('Ordino Arcalis', '42.5,1.52');
+    const areas = lines.filter((line) => /^Ordino-Arcal/.test(line));
+    assert.deepEqual(areas, ['Ordino-Arcalis | Near el Serrat, Andorra']);
+  });
+
   test('a short prefix gives the town at hand', async () => {
     assert.equal(await gazetteer.first('or', '42.5,1.52'), 'Ordino | Andorra');
     assert.equal(await gazetteer.first('sch', '47.14,9.52'), 'Schaan | Liechtenstein');

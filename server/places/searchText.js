@@ -1,16 +1,17 @@
 // Names and typed text both go through these rules, so that any spelling meets any other.
 import anyAscii from 'any-ascii';
 
-/** Lower-case ASCII words. ü, ue and u are all u; ß is ss. */
-export function wordsOf(text) {
-  return (
-    anyAscii(text.replaceAll('·', ''))
-      .toLowerCase()
-      .replace(/(?<=\bo)['`]|['`](?=s\b)/g, '')
-      .replace(/(?<=[aou])e+/g, '')
-      .match(/\d[a-z\d]*|[a-z]+/g) ?? []
-  );
-}
+/** Lower-case ASCII words, letter for letter. */
+export const speltWordsOf = (text) =>
+  anyAscii(text.replaceAll('·', ''))
+    .toLowerCase()
+    .replace(/(?<=\bo)['`]|['`](?=s\b)/g, '')
+    .match(/\d[a-z\d]*|[a-z]+/g) ?? [];
+
+/** ü, ue and u are all u. */
+export const foldWords = (words) => words.map((word) => word.replace(/(?<=[aou])e+/g, ''));
+
+export const wordsOf = (text) => foldWords(speltWordsOf(text));
 
 /** The first word of each row stands for the rest. */
 const SHORT_FORMS = new Map(
@@ -78,6 +79,8 @@ export function unspacedWordsOf(text) {
   const segments = [...segmenter.segment(text.replace(/[\s・]/g, ''))];
   return segments.flatMap(({ segment }) => segment.split(/([\p{sc=Kana}ー]+)/u)).filter(Boolean);
 }
+
+export const isPassWord = (word) => PASS_WORDS.has(word);
 
 /**
  * One key for "Gurkapass", "Gurka Joch" and "Col de Gurka". Null where no word says that it is a

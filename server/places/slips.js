@@ -1,6 +1,6 @@
 // One slip is a letter that is missing, extra, wrong or swapped with the next, or a space that is
 // missing or extra. Every spelling within one slip is tried against the keys, so no index is needed.
-import { isGeneric, keyOf } from './searchText.js';
+import { foldWords, isGeneric, keyOf } from './searchText.js';
 import { findKeyStarts } from './store.js';
 import { worldCityNames } from './worldCities.js';
 
@@ -8,7 +8,10 @@ const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const MENDABLE_WORD = /^[a-z]{4,30}$/;
 const MIN_PART_LENGTH = 3;
 const MAX_SUSPECTS = 3;
-const MAX_MENDED_TEXTS = 12;
+/** Over all the mended texts, since a long one has many readings. */
+const MAX_MENDED_WORDS = 20;
+
+const keyOfSpelt = (words) => keyOf(foldWords(words));
 
 /** Lists of words that someone may have meant by one word, the likelier first. */
 function spellingsOf(word) {
@@ -28,12 +31,12 @@ function spellingsOf(word) {
 
 /** Those of `items` whose `words` are in some name. Those in an imported name come first. */
 async function keepKnown(db, items) {
-  const keyed = items.map((item) => ({ item, key: keyOf(item.words) }));
+  const keyed = items.map((item) => ({ item, key: keyOfSpelt(item.words) }));
   const [imported, { hasWord }] = await Promise.all([
     findKeyStarts(db, [...new Set(keyed.map(({ key }) => key))]),
     worldCityNames(),
   ]);
-  const isImported = ({ item, key }) => imported.has(key) || isGeneric(item.words);
+  const isImported = ({ item, key }) => imported.has(key) || isGeneric(foldWords(item.words));
   const isBundled = (one) => !isImported(one) && hasWord(one.key);
   return [...keyed.filter(isImported), ...keyed.filter(isBundled)].map(({ item }) => item);
 }
@@ -50,8 +53,15 @@ export async function mendSlip(db, words) {
   const respellings = (unknown.length > 0 ? unknown : mendable)
     .slice(0, MAX_SUSPECTS)
     .flatMap(({ at }) => spellingsOf(words[at]).map((meant) => ({ at, length: 1, words: meant })));
-  const mends = await keepKnown(db, [...joins, ...respellings]);
-  return mends
-    .slice(0, MAX_MENDED_TEXTS)
-    .map(({ at, length, words: meant }) => words.toSpliced(at, length, ...meant));
+  const mended = (await keepKnown(db, [...joins, ...respellings])).map((mend) =>
+    words.toSpliced(mend.at, mend.length, ...mend.words),
+  );
+  // Spellings that differ only in the e of an umlaut are one.
+  const byKey = new Map(mended.map((text) => [keyOfSpelt(text), text]));
+  byKey.delete(keyOfSpelt(words));
+  // Where a mended text is a name as it stands, the rest need no search.
+  const names = words.length > 1 ? await findKeyStarts(db, [...byKey.keys()]) : new Set();
+  return [...byKey]
+    .flatMap(([key, text]) => (names.size === 0 || names.has(key) ? [text] : []))
+    .slice(0, Math.floor(MAX_MENDED_WORDS / words.length));
 }

@@ -15,8 +15,8 @@ import { DESTINATION_REACH_M } from './placeTags.js';
 import { indexPoints } from './pointIndex.js';
 
 const MAX_RADIUS_M = 10_000;
-/** A node this near to an outline of its name and kind is the same place. */
-const TWIN_MARGIN_M = 100;
+/** Two of one name and kind that are this near are one place. */
+const TWIN_MARGIN_M = 50;
 
 export const placeIdOf = ({ type, id }) => `osm:${type[0]}${id}`;
 
@@ -79,9 +79,14 @@ export function distinctSpots(spots) {
   for (const spot of spots) {
     if (!(byId.get(spot.placeId)?.offRoadM <= spot.offRoadM)) byId.set(spot.placeId, spot);
   }
-  const isArea = ({ radiusM }) => radiusM !== undefined;
-  const nodes = indexPoints([...byId.values()].filter((spot) => !isArea(spot)));
-  const hasTwin = (area) =>
-    nodes.nearest(area, 3, area.radiusM + TWIN_MARGIN_M).some(({ kind }) => kind === area.kind);
-  return [...byId.values()].filter((spot) => !isArea(spot) || !hasTwin(spot));
+  // Of twins, the smaller stays: a node is more exact than an outline.
+  const radiusOf = ({ radiusM = 0 }) => radiusM;
+  const bySize = [...byId.values()].sort((a, b) => radiusOf(a) - radiusOf(b));
+  const index = indexPoints(bySize);
+  const kept = new Set();
+  for (const spot of bySize) {
+    const around = index.nearest(spot, Infinity, radiusOf(spot) + TWIN_MARGIN_M);
+    if (!around.some((other) => other.kind === spot.kind && kept.has(other))) kept.add(spot);
+  }
+  return [...kept];
 }

@@ -22,7 +22,7 @@ spot('Neste', 3000, 0, { amenity: 'fuel' });
 map.addNode(map.at(0, 4000), { amenity: 'fuel' });
 map.addWay(map.ring([-1000, 0], 20), { amenity: 'fuel', brand: 'Teboil' });
 for (let i = 0; i < 20; i++) spot(`Ravintola ${i}`, 0, -1200 - i, { amenity: 'restaurant' });
-spot('Poro', 1000, 0, { amenity: 'restaurant' });
+for (const east of [1000, 1010]) spot('Poro', east, 0, { amenity: 'restaurant' });
 spot('Café Hilla', 50, 0, { amenity: 'cafe' });
 spot('Revontuli', -3, 3, { tourism: 'hotel' });
 area('Revontuli', [5, -5], 30, { tourism: 'hotel' });
