@@ -1,20 +1,22 @@
 // Places where the rider found the road shut. A barrier has the road's `name`, a coordinate `at`
 // on it, the road's `headingDeg` there, and `untilM` while the course still runs through it.
-import { coordinateAt, headingDeg, sliceLine, turnDeg } from '../geometry.js';
+import { sliceLine, toCoordinate, turnDeg } from '../geometry.js';
 import { encodeLine } from '../polyline.js';
-import { passesBetween } from './course.js';
+import { passesBetween, placeAt } from './course.js';
 
-const MIN_GAP_M = 20;
+const MIN_GAP_M = 10;
 /** A moving rider needs this long to hear of the new line, and to turn. */
 const GAP_S = 8;
 const CLOSED_M = 150;
 const MIN_CLOSED_M = 20;
+/** Far enough in that a waiting rider's fixes do not drift past it. */
+const BARRIER_M = 30;
 const SAME_ROAD_M = 6;
 const PARALLEL_DEG = 45;
 
 /** The stretch of the course just ahead of the rider, as `[fromM, toM]`; or null if it ends there. */
 export function stretchAhead({ course, track, position }) {
-  const hereM = Math.max(track.alongM, track.seenM);
+  const hereM = track.alongM;
   const turn = course.maneuvers.find(({ type, atM }) => type === 'turn-around' && atM > hereM);
   const limitM = turn?.atM ?? course.lengthM;
   const gapM = Math.max(MIN_GAP_M, (position.speedMps ?? 0) * GAP_S);
@@ -22,12 +24,10 @@ export function stretchAhead({ course, track, position }) {
   return fromM > hereM ? [fromM, Math.min(limitM, fromM + CLOSED_M)] : null;
 }
 
-export function barrierOn({ line, marks }, [fromM, toM], name) {
-  const [before, at, after] = [0, 0.5, 1].map((share) =>
-    coordinateAt(line, fromM + share * MIN_CLOSED_M, marks),
-  );
-  const polyline = encodeLine(sliceLine(line, fromM, toM, marks));
-  return { name, at, headingDeg: headingDeg(before, after), polyline, untilM: toM };
+export function barrierOn(course, [fromM, toM], name) {
+  const { heading, ...at } = placeAt(course, Math.min(fromM + BARRIER_M, (fromM + toM) / 2));
+  const polyline = encodeLine(sliceLine(course.line, fromM, toM, course.marks));
+  return { name, at: toCoordinate(at), headingDeg: heading, polyline, untilM: toM };
 }
 
 export const barrierAhead = ({ barriers, track }) =>

@@ -70,3 +70,10 @@ test('a night on the way is not riding time, and a road passed by in it is not r
   near(ride.session.riddenM, 4000, 80);
   near(ridingSecondsOf(ride.session), 200, 15);
 });
+
+test('fixes that leap far away add no distance', () => {
+  const ride = riddenTo3Km();
+  for (let i = 0; i < 5; i++) ride.fixAt([3000, 9000]);
+  assert.equal(ride.session.offRoute, true);
+  near(ride.session.riddenM, 3000, 30);
+});

@@ -1,6 +1,7 @@
 // What a fix does to a session: the rider is followed, found again, or seen to have left the line.
 import { metresBetween, projectOnEdge, toCoordinate } from '../geometry.js';
-import { errorOf, isAccurate, isMoving } from './fixes.js';
+import { placeAt } from './course.js';
+import { TOP_SPEED_MPS, errorOf, isAccurate, isMoving, secondsBetween } from './fixes.js';
 import { creditLinks, creditPicks } from './picks.js';
 import { cuesFrom } from './prompts.js';
 import { FIXES_TO_REJOIN, sightingOf } from './rejoin.js';
@@ -11,6 +12,7 @@ import { OFF_ROUTE_M, follow, trackAt } from './tracker.js';
 const FIXES_TO_LEAVE = 3;
 const BESIDE_M = 30;
 const ODOMETER_STRIDE_M = 60;
+const WILD_FIX_M = 500;
 const PARKED_M = 75;
 const NEAR_STOP_M = 100;
 
@@ -25,6 +27,14 @@ export const placeRider = (session, alongM, fix) => ({
   joinedM: alongM,
   countedTo: fix,
 });
+
+/** The rider's point on the line and `heading`, which is against it until they have turned around. */
+export function riderOnLine({ course, track, position, currentManeuver }) {
+  const place = placeAt(course, track.alongM);
+  const { type, atM } = course.maneuvers[currentManeuver];
+  const facesAway = type === 'turn-around' && atM === 0 && !isMoving(position ?? {});
+  return facesAway ? { ...place, heading: (place.heading + 180) % 360 } : place;
+}
 
 /** Within the off-route distance, yet clearly on another road. One such fix may be noise. */
 const isBeside = (previous, track) =>
@@ -54,9 +64,12 @@ function isOnWayToRoad({ course, track }, fix) {
 
 /** Off the line, distance is counted in strides, so that noise at a standstill adds nothing. */
 function countStride(session, fix) {
-  const strideM = session.countedTo ? metresBetween(session.countedTo, fix) : 0;
-  if (session.countedTo && strideM < ODOMETER_STRIDE_M) return session;
-  return { ...session, riddenM: session.riddenM + strideM, countedTo: fix };
+  const { countedTo, riddenM } = session;
+  if (!countedTo) return { ...session, countedTo: fix };
+  const strideM = metresBetween(countedTo, fix);
+  if (strideM < ODOMETER_STRIDE_M) return session;
+  const isWild = strideM > WILD_FIX_M + TOP_SPEED_MPS * secondsBetween(countedTo, fix);
+  return { ...session, riddenM: riddenM + (isWild ? 0 : strideM), countedTo: fix };
 }
 
 /** On the line, the rider keeps to the plan. Off it, nobody is sent back to a road just ridden. */

@@ -3,10 +3,10 @@ import { pointOf, toPoint } from '../geometry.js';
 import { MAX_PICKS } from '../limits.js';
 import { finishOf } from '../waypoints.js';
 import { barrierAhead, targetsBeyond } from './barriers.js';
-import { createCourse, placeAt } from './course.js';
+import { createCourse } from './course.js';
 import { measuredHeadingOf } from './fixes.js';
 import { entryShareOf, isOpen, placePicks, restOfRoad } from './picks.js';
-import { locate, placeRider } from './progress.js';
+import { locate, placeRider, riderOnLine } from './progress.js';
 import { hasSetOff } from './skip.js';
 import { nameStops, placeStops } from './stops.js';
 import { changeTarget, courseFits, openTargetsOf } from './targets.js';
@@ -20,10 +20,14 @@ const LAST_SHARE = 0.95;
 export const needsNewLine = (session) =>
   session.offRoute || !courseFits(session, session.track.alongM) || Boolean(barrierAhead(session));
 
+/** A road that was left out for lying beyond a barrier may be the way back from it. */
+const isClosed = ({ status, closedFrom, cutOffAtM }) =>
+  status === 'skipped' && cutOffAtM === undefined && !(closedFrom > LAST_SHARE);
+
 /** On the line, the line knows better than a fix which road the rider is on, and which way it runs. */
 function originOf(session) {
-  const { position, motion, course, track } = session;
-  const onLine = track.fix === position && hasSetOff(session) && placeAt(course, track.alongM);
+  const { position, motion, track } = session;
+  const onLine = track.fix === position && hasSetOff(session) && riderOnLine(session);
   const heading = onLine ? (measuredHeadingOf(position) ?? onLine.heading) : motion.headingDeg;
   return {
     ...pointOf(onLine || position),
@@ -48,9 +52,7 @@ function requestFor(session, targets, entryShares) {
     ];
   }
   // A closed pass is often the quickest way on. The part already ridden stays open, as the way back.
-  const skipped = picks.filter(
-    ({ status, closedFrom }) => status === 'skipped' && !(closedFrom > LAST_SHARE),
-  );
+  const skipped = picks.filter(isClosed);
   // With no departure time, the server keeps off the roads that are closed now.
   return {
     waypoints: [originOf(session), ...targets.flatMap(waypointsOf), pointOf(finishOf(route))],

@@ -4,6 +4,7 @@ import { distanceM, toCoordinate } from '../geometry.js';
 import { decodeLine } from '../polyline.js';
 import { handRide } from '../testing/handRide.js';
 import { madeUpRoute, replyAlong, spot } from '../testing/madeUpRoute.js';
+import { riderOf } from './summary.js';
 
 // prettier-ignore
 const STRAIGHT = [[0, 0], [1000, 0], [3000, 0], [4000, 0], [6000, 0], [7000, 0]];
@@ -42,7 +43,7 @@ test('skipping a half-ridden road closes the rest of it, from just ahead', () =>
   ride.skip();
   const [{ segmentId, entry, exit }] = ride.lastRequest().closed;
   assert.deepEqual([segmentId, ride.askedFor()], ['a', ['b']]);
-  isAt(toCoordinate(entry), [2020, 0]);
+  isAt(toCoordinate(entry), [2010, 0]);
   isAt(toCoordinate(exit), [3000, 0]);
 });
 
@@ -53,7 +54,7 @@ test('a barrier 85% up a pass, or on a link, is closed to every later re-route',
     assert.deepEqual([ride.statuses(), ride.askedFor()], [['visited', 'open'], ['b']]);
     const { closed, waypoints } = ride.lastRequest();
     assert.equal(waypoints[0].heading, 90);
-    isAt(decodeLine(closed[0].polyline)[0], [eastM + 20, 0]);
+    isAt(decodeLine(closed[0].polyline)[0], [eastM + 10, 0]);
 
     // prettier-ignore
     const round = [[eastM, 0], [500, 0], [500, 900], [4000, 900], [4000, 0], [6000, 0], [7000, 0]];
@@ -71,6 +72,7 @@ test('a new line that starts backwards says only "turn around"', () => {
   // prettier-ignore
   ride.answer(replyAlong([[6500, 0], [5000, 0], [7000, 900], [7000, 0]], { turns: { 0: 'turn-around' } }));
   assert.equal(ride.summary().maneuver.type, 'turn-around');
+  assert.equal(Math.round(riderOf(ride.session).heading), 90);
   const spoken = ride
     .effectsOf('maneuver')
     .map(({ maneuver, follows }) => [maneuver.type, follows]);

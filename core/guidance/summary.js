@@ -2,9 +2,10 @@
 import { sliceLine } from '../geometry.js';
 import { barrierAhead } from './barriers.js';
 import { endTimeOf } from './breaks.js';
-import { placeAt, streetAt } from './course.js';
+import { streetAt } from './course.js';
 import { missedTarget, skippedInVain, warningsIn } from './notices.js';
 import { isVisited } from './picks.js';
+import { riderOnLine } from './progress.js';
 import { skipChoices } from './skip.js';
 import { isSameTarget, targetsOf } from './targets.js';
 
@@ -49,11 +50,12 @@ export function summarise(session) {
 }
 
 /** Where to draw the rider: on the line while following it, and otherwise at the last fix. */
-export function riderOf({ course, track, position, motion, offRoute }) {
+export function riderOf(session) {
+  const { track, position, motion, offRoute } = session;
   if (position && (offRoute || track.fix !== position)) {
     return { lat: position.lat, lng: position.lng, heading: motion.headingDeg ?? 0 };
   }
-  return placeAt(course, track.alongM);
+  return riderOnLine(session);
 }
 
 /** The line through a maneuver, which tells the way where a route crosses itself. */

@@ -54,14 +54,16 @@ const acute = scene((map) => {
   return { origin: map.point(100, 0), destination: map.point(127, 218) };
 });
 
+// Valhalla treats the two directions of a road differently, so both are tried.
 const barred = scene((map) => {
-  map.road(map.line([-2000, 0], [0, 0], [4000, 0], [5000, 0]), { name: 'Pass Road' });
+  map.road(map.line([-1000, 0], [0, 0], [2300, 0], [4000, 0], [5000, 0]), { name: 'Pass Road' });
+  map.road(map.line([2300, 0], [2300, 300]), { highway: 'residential' });
   map.road(map.line([0, 0], [0, -3000], [4000, -3000], [4000, 0]), { name: 'Valley Road' });
-  return {
-    origin: { ...map.point(2000, 0), heading: 90 },
-    destination: map.point(4900, 0),
-    closed: [{ polyline: encodeLine(map.line([2020, 0], [2170, 0])) }],
-  };
+  return [1, -1].map((way) => ({
+    origin: { ...map.point(2000, 0), heading: 180 - 90 * way },
+    destination: map.point(2000 + 2900 * way, 0),
+    closed: [{ polyline: encodeLine(map.line([2000 + 20 * way, 0], [2000 + 170 * way, 0])) }],
+  }));
 });
 
 test('a bend is no turn where only a lesser road goes straight on', async () => {
@@ -110,8 +112,12 @@ test('166° left onto another road is a sharp left', async () => {
 });
 
 test('a rider at a barrier is told to turn around on the spot', async () => {
-  const route = await build(barred);
-  const [, { type, atM, instruction }] = route.maneuvers;
-  assert.deepEqual([type, atM, route.notices], ['turn-around', 0, []]);
-  assert.equal(instruction, 'Turn around and go back along Pass Road');
+  for (const trip of barred) {
+    for (const links of ['direct', 'twisty']) {
+      const route = await build({ ...trip, links });
+      const [, { type, atM, instruction }] = route.maneuvers;
+      assert.deepEqual([type, atM, route.notices], ['turn-around', 0, []]);
+      assert.equal(instruction, 'Turn around and go back along Pass Road');
+    }
+  }
 });
