@@ -126,6 +126,28 @@ describe('riding', { skip: skipWithoutChromium() || skipWithoutExtracts() }, () 
     await app.part('ride-guiding').waitFor();
   });
 
+  test('guidance picks up when location is allowed again, and turns round at a barrier', async (t) => {
+    const app = await openApp(t, { at: ANDORRA_LA_VELLA });
+    const route = await planRoundTrip(app, 1);
+    const line = decodeLine(route.polyline);
+    await app.button('Start').click();
+    await app.part('ride-guiding').waitFor();
+    await app.context.clearPermissions();
+    await app.context.grantPermissions(['geolocation']);
+
+    const [{ startM, endM }] = route.spans;
+    await rideAlong(app, line, { toM: startM, stepM: 300 });
+    await rideAlong(app, line, { fromM: startM + 1, toM: startM + 0.85 * (endM - startM) });
+    await app.page.getByLabel('Roads: 1 of 1').waitFor();
+    await app.button('Skip road').click();
+    await app.text(`Skip ${route.segments[0].name}?`).waitFor();
+    await inDialog(app, 'Skip').click();
+    const card = app.part('maneuver');
+    await card.getByText(/^Turn around/).waitFor();
+    await card.getByText('Now').waitFor();
+    await app.screenshot('ride-barrier');
+  });
+
   test('after a restart, the ride is offered again and goes on', async (t) => {
     const app = await openApp(t, { at: ANDORRA_LA_VELLA });
     const route = await planRoundTrip(app, 1);
