@@ -17,7 +17,7 @@ const CONTOURS = [{ time: 12 }, { time: 30 }, { distance: POCKET_KM }];
 const BARRED_S = 40_000;
 
 /**
- * Where a coordinate joins the router's network, as `{ coordinate, reach }`; or null if
+ * Where a coordinate joins the router's network, as `{ coordinate, reach, edgeM }`; or null if
  * it is cut off from the roads around it by gaps, barriers or one-way streets.
  */
 export async function findFoothold(engine, coordinate) {
@@ -30,7 +30,8 @@ export async function findFoothold(engine, coordinate) {
     const around = await roadsWithin(NEIGHBOURHOOD_M, larger);
     if (around.some((road) => road.reach >= larger)) return null;
   }
-  return { coordinate, reach };
+  const edgeM = Math.max(0, ...here.map((road) => road.edge.geo_attributes.length));
+  return { coordinate, reach, edgeM };
 }
 
 /**
@@ -59,7 +60,9 @@ async function openEdgesFrom(engine, coordinate, contour) {
 }
 
 /** Whether a foothold is among a few paved public roads that join the rest only by gravel or private ones. */
-export async function isInPocket(engine, { coordinate, reach }) {
+export async function isInPocket(engine, { coordinate, reach, edgeM }) {
+  // No search lists a first edge that ends far beyond its contour.
+  if (edgeM >= POCKET_KM * 1000) return false;
   for (const contour of CONTOURS) {
     const edges = (await openEdgesFrom(engine, coordinate, contour).catch(orNull)) ?? [];
     if (edges.length >= Math.min(POCKET_EDGES, reach / 2)) return false;
