@@ -82,6 +82,17 @@ describe('saved routes', { skip: skipWithoutChromium() || skipWithoutExtracts() 
     await app.text(EMPTY).waitFor();
   });
 
+  test('a 60-letter name stays inside the title and the Delete dialog', async (t) => {
+    const name = 'W'.repeat(60);
+    const { app } = await withSavedRoute(t, name, { viewport: SMALL_PHONE });
+    await openSaved(app, name);
+    await app.button('Delete').click();
+    for (const text of [name, `Delete “${name}”?`]) {
+      const { x, width } = await app.text(text).last().boundingBox();
+      assert.ok(x >= 0 && x + width <= SMALL_PHONE.width, `${x} to ${x + width}`);
+    }
+  });
+
   test('a saved route opens offline, with its line, and can be duplicated', async (t) => {
     const { app, route } = await withSavedRoute(t, 'Sunday loop');
     await app.context.setOffline(true);

@@ -29,7 +29,7 @@ export function Page({ title, back, action, children }) {
             variant="title"
             maxScale={1.5}
             numberOfLines={2}
-            style={styles.fill}
+            style={styles.title}
           >
             {title}
           </AppText>
@@ -55,4 +55,6 @@ const styles = StyleSheet.create({
   },
   back: { marginLeft: -spacing.md },
   fill: { flex: 1 },
+  // A browser would otherwise let one long word widen it.
+  title: { flex: 1, minWidth: 0 },
 });
