@@ -132,6 +132,28 @@ describe(
       );
     });
 
+    test('Reverse rides a one-road loop the other way, and Flip turns it back', async (t) => {
+      const app = await openApp(t, { at });
+      const { reversed } = (await planRoundTrip(app, 1)).spans[0];
+      await expandSheet(app);
+      await app.button('Reverse').click();
+      assert.equal((await build(app)).spans[0].reversed, !reversed);
+      await expandSheet(app);
+      await app.button(/^1\. /).click();
+      await app.button(/the other way$/).click();
+      assert.equal((await build(app)).spans[0].reversed, reversed);
+    });
+
+    test('a stop that the road falls short of is told, with the turn-around and the repeat', async (t) => {
+      const app = await openApp(t, { at });
+      await pickBest(app, 1);
+      await openBuilder(app);
+      await choosePlace(app, 'Add a stop', 'Port de Ransol');
+      assert.equal((await build(app)).stops.length, 1);
+      await app.text(/The road ends [\d.]+ km short of Port de Ransol/).waitFor();
+      assert.match(await app.part('drawbacks').innerText(), /km repeated · \d turn-around/);
+    });
+
     test('a start far from any road has its own message, and a way on', async (t) => {
       const app = await openApp(t, { at: { lat: 48.85, lng: 2.35 } });
       await app.button('Go to Andorra').click();

@@ -17,7 +17,7 @@ import {
   planRoundTrip,
   storedDraft,
 } from './support/planning.js';
-import { field, inDialog } from './support/saving.js';
+import { field, inDialog, openSaved, saveAs } from './support/saving.js';
 
 const entriesAre = (app, count) =>
   app.page.waitForFunction((wanted) => (history.state?.steps ?? 0) === wanted, count);
@@ -184,6 +184,21 @@ describe('Handling', { skip: skipWithoutChromium() || skipWithoutExtracts() }, (
     const street = await app.part('street').boundingBox();
     assert.ok(street.y - (notice.y + notice.height) > SMALL_PHONE.height / 3);
     await comesInSight(app.part('maneuver'));
+  });
+
+  test('a name of 60 letters stays inside the Delete dialog', async (t) => {
+    const app = await openApp(t, { at, viewport: SMALL_PHONE });
+    const name = 'W'.repeat(60);
+    await pickBest(app, 1);
+    await openBuilder(app);
+    await saveAs(app, name);
+    await app.button('Back').click();
+    await openSaved(app, name);
+    await app.button('Delete').click();
+    const title = app.page.getByRole('dialog').getByRole('heading');
+    const { x, width } = await title.boundingBox();
+    assert.ok(x > 24 && x + width < SMALL_PHONE.width - 24);
+    assert.ok(await title.evaluate(({ scrollWidth, clientWidth }) => scrollWidth <= clientWidth));
   });
 
   test('a stored draft that cannot be drawn leaves a way on, not a blank screen', async (t) => {

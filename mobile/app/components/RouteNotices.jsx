@@ -16,7 +16,8 @@ export function RouteNotices({ route }) {
     const road = roadsOf(plan).find(({ id }) => id === segmentId);
     const key = `route.notice.${code}`;
     const isAvoided = plan.avoid[AVOIDED_BY[code]];
-    return t([road && `${key}Road`, isAvoided && `${key}Avoided`, key].filter(Boolean), {
+    const isNamed = road && (code !== 'seasonal' || road.seasonal);
+    return t([isNamed && `${key}Road`, isAvoided && `${key}Avoided`, key].filter(Boolean), {
       name: road?.name ?? placesOf(plan)[stopIndex]?.place.label,
       seasonal: road?.seasonal,
       distance: distanceM && distanceText(distanceM),

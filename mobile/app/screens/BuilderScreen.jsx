@@ -99,7 +99,9 @@ export function BuilderScreen({ navigation }) {
         header={<BuilderHeader route={route} onRebuild={building.build} />}
       >
         {(hiddenHeight) => (
+          // A grave notice starts the list again from its top, where the notice is.
           <RouteEditor
+            key={route.build?.notices.some(isGrave) ? route.build.planKey : 'plain'}
             route={route}
             blamedId={blamedId}
             shownId={tappedId}
@@ -154,6 +156,7 @@ export function BuilderScreen({ navigation }) {
         <>
           <RoadMap
             {...onMap}
+            segmentsAside
             segments={isFilling ? undefined : nearby.segments}
             selected={overlay ? nearby.open : roads.find(({ id }) => id === openId)}
             stretch={stretch}

@@ -43,7 +43,7 @@ export function DepartureField() {
           { value: true, label: t('builder.later') },
         ]}
         onChange={(isLater) =>
-          leaveAt(isLater ? Date.parse(departure) || tomorrowMorningMs() : null)
+          isLater === Boolean(departure) || leaveAt(isLater ? tomorrowMorningMs() : null)
         }
       />
       {departure && (

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { endsBlocker } from '../../../../core/building.js';
 import { MAX_RIDE_HOURS, MIN_RIDE_HOURS } from '../../../../core/limits.js';
 import { palette, spacing } from '../../constants/theme';
+import { useMessages } from '../../context/MessagesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { AppText } from '../AppText';
+import { useProblemText } from '../builder/useProblemText';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { FittedSheet } from '../FittedSheet';
@@ -24,14 +27,18 @@ const HOURS = Array.from(
 export function RidesSheet({ route, title, intro, isFilling, onShow, onChoose, ...sheet }) {
   const { t } = useTranslation();
   const { settings, changeSettings } = useSettings();
+  const { toast } = useMessages();
+  const problemText = useProblemText();
   const { rideHours = FIRST_HOURS } = settings;
   // The route as it was when asked for, since the map and the device move on.
   const [asked, setAsked] = useState(null);
 
   function ask(changes) {
     const next = { route, page: 0, ...asked, ...changes };
+    const code = endsBlocker(next.route.plan);
     changeSettings({ rideHours: next.hours });
-    setAsked(next);
+    if (code) toast(problemText(next.route.plan, { code }));
+    else setAsked(next);
   }
 
   return (

@@ -31,8 +31,6 @@ export function SuggestSheet({ centre, onShow, ...sheet }) {
     return () => onShow(null);
   }, [onShow, ride, lat, lng]);
 
-  if (!route.plan.start) return null;
-
   async function choose(chosen) {
     if (await openInBuilder(chosen, knownNamesOf(chosen.plan).join(', '))) sheet.onClose();
   }
@@ -42,7 +40,7 @@ export function SuggestSheet({ centre, onShow, ...sheet }) {
       {...sheet}
       route={route}
       title={t('suggest.action')}
-      intro={t(route.plan.start.fromDevice ? 'suggest.fromRider' : 'suggest.fromMap')}
+      intro={t(route.plan.start?.fromDevice ? 'suggest.fromRider' : 'suggest.fromMap')}
       onShow={setRide}
       onChoose={choose}
     />
