@@ -10,7 +10,7 @@ const RANGE_BYTES = 2 ** 21;
 const EARLIEST_TIME_S = Date.UTC(2004, 0) / 1000;
 
 /** One thread's share of surveyExtract. */
-export async function surveyRange(path, name, range) {
+export async function surveyRange({ path, name, isDated }, range) {
   const order = createOrderCheck();
   const counts = new Map();
   let [square, tally] = [null, null];
@@ -27,11 +27,15 @@ export async function surveyRange(path, name, range) {
     relations: { ids: order.relations },
   };
   const found = { hasRoads: false, hasWayNodes: false, editedS: 0 };
-  for await (const { ways, wayNodes } of readExtract(path, { select, name, range })) {
+  for await (const { ways, wayNodes = [] } of readExtract(path, { select, name, range })) {
     for (const { lng, lat } of wayNodes) count(lng, lat);
     for (const { timeS } of ways) found.editedS = Math.max(found.editedS, timeS);
     found.hasRoads ||= ways.length > 0;
     found.hasWayNodes ||= wayNodes.length > 0;
+    // Where more roads would tell nothing new, the ids of the rest are enough.
+    if (found.hasRoads && !found.hasWayNodes && (isDated || !found.editedS)) {
+      select.ways = { ids: order.ways };
+    }
   }
   return { ...found, counts, order: order.result };
 }
@@ -43,9 +47,14 @@ export async function surveyRange(path, name, range) {
 export async function surveyExtract(path, { name, call, onProgress }) {
   const footprint = new Footprint();
   const ranges = await rangesOf(path, RANGE_BYTES, name);
+  const statedS = await readStatedTime(path, name);
+  const isDated = statedS >= EARLIEST_TIME_S;
   let [done, hasNodes] = [0, false];
   async function survey(range) {
-    const { counts, ...part } = await call(import.meta.url, 'surveyRange', [path, name, range]);
+    const { counts, ...part } = await call(import.meta.url, 'surveyRange', [
+      { path, name, isDated },
+      range,
+    ]);
     for (const [square, { nodes }] of counts) footprint.add(square, nodes);
     hasNodes ||= counts.size > 0;
     onProgress(++done / ranges.length);
@@ -57,7 +66,7 @@ export async function surveyExtract(path, { name, call, onProgress }) {
   }
 
   const editedS = parts.reduce((latest, part) => Math.max(latest, part.editedS), 0);
-  const timeS = [await readStatedTime(path), editedS].find((s) => s >= EARLIEST_TIME_S) ?? null;
+  const timeS = [statedS, editedS].find((s) => s >= EARLIEST_TIME_S) ?? null;
   const order = createOrderCheck();
   for (const part of parts) order.append(part.order);
   const isPlain = order.result.isSorted && !parts.some(({ hasWayNodes }) => hasWayNodes);

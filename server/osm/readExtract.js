@@ -36,8 +36,12 @@ export const rangesOf = (path, bytes, name = path) =>
   });
 
 /** When a file's data was current, in seconds since 1970, or 0 where its header does not say. */
-export async function readStatedTime(path) {
-  for await (const { data } of readBlobs(path)) return decodeHeader(data).timeS;
+export async function readStatedTime(path, name = path) {
+  try {
+    for await (const { data } of readBlobs(path)) return decodeHeader(data).timeS;
+  } catch (error) {
+    throw faultIn(name, error);
+  }
 }
 
 /**

@@ -1,11 +1,12 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { UserError } from '../../errors.js';
 import { valhallaConfig } from '../valhalla/valhallaConfig.js';
 import { valhallaProgram } from '../valhalla/valhallaPackage.js';
+import { PASS_THROUGH_SCRIPT } from './valhallaFacts.js';
 
 const BUILDER = 'valhalla_build_tiles';
 /** Lines of the tile builder's log, and roughly how much of its work is done at each. */
@@ -40,19 +41,25 @@ async function runBuilder(config, roadFile, { onLine, signal }) {
   throw new UserError(`The routing tiles could not be built: ${cause}.${hint}`);
 }
 
-/**
- * Builds routing tiles from a file of routable roads into a folder of their own.
- * `onProgress` gets the share of the work that is done, from 0 to 1, and `signal` stops it.
- */
-export async function buildTiles(roadFile, tileFolder, { onProgress = () => {}, signal } = {}) {
+export function builderConfig(tileFolder) {
   const config = valhallaConfig(resolve(tileFolder));
   // Each way states its driving side, since most extracts lack the borders that would tell it.
   config.mjolnir.data_processing = { use_admin_db: false };
   // The file holds no paths, so the builder's slow pass that takes them out would find nothing.
   Object.assign(config.mjolnir, { include_bicycle: true, include_pedestrian: true });
   config.logging = { type: 'std_out', color: false };
+  return config;
+}
 
+/**
+ * Builds routing tiles from a file of routable roads into a folder of their own.
+ * `onProgress` gets the share of the work that is done, from 0 to 1, and `signal` stops it.
+ */
+export async function buildTiles(roadFile, tileFolder, { onProgress = () => {}, signal } = {}) {
+  const config = builderConfig(tileFolder);
+  config.mjolnir.graph_lua_name = resolve(tileFolder, 'pass-through.lua');
   await mkdir(tileFolder, { recursive: true });
+  await writeFile(config.mjolnir.graph_lua_name, PASS_THROUGH_SCRIPT);
   let done = 0;
   let hasRoads = true;
   function follow(line) {
@@ -65,5 +72,6 @@ export async function buildTiles(roadFile, tileFolder, { onProgress = () => {}, 
     if (hasRoads) throw error;
   });
   if (!hasRoads) throw new UserError('The map holds no roads that a motor vehicle may use.');
+  await rm(config.mjolnir.graph_lua_name);
   onProgress(1);
 }

@@ -4,7 +4,7 @@ import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { UserError } from '../../errors.js';
-import { buildTilesOf } from '../../testing/areas.js';
+import { buildTilesOf, splitExtract } from '../../testing/areas.js';
 import { tempFolder } from '../../testing/folders.js';
 import { madeUpMap } from '../../testing/madeUpMap.js';
 import { buildTiles } from './buildTiles.js';
@@ -18,7 +18,8 @@ test('builds tiles into any folder name, with progress that only rises', async (
   map.road(map.line([0, 0], [1000, 0]));
   const folder = join(tempFolder(), `rider's "tiles" $HOME; ü`);
   const shares = [];
-  await buildTiles(await map.save(), folder, { onProgress: (share) => shares.push(share) });
+  const { roadFile } = await splitExtract(await map.save());
+  await buildTiles(roadFile, folder, { onProgress: (share) => shares.push(share) });
   assert.ok(readdirSync(folder, { recursive: true }).some((file) => file.endsWith('.gph')));
   assert.ok(shares.length > 5 && shares.at(-1) === 1);
   assert.deepEqual(shares, shares.toSorted());

@@ -6,6 +6,7 @@ import {
   routerWayTags,
 } from '../../policy/routerTags.js';
 import { wayVerdict } from '../../policy/verdicts.js';
+import { nodeFacts, relationFacts, wayFacts } from './valhallaFacts.js';
 
 export { NODE_KEYS } from '../../policy/routerTags.js';
 export const WAY_KEYS = ['highway', 'route'];
@@ -51,7 +52,11 @@ export function routableWays(wayTags, { id, refs, line, nodeTags }, addNode) {
     if (line[to] && line[to - 1]) continue;
     if (to - from >= 2) {
       tags.driving_side ??= sideNear(line[from]);
-      ways.push({ id, refs: withSeams(refs.slice(from, to), line.slice(from, to), addNode), tags });
+      ways.push({
+        id,
+        refs: withSeams(refs.slice(from, to), line.slice(from, to), addNode),
+        tags: wayFacts(tags),
+      });
     }
     from = to;
   }
@@ -60,10 +65,12 @@ export function routableWays(wayTags, { id, refs, line, nodeTags }, addNode) {
 
 export function routableNode(node) {
   node.tags &&= routerNodeTags(node.tags);
+  node.tags &&= nodeFacts(node.tags);
   return node;
 }
 
 export function routableRelation(relation) {
   const tags = routerRelationTags(relation.tags);
-  return tags ? { ...relation, tags } : [];
+  const facts = tags && relationFacts(tags);
+  return facts ? { ...relation, tags: facts } : [];
 }
