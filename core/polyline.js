@@ -2,8 +2,10 @@ import codec from '@mapbox/polyline';
 
 const PRECISION = 5;
 
-export const decodeLine = (text, precision = PRECISION) =>
-  codec.toGeoJSON(text, precision).coordinates;
+// The codec's own GeoJSON functions copy each coordinate twice.
+const swap = (pair) => [pair[1], pair[0]];
+
+export const decodeLine = (text, precision = PRECISION) => codec.decode(text, precision).map(swap);
 
 export const encodeLine = (coordinates, precision = PRECISION) =>
-  codec.fromGeoJSON({ type: 'LineString', coordinates }, precision);
+  codec.encode(coordinates.map(swap), precision);

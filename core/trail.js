@@ -1,105 +1,127 @@
 // Which parts of a line run along road that other lines have covered, in either direction.
-import { distanceM, toPlane } from './geometry.js';
+// A long ride has tens of thousands of dots, so they live in typed arrays.
+import { METRES_PER_DEGREE, wrapDegrees } from './geometry.js';
 
 /** Two lines that were drawn from one road lie this close, even after rounding. */
 export const SAME_LINE_M = 5;
 
 const STEP_M = 10;
-const CELL_M = 40;
+/** A dot's neighbours lie within half a cell, so in one of four. */
+const CELL_M = 32;
 /** The cosine of 35°. */
 const PARALLEL = 0.82;
+/** A dot is x and y in metres, then its direction as the shares that point east and north. */
+const DOT = 4;
 
-const cellOf = (x, y) =>
-  ((Math.floor(x / CELL_M) & 0x7fff) << 15) | (Math.floor(y / CELL_M) & 0x7fff);
+/** The metres in a degree of longitude. */
+const scaleAt = (coordinate) => METRES_PER_DEGREE * Math.cos((coordinate[1] * Math.PI) / 180);
 
-/** Visits a dot in the middle of each step along a line, with its direction. Returns the length. */
-function walk(line, origin, visit) {
-  let passedM = 0;
-  let atM = STEP_M / 2;
-  let from = toPlane(line[0], origin);
-  for (let i = 1; i < line.length; i++) {
-    const to = toPlane(line[i], origin);
-    const edgeM = distanceM(line[i - 1], line[i]);
-    const [spanX, spanY] = [to.x - from.x, to.y - from.y];
-    const span = Math.sqrt(spanX * spanX + spanY * spanY);
-    for (; atM < passedM + edgeM; atM += STEP_M) {
-      const share = (atM - passedM) / edgeM;
-      const [x, y] = [from.x + spanX * share, from.y + spanY * share];
-      visit({ x, y, east: spanX / span, north: spanY / span, atM, order: 0, next: undefined });
-    }
-    passedM += edgeM;
-    from = to;
-  }
-  return passedM;
+function doubled(array) {
+  const larger = new Float64Array(2 * array.length);
+  larger.set(array);
+  return larger;
 }
 
-/** Dots by place. `has` finds one that lies beside and parallel to a dot, and comes `before`. */
-function createGrid(withinM) {
-  const cells = new Map();
-  function inCell(cell, dot, before) {
-    for (let other = cells.get(cell); other; other = other.next) {
-      const [x, y] = [dot.x - other.x, dot.y - other.y];
-      if (
-        other.order < before &&
-        Math.abs(x * other.north - y * other.east) <= withinM &&
-        Math.abs(x * other.east + y * other.north) <= 0.7 * STEP_M &&
-        Math.abs(dot.east * other.east + dot.north * other.north) >= PARALLEL
-      ) {
-        return true;
+/** A dot in the middle of each step along a line, on a plane that is true near a meridian. */
+function dotsAlong(line, meridian) {
+  let dots = new Float64Array(DOT * 4 * line.length);
+  let size = 0;
+  let lengthM = 0;
+  let fromScale = scaleAt(line[0]);
+  for (let i = 1; i < line.length; i++) {
+    const from = line[i - 1];
+    const toScale = scaleAt(line[i]);
+    const fromDeg = wrapDegrees(from[0] - meridian);
+    const eastDeg = wrapDegrees(line[i][0] - from[0]);
+    const eastM = (eastDeg * (fromScale + toScale)) / 2;
+    const northM = (line[i][1] - from[1]) * METRES_PER_DEGREE;
+    const edgeM = Math.sqrt(eastM * eastM + northM * northM);
+    for (let atM = (size / DOT + 0.5) * STEP_M; atM < lengthM + edgeM; atM += STEP_M) {
+      if (size === dots.length) dots = doubled(dots);
+      const share = (atM - lengthM) / edgeM;
+      dots[size++] = (fromDeg + eastDeg * share) * (fromScale + (toScale - fromScale) * share);
+      dots[size++] = from[1] * METRES_PER_DEGREE + northM * share;
+      dots[size++] = eastM / edgeM;
+      dots[size++] = northM / edgeM;
+    }
+    fromScale = toScale;
+    lengthM += edgeM;
+  }
+  return { dots: dots.subarray(0, size), lengthM };
+}
+
+/** Returns `isBeside(others, at, before)`: whether the dot `at` has a neighbour that is `before`. */
+function indexDots(dots, withinM) {
+  const heads = new Int32Array(2 ** Math.ceil(Math.log2(dots.length + 1))).fill(-1);
+  const links = new Int32Array(dots.length / DOT);
+  const slotOf = (column, row) =>
+    (Math.imul(column, 73856093) ^ Math.imul(row, 19349663)) & (heads.length - 1);
+  for (let at = dots.length - DOT; at >= 0; at -= DOT) {
+    const slot = slotOf(Math.floor(dots[at] / CELL_M), Math.floor(dots[at + 1] / CELL_M));
+    links[at / DOT] = heads[slot];
+    heads[slot] = at;
+  }
+  return function isBeside(others, at, before) {
+    const column = Math.floor(others[at] / CELL_M - 0.5);
+    const row = Math.floor(others[at + 1] / CELL_M - 0.5);
+    for (let cell = 0; cell < 4; cell++) {
+      let near = heads[slotOf(column + (cell & 1), row + (cell >> 1))];
+      for (; near >= 0 && near < before; near = links[near / DOT]) {
+        const x = others[at] - dots[near];
+        const y = others[at + 1] - dots[near + 1];
+        const east = dots[near + 2];
+        const north = dots[near + 3];
+        if (
+          Math.abs(x * north - y * east) <= withinM &&
+          Math.abs(x * east + y * north) <= 0.7 * STEP_M &&
+          Math.abs(others[at + 2] * east + others[at + 3] * north) >= PARALLEL
+        ) {
+          return true;
+        }
       }
     }
     return false;
-  }
-  return {
-    add(dot, order) {
-      dot.order = order;
-      const cell = cellOf(dot.x, dot.y);
-      dot.next = cells.get(cell);
-      cells.set(cell, dot);
-    },
-    has(dot, before) {
-      for (let corner = 0; corner < 4; corner++) {
-        const x = dot.x + CELL_M * ((corner & 1) - 0.5);
-        const y = dot.y + CELL_M * ((corner >> 1) - 0.5);
-        if (inCell(cellOf(x, y), dot, before)) return true;
-      }
-      return false;
-    },
   };
 }
 
-/** The stretches of a line, as [fromM, toM], whose dots pass a test. One odd dot breaks none. */
-function stretchesWhere(line, origin, holds) {
+/** The stretches, as [fromM, toM], whose dots pass a test. One odd dot breaks none. */
+function stretchesWhere({ dots, lengthM }, holds) {
   const stretches = [];
-  const lengthM = walk(line, origin, (dot) => {
-    if (!holds(dot)) return;
-    const [fromM, toM] = [dot.atM - STEP_M / 2, dot.atM + STEP_M / 2];
-    if (stretches.at(-1)?.[1] >= fromM - STEP_M) stretches.at(-1)[1] = toM;
-    else stretches.push([fromM, toM]);
-  });
-  return stretches.map(([fromM, toM]) => [fromM, Math.min(toM, lengthM)]);
+  let last = null;
+  for (let at = 0; at < dots.length; at += DOT) {
+    if (!holds(at)) continue;
+    const fromM = (at / DOT) * STEP_M;
+    if (!last || last[1] < fromM - STEP_M) stretches.push((last = [fromM, fromM]));
+    last[1] = Math.min(fromM + STEP_M, lengthM);
+  }
+  return stretches;
 }
 
 export const lengthOfStretches = (stretches) =>
   stretches.reduce((sum, [fromM, toM]) => sum + toM - fromM, 0);
 
-/** The road that some lines cover, to `withinM` (up to 15) on either side. */
+/** The road that some lines cover, to `withinM` (up to 14) on either side. */
 export function createTrail(lines, withinM) {
-  const grid = createGrid(withinM);
-  const origin = lines[0]?.[0];
-  lines.forEach((line, index) => walk(line, origin, (dot) => grid.add(dot, index)));
+  const meridian = lines[0]?.[0][0];
+  const parts = lines.map((line) => dotsAlong(line, meridian).dots);
+  const starts = [0];
+  for (const part of parts) starts.push(starts.at(-1) + part.length);
+  const dots = new Float64Array(starts.at(-1));
+  parts.forEach((part, i) => dots.set(part, starts[i]));
+  const isBeside = indexDots(dots, withinM);
   return {
     /** The stretches of a line, as [fromM, toM], that run along the first `count` of the lines. */
-    stretchesOf: (line, count = lines.length) =>
-      count > 0 ? stretchesWhere(line, origin, (dot) => grid.has(dot, count)) : [],
+    stretchesOf(line, count = lines.length) {
+      if (count === 0) return [];
+      const walked = dotsAlong(line, meridian);
+      return stretchesWhere(walked, (at) => isBeside(walked.dots, at, starts[count]));
+    },
   };
 }
 
 /** The stretches of a line that run along a part of itself that lies over `gapM` earlier. */
 export function retracedStretches(line, withinM, gapM) {
-  const grid = createGrid(withinM);
-  return stretchesWhere(line, line[0], (dot) => {
-    grid.add(dot, dot.atM);
-    return grid.has(dot, dot.atM - gapM);
-  });
+  const walked = dotsAlong(line, line[0][0]);
+  const isBeside = indexDots(walked.dots, withinM);
+  return stretchesWhere(walked, (at) => isBeside(walked.dots, at, at - (DOT * gapM) / STEP_M));
 }
