@@ -60,7 +60,9 @@ function hoursOf(...args) {
   return parsed.get(key);
 }
 
-export const isDated = (condition) => condition !== '' && hoursOf(condition) !== null;
+/** Holidays are left out, since the library complains of them where it knows no country. */
+export const isDated = (condition) =>
+  condition !== '' && hoursOf(condition.replace(HOLIDAYS, '')) !== null;
 
 const clocks = new Map();
 
