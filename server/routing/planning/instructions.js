@@ -87,6 +87,15 @@ function roundabout(step, next) {
   };
 }
 
+/** Valhalla says nothing where the ride goes straight on, off a main road that bends away. */
+export function straightOff(before, after) {
+  const mainGoesOn = after.sideRanks.some((rank) => rank <= before.rank);
+  const isLesser = after.rank > before.rank && !isSameRoad({ before, after });
+  if (!mainGoesOn || !isLesser || before.roundabout || after.roundabout) return null;
+  const way = after.names.length > 0 ? `onto ${spokenName(after.names)}` : 'off the main road';
+  return { type: 'continue', instruction: `Go straight on, ${way}`, street: after.names[0] ?? '' };
+}
+
 export function turnAround(step) {
   const street = streetOf(step);
   const instruction = street ? `Turn around and go back along ${street}` : 'Turn around';
@@ -117,5 +126,7 @@ export function describe(steps, index, previous) {
     if (!isUTurn && onlyBends(junction)) return null;
     if (!isUTurn && type === 'turn-around') return sharpTurn(step);
   }
-  return { type, instruction: instructionOf(step, step), street };
+  const text = instructionOf(step, step);
+  const isOnto = junction && !isSameRoad(junction);
+  return { type, instruction: isOnto ? text.replace(' to stay on ', ' onto ') : text, street };
 }

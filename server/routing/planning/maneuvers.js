@@ -2,7 +2,7 @@
 import { measureLine, toPoint, turnDeg } from '../../../core/geometry.js';
 import { reversesAt, startHeading } from '../valhalla/leg.js';
 import { roadsAlong } from '../valhalla/roadsAlong.js';
-import { describe, namesOf, turnAround, typeOf } from './instructions.js';
+import { describe, namesOf, straightOff, turnAround, typeOf } from './instructions.js';
 
 /** Valhalla makes one step of a turn that crosses several junctions within this distance. */
 const JUNCTION_M = 30;
@@ -27,12 +27,21 @@ function junctionAt(step, roads, marks) {
   };
 }
 
-/** The legs' steps and roads, each with `at`, its index in the whole line. */
+function unsaidAlong({ steps, marks }, roads) {
+  const hasStep = ({ at }) =>
+    steps.some((step) => Math.abs(marks[step.begin_shape_index] - marks[at]) < JUNCTION_M);
+  return roads.flatMap((road, i) => {
+    const words = i > 0 && straightOff(roads[i - 1], road);
+    return words && !hasStep(road) ? { ...words, at: road.at } : [];
+  });
+}
+
+/** The legs' steps and roads, and what the steps leave `unsaid`, each `at` an index of the whole line. */
 async function joinLegs(engine, legs) {
   const traces = await Promise.all(legs.map((leg) => roadsAlong(engine, leg)));
   const exact = { line: legs.flatMap((leg) => leg.line) };
   exact.marks = measureLine(exact.line);
-  const joined = { steps: [], roads: [] };
+  const joined = { steps: [], roads: [], unsaid: [] };
   let start = 0;
   for (const [i, leg] of legs.entries()) {
     const steps = leg.steps.map((step) => ({
@@ -46,6 +55,8 @@ async function joinLegs(engine, legs) {
       steps.slice(0, -1).map((step) => ({ at: step.at, names: namesOf(step) }));
     joined.steps.push(...steps);
     joined.roads.push(...roads);
+    const unsaid = unsaidAlong(leg, traces[i] ?? []);
+    joined.unsaid.push(...unsaid.map((one) => ({ ...one, at: start + one.at })));
     start += leg.line.length;
   }
   return joined;
@@ -65,18 +76,18 @@ function saidAlong(steps, startsBackwards) {
   return said;
 }
 
-/** A stop splits the maneuver that it lies in, and shares its time. */
-function withStop(said, at, roads, marks) {
+/** An added maneuver splits the one that it lies in, and shares its time. */
+function withAdded(said, added, marks) {
+  const { at } = added;
   const later = said.findIndex((one, i) => i > 0 && one.at >= at);
   const [before, after] = [said[later - 1], said[later]];
   const spanM = marks[after.at] - marks[before.at];
   const durationS = spanM && (before.durationS * (marks[after.at] - marks[at])) / spanM;
-  const street = roads.findLast((road) => road.at <= at)?.names[0] ?? '';
   return said.toSpliced(
     later - 1,
     1,
     { ...before, durationS: before.durationS - durationS },
-    { type: 'stop', instruction: 'Stop here', street, at, durationS },
+    { ...added, durationS },
   );
 }
 
@@ -98,9 +109,13 @@ function streetsBetween(roads, marks, from, to, street) {
  * all the legs' coordinates, `stopsAt` are indexes in it, and `heading` is a moving rider's.
  */
 export async function maneuversFor(engine, legs, { line, marks, heading, stopsAt }) {
-  const { steps, roads } = await joinLegs(engine, legs);
-  const said = stopsAt.reduce(
-    (all, at) => withStop(all, at, roads, marks),
+  const { steps, roads, unsaid } = await joinLegs(engine, legs);
+  const stops = stopsAt.map((at) => {
+    const street = roads.findLast((road) => road.at <= at)?.names[0] ?? '';
+    return { type: 'stop', instruction: 'Stop here', street, at };
+  });
+  const said = [...unsaid, ...stops].reduce(
+    (all, added) => withAdded(all, added, marks),
     saidAlong(steps, facesAway(heading, legs[0])),
   );
   return said.map(({ at, exitAt, ...words }, index) => {

@@ -22,6 +22,14 @@ const fork = bendWith({ name: 'Valley Road' });
 const renamedPastTrack = bendWith({ highway: 'track' }, 'High Road');
 const renamedPastStreet = bendWith({ highway: 'residential' }, 'High Road');
 
+const throughYard = scene((map) => {
+  map.road(map.line([0, 0], [1000, 0], [1000, 3000], [1200, 3000], [1200, 0], [1200, -900]), {
+    name: 'Pass Road',
+  });
+  map.road(map.line([1000, 0], [1200, 0]), { highway: 'unclassified' });
+  return { origin: map.point(100, 0), destination: map.point(1200, -800) };
+});
+
 const overTheTop = scene((map) => {
   map.road(map.line([-1000, 0], [0, 0]), { name: 'Near Side', ref: 'P1' });
   const near = map.wave([0, 0], [2000, 0]);
@@ -73,6 +81,11 @@ test('a bend is no turn where only a lesser road goes straight on', async () => 
 test('a turn is still told where the rider could take the wrong road', async () => {
   assert.deepEqual(said(await build(fork)), ['Turn left to stay on Pass Road']);
   assert.deepEqual(said(await build(renamedPastStreet)), ['Turn left onto High Road']);
+});
+
+test('going straight on is told where the main road bends away', async () => {
+  const expected = ['Go straight on, off the main road', 'Turn right onto Pass Road'];
+  assert.deepEqual(said(await build(throughYard)), expected);
 });
 
 test('the street follows the map, on a link and on a pick, but not over each bridge', async () => {
