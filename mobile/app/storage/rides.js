@@ -2,12 +2,23 @@
 import { z } from 'zod';
 import { progressOf } from '../../../core/guidance/session.js';
 import { rideLogOf, unfinishedLogOf } from '../../../core/guidance/summary.js';
+import { placeSchema, tripTypeSchema } from '../../../core/schemas.js';
 import { defineCollection } from './collection';
 import { largeStore } from './largeStore';
 import { defineRecord } from './record';
-import { routeSchema } from './routeSchema';
 
 const SAVE_EVERY_MS = 10_000;
+
+/** The flat route that guidance takes. Version 1 stored its routes so, and they are read as they are. */
+const routeSchema = z.looseObject({
+  id: z.string(),
+  name: z.string(),
+  tripType: tripTypeSchema,
+  origin: placeSchema,
+  destination: placeSchema.nullable(),
+  segments: z.array(z.looseObject({ id: z.string(), geometry: z.custom(Array.isArray) })),
+  spans: z.array(z.looseObject({})),
+});
 
 const progressSchema = z.looseObject({
   picks: z.array(z.looseObject({ id: z.string(), status: z.string() })),
