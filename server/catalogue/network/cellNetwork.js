@@ -22,7 +22,7 @@ const isUndrawable = ({ coordinate: from }, { coordinate: to }) =>
 
 function shareNodes(ways, cell, cellAt) {
   const known = new Map();
-  function nodeOf({ line, nodeTags }, id, i) {
+  function nodeOf({ refs, line, nodeTags }, id, i) {
     let node = known.get(id);
     if (!node) {
       const coordinate = line[i];
@@ -31,7 +31,8 @@ function shareNodes(ways, cell, cellAt) {
       node = { id, coordinate, cell: home, isInside: home === cell, barrier, arms: 0, uses: 0 };
       known.set(id, node);
     }
-    node.uses++;
+    // Where a way doubles back, the edge to its tip is mapped twice.
+    node.uses += i > 0 && refs[i - 1] === refs[i + 1] ? 2 : 1;
     return node;
   }
   return ways.map((way) => way.refs.map((id, i) => nodeOf(way, id, i)));

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { randomLcg } from 'd3-random';
 import { boundsAround } from '../../../core/bounds.js';
 import { ANDORRA, LIECHTENSTEIN, skipWithoutExtracts } from '../../testing/extracts.js';
 import { madeUpMap } from '../../testing/madeUpMap.js';
@@ -50,6 +51,25 @@ test('cell borders change no ring, one-way road, loop, gate or doubled way', asy
   map.road([doubled.at(-1), ...map.line([3300, 2300], [3300, 1700]), doubled.at(-1)], { name });
   map.addNode(doubled[100], { barrier: 'gate', 'access:conditional': 'no @ (Nov-Apr)' });
   await assertSameInAnyCells(await map.save(), [0.0003, 0.002, 0.011]);
+});
+
+test('cell borders change nothing in a tangle of ways that cross, overlap and double back', async () => {
+  const random = randomLcg(1);
+  const oneOf = (...choices) => choices[Math.floor(random() * choices.length)];
+  const map = madeUpMap();
+  for (let way = 0; way < 400; way++) {
+    const spots = [[random(), random()].map((share) => Math.floor(share * 250))];
+    let [east, north] = [1, 0];
+    while (spots.length < 30) {
+      [east, north] = oneOf([east, north], [east, oneOf(-1, 0, 1)], [oneOf(-1, 0, 1), north]);
+      spots.push([spots.at(-1)[0] + east, spots.at(-1)[1] + north]);
+    }
+    const line = spots.map(([x, y]) =>
+      map.at(x * 100 + ((y * 37) % 50), y * 100 + ((x * 23) % 50)),
+    );
+    map.road(line, { name: oneOf('A', 'B'), oneway: oneOf('no', 'no', 'yes', '-1') });
+  }
+  await assertSameInAnyCells(await map.save(), [0.001, 0.007]);
 });
 
 test('cell borders change no record of a real map', { skip: skipWithoutExtracts() }, async () => {
