@@ -117,7 +117,8 @@ export function ExploreScreen() {
           <>
             <RoadMap
               focus={focus}
-              {...(isSuggesting ? suggestion : { ...route, segments: search.result.segments })}
+              {...(isSuggesting ? suggestion : route)}
+              segments={suggestion?.routeLine ? undefined : search.result.segments}
               selected={road}
               stretch={stretch}
               markers={markers}

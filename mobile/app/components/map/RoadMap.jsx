@@ -31,7 +31,7 @@ export function RoadMap({ segments = NONE, picks = NONE, markers = NONE, ...prop
   const [detail, setDetail] = useState(null);
   const isRiderMoving = useRef(false);
 
-  const layers = useStrokeLayers({ ...props, segments, picks }, detail);
+  const layers = useStrokeLayers({ ...props, segments, picks, markers }, detail);
   const pins = placePins(numbered ? picks : NONE, markers, detail?.metresPerPoint).map((pin) =>
     pin.road && onSelect ? { ...pin, onPress: () => onSelect(pin.road) } : pin,
   );

@@ -139,16 +139,21 @@ describe('the route and its pins', () => {
   test.each([
     ['east', line, 1],
     ['west', line.toReversed(), -1],
-  ])('arrows point %s with the line, until it is stale', async (_, routeLine, sign) => {
-    const map = await showMap({ routeLine });
-    await moveMap(midpointOf(line), 13);
-    expect(arrows().length).toBeGreaterThan(1);
-    for (const [arm, tip] of arrows().map(toCoordinates)) {
-      expect(Math.sign(tip[0] - arm[0])).toBe(sign);
-    }
-    await map.change({ isStale: true });
-    expect(arrows()).toEqual([]);
-  });
+  ])(
+    'arrows point %s with the line, unless it is stale or being ridden',
+    async (_, routeLine, sign) => {
+      const map = await showMap({ routeLine });
+      await moveMap(midpointOf(line), 13);
+      expect(arrows().length).toBeGreaterThan(1);
+      for (const [arm, tip] of arrows().map(toCoordinates)) {
+        expect(Math.sign(tip[0] - arm[0])).toBe(sign);
+      }
+      await map.change({ isStale: true });
+      expect(arrows()).toEqual([]);
+      await map.change({ isStale: false, markers: [{ kind: 'rider', ...toPoint(MIDDLE) }] });
+      expect(arrows()).toEqual([]);
+    },
+  );
 
   test('pins step apart along their roads, and join where there is no room', async () => {
     const picks = [0, 0.02, 0.04].map((eastKm, i) => zigzagSegment(`r${i}`, 'Road', 30, eastKm));

@@ -54,12 +54,14 @@ export function useStrokeLayers(props, detail) {
     () => (line ? routeStrokes(line, isStale, detail) : NONE),
     [line, isStale, detail],
   );
+  // On the way back along a road, the arrows of the way out would point a rider wrong.
+  const hasArrows = !isStale && !props.markers?.some(({ kind }) => kind === 'rider');
   const arrows = useMemo(
     () =>
-      line && detail && !isStale
+      line && detail && hasArrows
         ? arrowsAlong(line, detail, MAX_ARROWS).flatMap(arrowStrokes)
         : NONE,
-    [line, isStale, detail],
+    [line, hasArrows, detail],
   );
 
   const marked = useMemo(
