@@ -17,7 +17,10 @@ export const repeatedLengthM = (line) => lengthOfStretches(repeatsOf(line));
 
 /** Each bend of a line as `{ atM, degrees }`. Turning around is no bend. */
 export function bendsOf(line, marks = measureLine(line)) {
-  const points = line.map((coordinate, i) => ({ ...toPlane(coordinate, line[0]), atM: marks[i] }));
+  const points = line.map((coordinate, i) => {
+    const { x, y } = toPlane(coordinate, line[0]);
+    return { x, y, atM: marks[i] };
+  });
   const kept = simplify(points, SIMPLIFY_M, true);
   const heading = (from, to) => (Math.atan2(to.x - from.x, to.y - from.y) * 180) / Math.PI;
   return kept

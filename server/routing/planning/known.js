@@ -1,16 +1,20 @@
 // What a build needs from the catalogue, since its worker process has no database.
-import { boundsAround, boundsOf, centreOf } from '../../../core/bounds.js';
-import { metresBetween, toCoordinate, toPoint } from '../../../core/geometry.js';
+import { boundsAround, boundsOf, normaliseBounds, widthDeg } from '../../../core/bounds.js';
+import { METRES_PER_DEGREE, toCoordinate } from '../../../core/geometry.js';
 import { readWaypoints } from '../../../core/waypoints.js';
 import { ApiError } from '../../errors.js';
 
-/** How far a link may stray from the circle that holds all the waypoints. */
-const STRAY_M = 30_000;
+/** How far a link may stray from the box that holds all the waypoints. */
+const STRAY_M = 40_000;
 
 function areaAround(coordinates) {
-  const centre = centreOf(boundsOf(coordinates));
-  const distancesM = coordinates.map((coordinate) => metresBetween(centre, toPoint(coordinate)));
-  return boundsAround(centre, distancesM.reduce((a, b) => Math.max(a, b)) + STRAY_M);
+  const box = boundsOf(coordinates);
+  const [west, south, , north] = box;
+  const poleward = { lat: Math.max(-south, north), lng: 0 };
+  const [, , lngSpan] = boundsAround(poleward, STRAY_M);
+  const latSpan = STRAY_M / METRES_PER_DEGREE;
+  const east = west + widthDeg(box);
+  return normaliseBounds([west - lngSpan, south - latSpan, east + lngSpan, north + latSpan]);
 }
 
 /** `{ segments, closures }` for a valid request, whose ride may also reach `further` coordinates. */
