@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -74,7 +74,7 @@ describe('with real extracts', { skip: skipWithoutExtracts() }, () => {
   test('a killed import leaves the old region whole, and the next adds an unsorted one', async () => {
     const dataFolder = await importedDataFolder([ANDORRA]);
     const env = { TWISTY_DATA: dataFolder };
-    for (const moment of [/Building routing tiles/, /Switching/]) {
+    for (const moment of [/Building routing tiles/, /Loading segments/, /Switching/]) {
       const doomed = spawnTwisty(['import', HARRISBURG], env);
       await doomed.printed(moment);
       await sleep(100); // Into the step's work.
@@ -83,7 +83,7 @@ describe('with real extracts', { skip: skipWithoutExtracts() }, () => {
     await withServer({ dataFolder }, async (server) => {
       const regions = await regionsOf(server);
       assert.equal(regions[0].name, 'Andorra');
-      // The second kill races the commit. Either way, search and routing must agree.
+      // The last kill races the commit. Either way, search and routing must agree.
       const { total } = (await server.get('/segments?bbox=-180,-90,180,90')).body;
       assert.equal(
         total,
@@ -104,5 +104,6 @@ describe('with real extracts', { skip: skipWithoutExtracts() }, () => {
         await assertBuilds(server, await bestSegmentsOf(server, region, 1));
     });
     assert.equal(readdirSync(importPaths(dataFolder).tileSets).length, 1);
+    assert.ok(!existsSync(importPaths(dataFolder).scratch));
   });
 });

@@ -1,4 +1,4 @@
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { tryFileLock } from '../db/fileLock.js';
 import { isDiskFull } from '../diskSpace.js';
@@ -9,7 +9,7 @@ import { dropStagedTables } from './staging.js';
 
 const DATABASE_DISK_FULL = '53100';
 
-const remove = (file) => rm(file, { recursive: true, force: true });
+const remove = (file) => rm(file, { recursive: true, force: true, maxRetries: 5 });
 
 async function removeAllBut(folder, keep) {
   for (const name of await readdir(folder)) {
@@ -50,7 +50,9 @@ async function runSession({ db, settings, progress }, paths, work) {
   try {
     await tidy();
     await mkdir(paths.scratch);
-    await work({ db, paths, progress, tileSet, regions });
+    // A killed import's workers finish the job in hand, and must not write among these files.
+    const scratch = await mkdtemp(paths.scratch + path.sep);
+    await work({ db, paths: { ...paths, scratch }, progress, tileSet, regions });
   } catch (error) {
     const explained = explain(error, settings);
     await tidy().catch(() => {});

@@ -11,16 +11,14 @@ import { PASS_THROUGH_SCRIPT } from './valhallaFacts.js';
 const BUILDER = 'valhalla_build_tiles';
 /** Lines of the tile builder's log, and roughly how much of its work is done at each. */
 const MILESTONES = [
-  ['Parsing ways', 0.1],
-  ['Parsing relations', 0.3],
-  ['Parsing nodes', 0.35],
-  ['Creating graph edges', 0.5],
-  ['Reclassifying ferry', 0.6],
-  ['Enhancing local graph', 0.7],
-  ['GraphFilter', 0.8],
-  ['HierarchyBuilder', 0.85],
-  ['Creating shortcuts', 0.9],
-  ['Validating, finishing', 0.95],
+  ['Parsing relations', 0.18],
+  ['Parsing nodes', 0.2],
+  ['Creating graph edges', 0.38],
+  ['Reclassifying ferry', 0.42],
+  ['Enhancing local graph', 0.5],
+  ['HierarchyBuilder', 0.68],
+  ['Creating shortcuts', 0.82],
+  ['Validating, finishing', 0.94],
 ];
 const NO_ROADS = /with 0 routable ways|Filtered (\d+) directededges out of \1$/;
 
