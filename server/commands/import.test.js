@@ -74,7 +74,7 @@ describe('with real extracts', { skip: skipWithoutExtracts() }, () => {
   test('a killed import leaves the old region whole, and the next adds an unsorted one', async () => {
     const dataFolder = await importedDataFolder([ANDORRA]);
     const env = { TWISTY_DATA: dataFolder };
-    for (const moment of [/Building routing tiles/, /Loading segments/, /Switching/]) {
+    for (const moment of [/Loading places/, /Switching/]) {
       const doomed = spawnTwisty(['import', HARRISBURG], env);
       await doomed.printed(moment);
       await sleep(100); // Into the step's work.

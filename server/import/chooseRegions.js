@@ -46,7 +46,7 @@ function refusalOf(extract, added, order) {
 }
 
 /**
- * From surveyed regions and extracts: the `regions` that there will be, oldest first, those that are
+ * From surveyed regions and extracts: the `regions` that there will be, those that are
  * `replaced` by a newer one, and the `refusals` `{ extract, isOlder, message }`.
  */
 export function chooseRegions(earlier, added) {
@@ -56,15 +56,14 @@ export function chooseRegions(earlier, added) {
   const replaced = accepted.filter((region, i) =>
     accepted.slice(i + 1).some((newer) => isCoveredBy(region, newer)),
   );
-  return { regions: accepted.filter((region) => !replaced.includes(region)), replaced, refusals };
+  const stays = (region) => accepted.includes(region) && !replaced.includes(region);
+  return { regions: [...earlier, ...added].filter(stays), replaced, refusals };
 }
 
 /** Chosen regions as mergeExtracts takes them: each gives way to newer ones inside their ground. */
 export const inputsToMerge = (regions) =>
-  regions.map(({ path, isPlain, footprint }, own) => {
-    const interiors = regions.map(
-      (other, i) => i > own && other.footprint.interiorBeside(footprint),
-    );
+  oldestFirst(regions).map(({ path, isPlain, footprint }, own, all) => {
+    const interiors = all.map((other, i) => i > own && other.footprint.interiorBeside(footprint));
     const newestAt = (at) => interiors.findLastIndex((interior) => interior && interior.covers(at));
     return { path, isPlain, newestAt };
   });

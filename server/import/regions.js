@@ -1,7 +1,7 @@
 /** Raise it when a release makes different tables or tiles from the same extracts. */
 export const MAP_FORMAT = 2;
 
-/** The imported regions, oldest first. */
+/** The imported regions, in the order in which they came. */
 export const listRegions = (db) =>
   db.query(`
     SELECT id, name, source, url_digest AS "urlDigest", bbox, segment_count AS "segmentCount", sample

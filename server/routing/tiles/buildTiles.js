@@ -4,7 +4,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { UserError } from '../../errors.js';
-import { valhallaConfig } from '../valhalla/valhallaConfig.js';
+import { IMPORT_CACHE_BYTES, valhallaConfig } from '../valhalla/valhallaConfig.js';
 import { valhallaProgram } from '../valhalla/valhallaPackage.js';
 import { PASS_THROUGH_SCRIPT } from './valhallaFacts.js';
 
@@ -40,7 +40,7 @@ async function runBuilder(config, roadFile, { onLine, signal }) {
 }
 
 export function builderConfig(tileFolder) {
-  const config = valhallaConfig(resolve(tileFolder));
+  const config = valhallaConfig(resolve(tileFolder), IMPORT_CACHE_BYTES);
   // Each way states its driving side, since most extracts lack the borders that would tell it.
   config.mjolnir.data_processing = { use_admin_db: false };
   // The file holds no paths, so the builder's slow pass that takes them out would find nothing.

@@ -16,6 +16,8 @@ export const isRoutable = (tags) => wayVerdict(tags) !== null;
 const SIDE_SQUARES_PER_DEGREE = 100;
 const MAX_KNOWN_SIDES = 100_000;
 const knownSides = new Map();
+/** About a metre, since a road that runs due east has its other nodes at that very latitude. */
+const SEAM_ASIDE_DEG = 1.3e-5;
 
 function sideNear(coordinate) {
   const [x, y] = coordinate.map((degrees) => Math.round(degrees * SIDE_SQUARES_PER_DEGREE));
@@ -40,7 +42,7 @@ function withSeams(refs, line, addNode) {
     const [before, after] = ends.map(([lng]) => 180 - Math.abs(lng));
     const lat = ends[0][1] + (ends[1][1] - ends[0][1]) * (before / (before + after) || 0);
     const apart = ends.filter(([lng]) => Math.abs(lng) < 180);
-    return [...apart.map(([lng]) => addNode([180 * Math.sign(lng), lat])), ref];
+    return [...apart.map(([lng]) => addNode([180 * Math.sign(lng), lat + SEAM_ASIDE_DEG])), ref];
   });
 }
 
