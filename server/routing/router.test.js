@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { toPoint } from '../../core/geometry.js';
+import { encodeLine } from '../../core/polyline.js';
 import { madeUpMap } from '../testing/madeUpMap.js';
 import { assertRides } from './testing/checkRoute.js';
 import { requestFor, scene, sceneTiles, tilesOf } from './testing/scenes.js';
@@ -71,6 +72,23 @@ describe('POST /route', () => {
     }
   });
 
+  test('refuses a closed stretch that is no line, and a departure that is no time', async () => {
+    const halfTheWorld = encodeLine([
+      [0, 0],
+      [170, 0],
+    ]);
+    const bad = [
+      ...['', '?', '~'.repeat(9000), halfTheWorld].map((polyline) => ({ closed: [{ polyline }] })),
+      { departure: 'Saturday' },
+      { departure: '2027-01-15T10:00' },
+      { links: 'scenic' },
+    ];
+    for (const fields of bad) {
+      const { status, body } = await post({ ...trip, ...fields });
+      assert.deepEqual([status, body.error.field.split('.')[0]], [400, Object.keys(fields)[0]]);
+    }
+  });
+
   test('answers any valid request with a route or a clear refusal', SLOW, async () => {
     const between = (min, max) => fc.double({ min, max, noNaN: true });
     const spotOn = ({ geometry }) => fc.constantFrom(...geometry).map(toPoint);
@@ -85,18 +103,29 @@ describe('POST /route', () => {
       { weight: 1, arbitrary: fc.record({ lat: between(-90, 90), lng: between(-180, 180) }) },
     );
     const pair = fc
-      .tuple(fc.constantFrom(...picks), point, point)
-      .map(([{ id }, ...ends]) => ends.map((end) => ({ ...end, segmentId: id })));
+      .tuple(fc.constantFrom(...picks), fc.boolean(), point, point)
+      .map(([{ id }, either, ...ends]) => ends.map((end) => ({ ...end, segmentId: id, either })));
     const heading = fc.option(between(0, 360), { nil: undefined, freq: 2 });
-    const options = fc.record({ optimise: fc.boolean(), avoidTolls: fc.boolean() });
-    const answers = async (start, facing, pairs, end, chosen) => {
-      const waypoints = [{ ...start, heading: facing }, ...pairs.flat(), end];
+    const stretch = fc
+      .constantFrom(...picks)
+      .map(({ geometry }) => ({ polyline: encodeLine(geometry.slice(2, 9)) }));
+    const options = fc.record({
+      optimise: fc.boolean(),
+      avoidTolls: fc.boolean(),
+      links: fc.constantFrom('direct', 'twisty'),
+      closed: fc.array(stretch, { maxLength: 1 }),
+    });
+    const answers = async (start, facing, stops, end, chosen) => {
+      const waypoints = [{ ...start, heading: facing }, ...stops.flat(), end];
       const reply = await post({ waypoints, ...chosen });
-      if (reply.status === 200) assert.equal(reply.body.segments.length, pairs.length);
-      else assert.match(codeOf(reply), /^422 \w+_off_road$/);
+      if (reply.status !== 200) return assert.match(codeOf(reply), /^422 \w+_off_road$/);
+      const { segments, stops: halts } = reply.body;
+      const roads = stops.filter(Array.isArray).length;
+      assert.deepEqual([segments.length, halts.length], [roads, stops.length - roads]);
+      assert.ok(halts.every(({ atM }, i) => atM >= (halts[i - 1]?.atM ?? 0)));
     };
-    const pairs = fc.array(pair, { maxLength: 4 });
-    await fc.assert(fc.asyncProperty(point, heading, pairs, point, options, answers), {
+    const stops = fc.array(fc.oneof(pair, pair, point), { maxLength: 5 });
+    await fc.assert(fc.asyncProperty(point, heading, stops, point, options, answers), {
       seed: 4,
       numRuns: 80,
     });

@@ -10,6 +10,8 @@ const SEARCH_RADIUS_M = 200;
 const MOVING_RADIUS_M = 60;
 const SAME_WAY_DEG = 70;
 const SCRAP_REACH = 50;
+/** A network this large is no pocket. Looking past one takes time by the square of its size. */
+const POCKET_REACH = 150;
 const PAVED = new Set(['paved_smooth', 'paved', 'paved_rough']);
 
 /** How many metres further off a road counts as, for being a poor place to begin or end. */
@@ -84,8 +86,8 @@ export async function snapToRoad(engine, waypoint) {
   let best = null;
   let bestReach = -1;
   // A cut-off pocket of roads gives way to any network nearby that is twice its size.
-  while (bestReach < MAX_REACH) {
-    const leastReach = best ? Math.min(MAX_REACH, 2 * bestReach + 1) : SCRAP_REACH;
+  while (bestReach < POCKET_REACH) {
+    const leastReach = best ? 2 * bestReach + 1 : SCRAP_REACH;
     const spot = await bestRoadNear(engine, waypoint, leastReach);
     const reach = spot ? await reachAt(engine, spot.coordinate) : -1;
     if (reach <= bestReach) break;
