@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, radii, sizes, spacing } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
-import { AppText } from '../AppText';
+import { AppText, TextLimit } from '../AppText';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { MapSheet, SHEET } from '../MapSheet';
@@ -12,6 +12,9 @@ import { Filters } from './Filters';
 import { Legend } from './Legend';
 import { RoadList } from './RoadList';
 import { SearchStatus } from './SearchStatus';
+
+// The header cannot scroll, and must leave room for the list.
+const MAX_TEXT_GROWTH = 1.3;
 
 /** Find twisties, the legend and the filters, over the ranked list. */
 export function ResultsSheet({ search, sheet, onOpen }) {
@@ -84,7 +87,7 @@ export function ResultsSheet({ search, sheet, onOpen }) {
   );
 
   return (
-    <MapSheet {...sheet} header={header}>
+    <MapSheet {...sheet} header={<TextLimit value={MAX_TEXT_GROWTH}>{header}</TextLimit>}>
       {(hiddenHeight) => (
         <RoadList
           segments={segments}

@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   bars: { flexDirection: 'row', alignItems: 'flex-end' },
   spaced: { gap: 1 },
   bar: { flex: 1, borderRadius: 2 },
-  touched: { zIndex: 1, boxShadow: `0 0 0 1px ${palette.white}, 0 0 0 3px ${palette.text}` },
+  touched: { zIndex: 1, boxShadow: `0 0 0 1px ${palette.white}, 0 0 0 3px ${palette.orange}` },
   captions: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   caption: { flexShrink: 1 },
 });

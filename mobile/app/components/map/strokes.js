@@ -68,7 +68,7 @@ export function stretchStrokes(markedRoads, detail, limit) {
 
 /** A halo round the stretch of the selected road that the rider touched in its strip. */
 export const touchedStrokes = (line) => [
-  { key: 'touched', line, color: palette.text, width: 24, z: MARKS.selected.z + 1 },
+  { key: 'touched', line, color: palette.orange, width: 24, z: MARKS.selected.z + 1 },
 ];
 
 /** The route, in grey once an edit has outdated it. */
