@@ -46,7 +46,7 @@ export function directionOf({ segment, direction }, build) {
 /** The plan, leaving the router no choice that the build has already made. */
 export function riddenPlanOf(route) {
   const { plan, build } = route;
-  if (statusOf(route) !== 'built') return plan;
+  if (!buildFits(route)) return plan;
   const fixed = (stop) => (isRoad(stop) ? { ...stop, direction: directionOf(stop, build) } : stop);
   return { ...plan, order: 'manual', stops: plan.stops.map(fixed) };
 }

@@ -39,8 +39,11 @@ export function withRide(route, ride) {
 /** The passes and roads that give a plan most of its curves, in riding order. */
 export function knownNamesOf(plan) {
   const turning = new Map();
-  for (const { name, pass, score, lengthM } of roadsOf(plan)) {
-    const known = pass?.name ?? name;
+  const roads = roadsOf(plan);
+  const passes = roads.flatMap(({ pass }) => pass?.name || []);
+  for (const { name, pass, score, lengthM } of roads) {
+    const unnumbered = name.replace(/ \([^()]*\)$/, '');
+    const known = pass?.name || (passes.find((other) => name.includes(other)) ?? unnumbered);
     turning.set(known, (turning.get(known) ?? 0) + score * lengthM);
   }
   const names = [...turning.keys()];

@@ -42,7 +42,8 @@ test('a ride is known by the three passes or roads with most turning, in riding 
     road('Lane', 20),
     road('CG-4', 50, { name: 'Port de Cabús' }),
     road('Valley Road', 12),
-    road('Ridge', 21),
+    road('Ridge (CS-1)', 21),
+    road('Road to Port de Cabús', 40),
   ];
   assert.deepEqual(knownNamesOf(plannedRoute({ segments }).plan), [
     'Valley Road',

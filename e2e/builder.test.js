@@ -35,7 +35,7 @@ describe(
       const app = await openApp(t, { at });
       const { segments } = await findTwisties(app);
       await app.text('© OpenStreetMap contributors').waitFor();
-      const roads = [/Rabassa/, /Ordino/, /Beixalis/].map((name) =>
+      const roads = [/Rabassa/, /Ordino/, /Beixal/].map((name) =>
         segments.find((segment) => name.test(segment.name)),
       );
       for (const { geometry, name } of roads) {

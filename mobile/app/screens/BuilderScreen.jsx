@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { endsBlocker } from '../../../core/building.js';
 import { followDevice } from '../../../core/draft.js';
-import { buildFits, statusOf } from '../../../core/route.js';
-import { BuilderActions } from '../components/builder/BuilderActions';
-import { BuilderHeader } from '../components/builder/BuilderHeader';
-import { RouteEditor } from '../components/builder/RouteEditor';
+import { buildFits, placesOf } from '../../../core/route.js';
+import { BuilderSheet } from '../components/builder/BuilderSheet';
 import { useBuild } from '../components/builder/useBuild';
 import { useNearbyRoads } from '../components/builder/useNearbyRoads';
 import { blamedIdOf, useProblemText } from '../components/builder/useProblemText';
@@ -17,7 +15,6 @@ import { LayerButton } from '../components/map/LayerButton';
 import { RoadMap } from '../components/map/RoadMap';
 import { useFramedRoute } from '../components/map/useRouteOnMap';
 import { MapScreen } from '../components/MapScreen';
-import { MapSheet, SHEET } from '../components/MapSheet';
 import { RoundButton } from '../components/RoundButton';
 import { RidesSheet } from '../components/suggest/RidesSheet';
 import { palette, sizes, spacing } from '../constants/theme';
@@ -25,21 +22,24 @@ import { useDraft } from '../context/DraftContext';
 import { useMessages } from '../context/MessagesContext';
 import { usePosition } from '../context/PositionContext';
 
-/** Notices after which the ride may not be the one that was asked for. */
-const isGrave = ({ code }) => /^(closed|retired)|off_road$/.test(code);
-
-/** The sheet's level. A finished build makes room for its line, and a fault is brought into view. */
-function useLevelFor(route, blamedId) {
-  const isBuilt = statusOf(route) === 'built';
-  const levelOfBuild = () => (route.build.notices.some(isGrave) ? SHEET.half : SHEET.low);
-  const [level, setLevel] = useState(isBuilt ? levelOfBuild : SHEET.half);
-  const [seen, setSeen] = useState({ build: route.build, blamedId });
-  if (seen.build !== route.build || seen.blamedId !== blamedId) {
-    setSeen({ build: route.build, blamedId });
-    if (isBuilt) setLevel(levelOfBuild());
-    else setLevel(Math.max(level, SHEET.half));
+/** The row that is open, and the one to bring into view: tapped on the map, or a new stop. */
+function useRows({ plan, build }) {
+  const [openId, setOpenId] = useState(null);
+  const [shownId, setShownId] = useState(null);
+  const places = placesOf(plan);
+  const [seen, setSeen] = useState({ count: places.length, build });
+  if (seen.count !== places.length || seen.build !== build) {
+    setSeen({ count: places.length, build });
+    setShownId(seen.build === build && places.length > seen.count ? places.at(-1).id : null);
+    if (seen.build !== build) setOpenId(null);
   }
-  return [level, setLevel];
+
+  function show(id) {
+    setOpenId(id);
+    setShownId(id);
+  }
+
+  return { openId, shownId, onOpen: setOpenId, show };
 }
 
 export function BuilderScreen({ navigation }) {
@@ -52,9 +52,6 @@ export function BuilderScreen({ navigation }) {
   const { fill } = useUndoable();
   const problemText = useProblemText();
   const [cover, setCover] = useState({});
-  const [barHeight, setBarHeight] = useState(0);
-  const [openId, setOpenId] = useState(null);
-  const [tappedId, setTappedId] = useState(null);
   const [stretch, setStretch] = useState(null);
   const [isFilling, setIsFilling] = useState(false);
   const [shownRide, setShownRide] = useState(null);
@@ -68,7 +65,7 @@ export function BuilderScreen({ navigation }) {
   const nearby = useNearbyRoads();
   const building = useBuild();
   const blamedId = building.problem ? blamedIdOf(route.plan, building.problem) : undefined;
-  const [level, setLevel] = useLevelFor(route, blamedId);
+  const { show, ...rows } = useRows(route);
 
   useEffect(() => {
     locate({ ask: false });
@@ -83,43 +80,8 @@ export function BuilderScreen({ navigation }) {
   function select(segment) {
     const pick = roads.find(({ id }) => id === segment?.id);
     nearby.setOpen(pick ? null : segment);
-    setOpenId(pick?.id);
-    setTappedId(pick?.id);
-    if (pick) setLevel(Math.max(level, SHEET.half));
+    show(pick?.id);
   }
-
-  const editor = (areaHeight) => (
-    <>
-      <MapSheet
-        areaHeight={areaHeight}
-        footerHeight={barHeight}
-        level={level}
-        onLevel={setLevel}
-        onCover={setCover}
-        header={<BuilderHeader route={route} onRebuild={building.build} />}
-      >
-        {(hiddenHeight) => (
-          // A grave notice starts the list again from its top, where the notice is.
-          <RouteEditor
-            key={route.build?.notices.some(isGrave) ? route.build.planKey : 'plain'}
-            route={route}
-            blamedId={blamedId}
-            shownId={tappedId}
-            openId={openId}
-            onOpen={setOpenId}
-            onFill={startFilling}
-            style={{ marginBottom: hiddenHeight }}
-          />
-        )}
-      </MapSheet>
-      <BuilderActions
-        route={route}
-        {...building}
-        onFill={startFilling}
-        onLayout={({ nativeEvent: { layout } }) => layout.height && setBarHeight(layout.height)}
-      />
-    </>
-  );
 
   const filler = (areaHeight) => (
     <RidesSheet
@@ -158,7 +120,7 @@ export function BuilderScreen({ navigation }) {
             {...onMap}
             segmentsAside
             segments={isFilling ? undefined : nearby.segments}
-            selected={overlay ? nearby.open : roads.find(({ id }) => id === openId)}
+            selected={overlay ? nearby.open : roads.find(({ id }) => id === rows.openId)}
             stretch={stretch}
             failedId={blamedId}
             cover={{ ...cover, top: top + sizes.touch }}
@@ -175,7 +137,15 @@ export function BuilderScreen({ navigation }) {
               {overlay(height - insets.bottom)}
             </View>
           ) : (
-            editor(height - top - sizes.touch - spacing.sm)
+            <BuilderSheet
+              {...rows}
+              route={route}
+              building={building}
+              blamedId={blamedId}
+              areaHeight={height - top - sizes.touch - spacing.sm}
+              onCover={setCover}
+              onFill={startFilling}
+            />
           )}
         </>
       )}

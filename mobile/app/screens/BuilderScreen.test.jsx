@@ -77,6 +77,7 @@ test('a flipped road is entered at its other end, until it is left to the router
   await press('Build');
   expect(latitudesOf(route)).toEqual([HOME.lat, north, south, HOME.lat]);
   expect(route.mock.lastCall[0][1].either).toBeUndefined();
+  await press(/^1\. Corkscrew/);
   await press('Either way');
   await press('Build');
   expect(route.mock.lastCall[0][1].either).toBe(true);

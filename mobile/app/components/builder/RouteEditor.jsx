@@ -117,7 +117,7 @@ export function RouteEditor({ route, blamedId, shownId, openId, onOpen, onFill, 
     <ReorderList
       items={plan.stops}
       idOf={idOf}
-      shownId={blamedId ?? shownId}
+      shownId={shownId}
       header={header}
       footer={footer}
       onMove={move}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { buildBlocker, buildRequestFor, isSamePlan, withBuild } from '../../../../core/building.js';
 import { followDevice } from '../../../../core/draft.js';
-import { statusOf } from '../../../../core/route.js';
+import { riddenPlanOf, statusOf } from '../../../../core/route.js';
 import { useDraft } from '../../context/DraftContext';
 import { useMessages } from '../../context/MessagesContext';
 import { usePosition } from '../../context/PositionContext';
@@ -41,8 +41,10 @@ export function useBuild() {
   const problemText = useProblemText();
 
   async function attempt(asked) {
+    // Where only the departure has changed, the ride keeps its order and directions.
+    const ridden = riddenPlanOf({ plan: asked, build: readDraft().build });
     const position = asked.followsDevice && (await locateSoon());
-    const { plan } = followDevice({ plan: asked }, position);
+    const { plan } = followDevice({ plan: ridden }, position);
     const blocker = buildBlocker(plan);
     if (blocker) return { code: blocker };
 

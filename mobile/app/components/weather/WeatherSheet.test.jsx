@@ -32,6 +32,7 @@ test('the departure and "At the time I get there" outlast an edit and a rebuild'
   await press('At the time I get there', 'switch');
   await press('Close');
   expect(route.mock.lastCall[1].departure).toBe(departure);
+  expect(route.mock.lastCall[0].some(({ either }) => either)).toBe(false);
   expect(status()).toBe('Built');
 
   await press('Reverse');
