@@ -72,7 +72,7 @@ export async function suggestRides(engine, request, known, roads) {
   const waypoints = waypointsOf(request, kept.stops);
   const spareS = Math.max(0, durationS - kept.durationS);
   const open = roads.filter((road) => suits(road, trip, request));
-  const candidates = chooseCandidates(open, { waypoints, spareS, durationS }).map(roadStop);
+  const candidates = chooseCandidates(open, { waypoints, spareS }).map(roadStop);
   const withPlaces = async () => [
     ...candidates,
     ...(await placesAround(engine, waypoints, spareS)),

@@ -5,8 +5,11 @@ import { loadKnown } from '../routing/planning/known.js';
 import { REACH_MPS } from './candidates.js';
 
 /** Shares of the furthest that a ride could go. Near boxes keep far roads from crowding out all others. */
-const SCALES = [1, 0.45, 0.2];
-const ROADS_PER_SCALE = 100;
+const SCALES = [
+  { share: 1, roads: 50 },
+  { share: 0.45, roads: 110 },
+  { share: 0.2, roads: 180 },
+];
 const MOST_BOXES = 5;
 
 /** Boxes that cover the ground within a distance of a line. */
@@ -23,9 +26,9 @@ function boxesAlong(line, radiusM) {
 async function loadRoads(catalogue, { waypoints, durationS }) {
   const line = waypoints.map(toCoordinate);
   const found = await Promise.all(
-    SCALES.flatMap((scale) => {
-      const boxes = boxesAlong(line, (scale * durationS * REACH_MPS) / 2);
-      const limit = Math.ceil(ROADS_PER_SCALE / Math.sqrt(boxes.length));
+    SCALES.flatMap(({ share, roads }) => {
+      const boxes = boxesAlong(line, (share * durationS * REACH_MPS) / 2);
+      const limit = Math.ceil(roads / Math.sqrt(boxes.length));
       return boxes.map((bbox) => catalogue.roadsAround({ bbox, limit }));
     }),
   );

@@ -1,90 +1,92 @@
-// What makes one ride better than another, as costs for the search. The unit is a second: a second
-// on one of the best roads in reach is worth 1.
+// What makes one ride better than another, as the aim of a search. The unit of cost is a second:
+// one second on the best roads in reach is worth 1.
+import { sumAlong } from '../routing/planning/search/network.js';
 import { isRoad } from '../routing/planning/stops.js';
 import { appealOf } from './candidates.js';
 
-const E = process.env;
-const TURN_AROUND_S = +E.TA || 500;
+const TURN_AROUND_S = 400;
 /** Bends count for less on a link, where nobody has checked that they are not a town's. */
-const LINK_WEIGHT = +E.LW || 0.6;
-/** Straight road costs what so many degrees of bends in a km are worth. */
-const DULL_DEG_PER_KM = +(E.DULL ?? 60);
-/** For each second. A repeat costs more than being early does, so no ride is padded with one. */
-const REPEAT_COST = +E.RC || 0.9;
-const EARLY_COST = +E.EC || 2;
-const SHORT_COST = 0.3;
-const FAR_SHORT = 0.15;
-const NO_RIDE_S = 60;
-const NO_RIDE_COST = 1e5;
-const PRICE = +(E.PRICE ?? 0.3);
+const LINK_APPEAL = 0.85;
+/** A road that turns less than this share of what the best roads do, per km, makes a ride worse. */
+const DULL_SHARE = 0.55;
+/** For each second on a road that has been ridden before. */
+const REPEAT_COST = 0.5;
 /** So that a whole road is one pick, not several. */
-const PICK_COST_S = 10;
-/** What is left of a road's worth for each other ride that has it. */
-const SHARED_WORTH = +E.SW || 0.25;
+const PICK_COST_S = 5;
+/** What is left of a road's worth for each rival ride that has it. */
+const SHARED_WORTH = 0.5;
 
-const sumOver = (ids, of) => ids.reduce((sum, id) => sum + of(id), 0);
+/** For each second that a ride is short. One that is far short is not padded out with repeats. */
+const SHORT = { cost: 3, farShare: 0.15, farCost: 0.7 };
+const FINAL_LEEWAY = 0.02;
+const ON_TIME = 0.045;
+/** Staying at home is no suggestion. */
+const NO_RIDE = { underS: 60, cost: 1e5 };
+/** The least that the best roads are taken to turn, so that gentle bends are never worth much. */
+const GENTLEST = { perSecond: 2, perMetre: 0.15 };
 
 export const stretchesOf = ({ step }, draft) =>
   new Set(draft.slice(1).flatMap((way, i) => step(draft[i], way).path));
 
-/** The degrees per second of the better half of the roads among some visits. */
-function bestRate(visits, turningOf) {
-  const rates = visits
-    .flatMap(({ ride }, visit) => (ride ? turningOf(visit) / ride.durationS : []))
+/** Grows with the square of the error, and by 1 a second where that is `leeway` of the time. */
+const timeCostFor = (durationS, leeway) => (seconds) => {
+  if (seconds < NO_RIDE.underS) return NO_RIDE.cost;
+  const errorS = seconds - durationS;
+  const nearS = Math.max(errorS, -SHORT.farShare * durationS);
+  const curvedS = Math.max(nearS, -SHORT.cost * leeway * durationS);
+  return (
+    (curvedS * curvedS) / (2 * leeway * durationS) +
+    SHORT.cost * (curvedS - nearS) +
+    SHORT.farCost * (nearS - errorS)
+  );
+};
+
+/** The degrees for each unit of a `figure` that the best quarter of some roads turn. */
+function bestRate(paths, stretches, figure) {
+  const rates = paths
+    .map((path) => sumAlong(path, stretches, 'turningDeg') / sumAlong(path, stretches, figure))
     .sort((a, b) => b - a);
-  return Math.max(2, rates[rates.length >> 2] ?? 0);
+  return rates[rates.length >> 2] || 0;
 }
 
 export function aimFor({ options, closures }, visits, durationS) {
-  /** Grows with the square of the error, and by 1 a second where that is `leeway` of the time. */
-  const timeCostWith = (leeway) => (seconds) => {
-    if (seconds < NO_RIDE_S) return NO_RIDE_COST;
-    const offS = Math.max(seconds - durationS, -FAR_SHORT * durationS);
-    const curvedS = Math.max(offS, -EARLY_COST * leeway * durationS);
-    const curve = (curvedS * curvedS) / (2 * leeway * durationS);
-    return (
-      PRICE * offS +
-      curve +
-      EARLY_COST * (curvedS - offS) +
-      SHORT_COST * (durationS + offS - seconds)
-    );
-  };
-
-  /** A link that the rider would be warned of. From a place, gravel may be the only way. */
+  /** A link that the rider would be warned of. At a place, gravel may be the only way. */
   function burdenOf({ leg, startS, index, to }) {
     const { avoidHighways, avoidTolls } = options;
-    const joinsRoads = index > 0 && isRoad(to);
+    const joinsRoads = index > 0 && to && isRoad(to);
     const isUnwanted = ({ ferry, rough, highway, toll }) =>
       ferry || (rough && joinsRoads) || (highway && avoidHighways) || (toll && avoidTolls);
-    const isBad = leg.steps.some(isUnwanted) || closures.on(leg, startS).length > 0;
-    return isBad ? durationS : 0;
+    return leg.steps.some(isUnwanted) || closures.on(leg, startS).length > 0 ? durationS : 0;
   }
 
-  function costsFor(estimate, rivals, { leeway = 0.02 } = {}) {
+  const isMet = (tour) =>
+    Math.abs(tour.durationS - durationS) <= ON_TIME * durationS &&
+    tour.parts.every((part) => part.road || burdenOf(part) === 0);
+
+  function costsFor(estimate, rivals, { leeway = FINAL_LEEWAY }) {
     const { stretches, pathAlong } = estimate;
-    const rate = bestRate(visits, (visit) =>
-      sumOver(pathAlong(2 * visit), (id) => stretches[id].turningDeg),
-    );
-    const worth = Float64Array.from(stretches, ({ turningDeg }) => turningDeg / rate);
+    const paths = visits.map((_, visit) => pathAlong(2 * visit));
+    const roads = paths.filter((path) => path.length > 0);
+    const perSecond = Math.max(GENTLEST.perSecond, bestRate(roads, stretches, 'seconds'));
+    const perMetre = Math.max(GENTLEST.perMetre, bestRate(roads, stretches, 'metres'));
+
+    const worth = Float64Array.from(stretches, ({ turningDeg }) => turningDeg / perSecond);
     for (const rival of rivals)
       for (const id of stretchesOf(estimate, rival)) worth[id] *= SHARED_WORTH;
-    const dullness = ({ metres }) => (DULL_DEG_PER_KM * metres) / 1000 / rate;
+    const stretchCost = ({ id, metres }) =>
+      (DULL_SHARE * perMetre * metres) / perSecond - LINK_APPEAL * worth[id];
+    const repeatCost = ({ id, seconds }) => LINK_APPEAL * worth[id] + REPEAT_COST * seconds;
+    function visitCost({ stop: { segment } }, visit) {
+      const worthS = paths[visit].reduce((sum, id) => sum + worth[id], 0);
+      return PICK_COST_S - (segment ? appealOf(segment) - LINK_APPEAL : 0) * worthS;
+    }
     return {
-      timeCost: timeCostWith(leeway),
-      firstCost: Float64Array.from(
-        stretches,
-        (each) => dullness(each) - LINK_WEIGHT * worth[each.id],
-      ),
-      againCost: Float64Array.from(
-        stretches,
-        (each) => dullness(each) + REPEAT_COST * each.seconds,
-      ),
-      visitCost: Float64Array.from(visits, ({ stop: { segment } }, visit) => {
-        const extra = segment ? Math.max(0.1, appealOf(segment) - LINK_WEIGHT) : 0;
-        return PICK_COST_S - extra * sumOver(pathAlong(2 * visit), (id) => worth[id]);
-      }),
+      timeCost: timeCostFor(durationS, leeway),
+      stretchCost: Float64Array.from(stretches, stretchCost),
+      repeatCost: Float64Array.from(stretches, repeatCost),
+      visitCost: Float64Array.from(visits, visitCost),
     };
   }
 
-  return { turnAroundS: TURN_AROUND_S, burdenOf, costsFor };
+  return { turnAroundS: TURN_AROUND_S, burdenOf, costsFor, isMet };
 }

@@ -40,6 +40,7 @@ const serviceLimits = {
   },
   // Without this, `exclude_tolls` and `exclude_highways` are ignored.
   allow_hard_exclusions: true,
+  hierarchy_limits: { allow_modification: true },
   max_exclude_locations: 50,
   max_exclude_polygons_length: 0,
   max_reachability: MAX_REACH,

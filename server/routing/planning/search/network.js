@@ -2,17 +2,21 @@
 // Lines from one map share their coordinates, so they join up wherever they meet. It is only for
 // estimates: every road in it is two-way, and every turn is allowed.
 import FlatQueue from 'flatqueue';
-import { distanceM } from '../../../../core/geometry.js';
-import { turnsAlong } from '../../../../core/score.js';
+import { distanceM, edgeAt } from '../../../../core/geometry.js';
+import { bendsOf } from '../../../../core/rideMeasures.js';
 
-/** A sharper turn at a single coordinate is a street corner, not a bend. */
-const CORNER_DEG = 50;
+/** A sharper turn at a single coordinate is a street corner, and counts no more. */
+const CORNER_DEG = 60;
 const SLOWEST_MPS = 3;
 const FASTEST_MPS = 36;
 
 const keyOf = ([lng, lat]) => Math.round(lng * 1e5) * 2e7 + Math.round(lat * 1e5);
 const across = (edge, vertex) => (edge.from === vertex ? edge.to : edge.from);
 const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
+
+/** A figure of the stretches, summed along a path. */
+export const sumAlong = (path, stretches, figure) =>
+  path.reduce((sum, id) => sum + stretches[id][figure], 0);
 
 /** Joins the edges between two nodes into one stretch, which is all that a search has to count. */
 function joinStretches(nodes) {
@@ -107,23 +111,27 @@ export function createNetwork() {
       }
       if (newM > 0) {
         const pace = clamp(newS / newM, 1 / FASTEST_MPS, 1 / SLOWEST_MPS);
-        const bends = turnsAlong(passed.map(({ coordinate }) => coordinate));
-        edges.forEach((edge, i) => {
-          if (edge.seconds >= 0) return;
-          edge.seconds = edge.metres * pace;
-          edge.turningDeg = Math.abs(bends[i]) < CORNER_DEG ? Math.abs(bends[i]) : 0;
-        });
+        const marks = new Float64Array(passed.length);
+        edges.forEach(({ metres }, i) => (marks[i + 1] = marks[i] + metres));
+        for (const { atM, degrees } of bendsOf(
+          passed.map(({ coordinate }) => coordinate),
+          marks,
+        )) {
+          const edge = edges[edgeAt(marks, atM)];
+          if (edge.seconds < 0) edge.turningDeg = Math.min(degrees, CORNER_DEG);
+        }
+        for (const edge of edges) if (edge.seconds < 0) edge.seconds = edge.metres * pace;
       }
       return { passed, edges, seconds, turnArounds: turns.length };
     },
 
     /**
      * The network as it is until the next `add`: its stretches, and paths as lists of their ids.
-     * `costOf(stretch)` decides which of two ways is taken.
+     * Paths are the shortest by a `figure` of the stretches.
      */
-    view(costOf) {
+    view(figure) {
       const { stretches, exits } = joinStretches(nodes);
-      const costs = Float64Array.from(stretches, costOf);
+      const costs = Float64Array.from(stretches, (stretch) => stretch[figure]);
       const trees = [];
       return {
         stretches,

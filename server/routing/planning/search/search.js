@@ -1,93 +1,122 @@
 // The one search behind Optimise and Suggest. Drafts are annealed on estimates, the router is asked
 // about the links that they use, and they are annealed again on what it said.
 // Work is counted in rounds and moves, never in time, so a request always gets the same answer.
+//
+// An aim says what is wanted: `turnAroundS`, `burdenOf(part)` and `isMet(tour)` for planned tours, and
+// `costsFor(estimate, rivals, stage)`, which gives the costs of a table in draftCost.js.
+// A round has the estimate's `hope` or `doubt`, and `stages` with the annealer's `moves` and `heats`.
+import { setImmediate } from 'node:timers/promises';
+import { memo } from '../memo.js';
 import { turned } from '../stops.js';
-import { anneal, visitOf } from './anneal.js';
+import { anneal } from './anneal.js';
+import { createCosting, visitOf } from './draftCost.js';
 import { createSurvey } from './survey.js';
-import { listVisits } from './visits.js';
 
-/** A search among a trip's stops and some `optional` ones, or null if one of its own is unrideable. */
-export async function openSearch(trip, { optional = [], keepsOrder = false } = {}) {
-  const visits = await listVisits(trip, { optional, keepsOrder });
-  if (visits.some(({ ride }) => ride === null)) return null;
-  const survey = createSurvey(trip, visits, ({ seconds, turningDeg }) =>
-    trip.options.links === 'twisty'
-      ? Math.max(seconds / 3, seconds - turningDeg * (+process.env.TW || 0.1))
-      : seconds,
-  );
-  const attempts = new Map();
-  const refused = new Set();
-  let seeds = 0;
+const REFUSED_COST = 1e6;
+/** The first draft gets the most moves, and each later one fewer, down to this share. */
+const LEAST_EFFORT = 0.25;
+
+/** For a question that is asked ahead of time. Any failure is met where its answer is awaited. */
+const early = (asking) => asking.catch(() => {});
+
+export function createSearch(trip, visits, aim) {
+  const survey = createSurvey(trip, visits);
+  const learnt = new Set();
+  const planned = [];
+  const refusedIds = new Set();
+  let seed = 0;
+
+  const estimateFor = (round) => survey.estimate({ ...round, turnAroundS: aim.turnAroundS });
 
   function stopOf(way) {
     const { stop } = visits[visitOf(way)];
     return way % 2 ? turned(stop) : stop;
   }
 
-  function tableFor(estimate, aim, rivals, effort) {
-    const costs = aim.costsFor(estimate, rivals, effort);
-    for (const visit of refused) costs.visitCost[visit] = 1e6;
+  const planTour = memo((draft) => trip.planTour(draft.slice(1, -1).map(stopOf)), String);
+  const isMet = (draft) =>
+    planned.some((one) => String(one.draft) === String(draft) && aim.isMet(one.tour));
+
+  function tableFor(estimate, rivals, stage) {
+    const costs = aim.costsFor(estimate, rivals, stage);
+    visits.forEach(({ stop, optional }, visit) => {
+      if (optional && refusedIds.has(stop.id)) costs.visitCost[visit] = REFUSED_COST;
+    });
     return { visits, step: estimate.step, ...costs };
   }
 
-  /** Each draft is improved in turn, with those before it as its rivals. */
-  function improve(drafts, aim, effort, rivals = []) {
-    const estimate = survey.estimate(aim, effort);
+  /**
+   * Anneals each draft in turn, with those before it as further rivals. The router works on
+   * `ask(draft)` while the next is annealed.
+   */
+  async function improve(drafts, round, rivals = [], ask = () => {}) {
+    const estimate = estimateFor(round);
     const improved = [...rivals];
-    for (const draft of drafts) {
-      const table = tableFor(estimate, aim, improved, effort);
-      improved.push(anneal(table, draft, { ...effort, seed: ++seeds }));
+    for (let draft of drafts) {
+      for (const stage of round.stages) {
+        const moves = stage.moves * Math.max(LEAST_EFFORT, 1 / (1 + improved.length));
+        draft = anneal(tableFor(estimate, improved, stage), draft, {
+          ...stage,
+          moves,
+          seed: ++seed,
+        });
+      }
+      improved.push(draft);
+      ask(draft);
+      await setImmediate();
     }
     return improved.slice(rivals.length);
   }
 
-  /** Plans the drafts that are new, and says how many those were. */
-  async function plan(drafts, { burdenOf = () => 0 }) {
-    const fresh = drafts.filter(
-      (draft) => !attempts.has(String(draft)) && attempts.set(String(draft), {}),
-    );
-    const results = await Promise.all(
-      fresh.map((draft) => trip.planTour(draft.slice(1, -1).map(stopOf))),
-    );
-    fresh.forEach((draft, i) => {
-      const { tour, refusal } = results[i];
-      if (tour)
-        return attempts.set(String(draft), {
-          draft,
-          tour,
-          links: survey.learn(draft, tour, burdenOf),
-        });
-      const id = refusal.details?.segmentId;
-      refused.add(visits.findIndex(({ stop, optional }) => optional && id && stop.id === id));
+  /** Answers are learnt in the order of the drafts, whichever came first. Says if any was new. */
+  async function learnTours(drafts) {
+    const fresh = drafts.filter((draft) => !learnt.has(String(draft)) && learnt.add(String(draft)));
+    const results = await Promise.all(fresh.map(planTour));
+    results.forEach(({ tour, refusal }, i) => {
+      const draft = fresh[i];
+      if (tour) planned.push({ draft, tour, links: survey.learn(draft, tour, aim.burdenOf) });
+      else refusedIds.add(refusal.details?.segmentId ?? null);
     });
-    return fresh.length;
+    return fresh.length > 0;
   }
 
   return {
-    visits,
     survey,
-    /** The trip's stops as they were given. */
+    /** The draft of the trip's stops as they were given. */
     given: Array.from({ length: trip.stops.length + 2 }, (_, visit) => 2 * visit),
     improve,
-    plan,
-    tableFor,
-    planned: () => [...attempts.values()].filter(({ tour }) => tour),
+    learnTours,
 
     /**
-     * Works on some drafts, first with probes and then with planned tours, until a round brings
-     * nothing new. `probing` and `planning` hold the effort of each round's annealing.
+     * Anneals some drafts once for each round. After a round of `probing` their links are probed.
+     * After one of `planning` their tours are planned, until none is new or the aim `isMet`.
      */
-    async refine(start, aim, { probing, planning, rivals }) {
+    async run(start, { probing, planning }, rivals) {
       let drafts = start;
-      for (const effort of probing) {
-        if ((await survey.probeDrafts(drafts)) === 0) break;
-        drafts = improve(drafts, aim, effort, rivals);
+      for (const round of probing) {
+        drafts = await improve(drafts, round, rivals, (draft) => early(survey.sendProbes(draft)));
+        await survey.probeDrafts(drafts);
       }
-      await plan(drafts, aim);
-      for (const effort of planning) {
-        drafts = improve(drafts, aim, effort, rivals);
-        if ((await plan(drafts, aim)) === 0) break;
+      for (const round of planning) {
+        drafts = await improve(drafts, round, rivals, (draft) => early(planTour(draft)));
+        if (!(await learnTours(drafts)) || drafts.every(isMet)) break;
       }
+    },
+
+    /** Returns the latest `estimate`, and `ranked(rivals)`: each `{ draft, tour }` planned, best first. */
+    conclude() {
+      const estimate = estimateFor({});
+      function ranked(rivals = []) {
+        const table = tableFor(estimate, rivals, {});
+        function costOf(one) {
+          const timeCost = () => table.timeCost(one.tour.durationS);
+          return createCosting({ ...table, step: estimate.stepsOf(one), timeCost })(one.draft);
+        }
+        return planned
+          .map((one) => ({ ...one, cost: costOf(one) }))
+          .sort((a, b) => a.cost - b.cost);
+      }
+      return { estimate, ranked };
     },
   };
 }

@@ -1,24 +1,22 @@
 // A trip's stops, and those that it might add, as the visits of anneal.js.
-import { distanceM } from '../../../../core/geometry.js';
+import { toPlane } from '../../../../core/geometry.js';
 import { MAX_PICKS, MAX_STOPS } from '../../../../core/limits.js';
 import { covers } from '../../../../core/route.js';
 import { entryOf, exitOf, isRoad } from '../stops.js';
+import { nearestEndsM } from './neighbours.js';
 
-const NEAR_VISITS = 40;
+const NEAR_VISITS = 30;
 const ALLOWANCES = { road: { most: MAX_PICKS }, place: { most: MAX_STOPS } };
-
-const gapM = (ends, others) =>
-  Math.min(...ends.flatMap((end) => others.map((other) => distanceM(end, other))));
 
 const overlaps = (a, b) => a && b && (covers(a, b) || covers(b, a));
 
 /**
- * The origin, the trip's stops, the finish, and then the `optional` stops. A road has its `ride`:
- * null for one of the trip's own that cannot be ridden, while such an optional one is left out.
+ * The origin, the trip's stops, the finish, and then the `optional` stops. An optional road that cannot
+ * be ridden is left out, and for one of the trip's own the result is null.
  */
-export async function listVisits(trip, { optional, keepsOrder }) {
+export async function listVisits(trip, { optional = [], keepsOrder = false } = {}) {
   const endAt = ({ coordinate }) => ({ stop: { kind: 'end', coordinate } });
-  const rankOf = (stop, i) => (keepsOrder || stop.kind === 'place' ? i : undefined);
+  const rankOf = (stop, i) => (keepsOrder || stop.kind === 'place' ? i : -1);
   const wanted = [
     endAt(trip.origin),
     ...trip.stops.map((stop, i) => ({ stop, rank: rankOf(stop, i) })),
@@ -29,26 +27,36 @@ export async function listVisits(trip, { optional, keepsOrder }) {
     wanted.map(({ stop }) => (isRoad(stop) ? trip.rideAlong(stop) : undefined)),
   );
   const visits = wanted
-    .map(({ stop, rank, optional = false }, i) => ({ stop, rank, optional, ride: rides[i] }))
+    .map(({ stop, rank = -1, optional = false }, i) => ({ stop, rank, optional, ride: rides[i] }))
     .filter(({ optional, ride }) => !optional || ride !== null);
 
+  if (visits.some(({ ride }) => ride === null)) return null;
+
   const ends = visits.map(({ stop }) => [entryOf(stop), exitOf(stop)]);
+  const points = ends.map((pair) => pair.map((end) => toPlane(end, trip.origin.coordinate)));
   const extras = [...visits.keys()].filter((i) => visits[i].optional);
   const nearTo = (i) =>
     extras
       .filter((other) => other !== i)
-      .map((other) => ({ other, metres: gapM(ends[i], ends[other]) }))
+      .map((other) => ({ other, metres: nearestEndsM(points[i], points[other]) }))
       .sort((a, b) => a.metres - b.metres)
       .slice(0, NEAR_VISITS)
       .map(({ other }) => other);
   const clashesWith = ({ stop }) =>
-    [...visits.keys()].filter((other) => overlaps(stop.segment, visits[other].stop.segment));
+    Uint8Array.from(
+      visits,
+      (other) => other.stop === stop || overlaps(stop.segment, other.stop.segment),
+    );
   return visits.map((visit, i) => ({
-    ...visit,
+    stop: visit.stop,
+    ride: visit.ride,
+    rank: visit.rank,
+    optional: visit.optional,
     ends: ends[i],
+    points: points[i],
     either: Boolean(visit.stop.either),
     allowance: ALLOWANCES[visit.stop.kind],
-    clashes: visit.optional ? clashesWith(visit) : [],
+    clashes: clashesWith(visit),
     near: nearTo(i),
   }));
 }
