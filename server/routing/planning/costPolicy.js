@@ -3,7 +3,7 @@
 // faults tell the router what to keep off, and judge what it then offers.
 import { sliceLine } from '../../../core/geometry.js';
 import { encodeLine } from '../../../core/polyline.js';
-import { VALHALLA_PRECISION } from '../valhalla/leg.js';
+import { reversesAt, VALHALLA_PRECISION } from '../valhalla/leg.js';
 import { roadsAlong } from '../valhalla/roadsAlong.js';
 
 /** How many times its riding time a road counts for, when it is ridden a second time. */
@@ -35,10 +35,21 @@ function anchored([fromM, toM], junctionsM) {
   return [junctionsM.at(-1) ?? fromM, toM];
 }
 
+/** The leg's turns will do where each fault has one. To learn all its junctions takes a trace. */
+async function junctionsFor(engine, leg, faults) {
+  const turnsM = leg.steps
+    .slice(1, -1)
+    .map((step) => leg.marks[step.begin_shape_index])
+    .filter((atM) => !reversesAt(leg, atM));
+  const hasTurn = ({ stretch: [fromM, toM] }) =>
+    turnsM.some((atM) => atM > fromM + CLEAR_OF_JUNCTION_M && atM < toM + CLEAR_OF_JUNCTION_M);
+  if (faults.every(hasTurn)) return turnsM;
+  return ((await roadsAlong(engine, leg)) ?? []).slice(1).map(({ at }) => leg.marks[at]);
+}
+
 /** Faults of a leg as the router's `linear_cost_factors`, which hold in that leg's direction. */
 export async function penaltiesOn(engine, leg, faults) {
-  const roads = (faults.length > 0 && (await roadsAlong(engine, leg))) || [];
-  const junctionsM = roads.slice(1).map(({ at }) => leg.marks[at]);
+  const junctionsM = await junctionsFor(engine, leg, faults);
   return faults.map(({ stretch: [startM, endM], costS }) => {
     // It is also lost where it runs exactly from junction to junction.
     const shortM = Math.min(CLEAR_OF_JUNCTION_M, (endM - startM) / 4);

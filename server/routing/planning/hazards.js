@@ -25,9 +25,9 @@ export async function hazardsAlong({ engine, options }, leg) {
 /** No bend and no fresh road is worth more gravel, gates or avoided tolls than another leg has. */
 export async function addsHazards(trip, leg, other) {
   const isUnwanted = ({ code }) => code !== 'toll' || trip.options.avoidTolls;
-  const [own, others] = await Promise.all(
-    [leg, other].map(async (one) => (await hazardsAlong(trip, one)).filter(isUnwanted)),
-  );
+  const own = (await hazardsAlong(trip, leg)).filter(isUnwanted);
+  if (own.length === 0) return false;
+  const others = (await hazardsAlong(trip, other)).filter(isUnwanted);
   const lengthM = (hazards) => lengthOfStretches(hazards.map(({ stretch }) => stretch));
   const isNewKind = ({ code }) => others.every((hazard) => hazard.code !== code);
   return own.some(isNewKind) || lengthM(own) > lengthM(others) + NOISE_M;

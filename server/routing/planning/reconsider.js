@@ -2,7 +2,6 @@
 import { distanceM } from '../../../core/geometry.js';
 import { createTrail, SAME_LINE_M } from '../../../core/trail.js';
 import { endHeading, moves, turnsAroundAt } from '../valhalla/leg.js';
-import { roadsAlong } from '../valhalla/roadsAlong.js';
 import { penaltiesOn, PICK_AGAIN, repeatFaults, ROAD_AGAIN, TURN_AROUND_S } from './costPolicy.js';
 import { addsHazards } from './hazards.js';
 import { memo } from './memo.js';
@@ -50,21 +49,20 @@ export function createReconsiderer(trip, turner) {
     return { faults, headings, burdenS };
   }
 
-  /** Whatever is decided, the leg's roads are needed next, so they are asked for meanwhile. */
-  const judgeAndTrace = async (leg, link) =>
-    (await Promise.all([judge(leg, link), roadsAlong(trip.engine, leg)]))[0];
-
   /** Asks once more for a link that has faults, with those made dear, and keeps the better leg. */
   async function betterLeg(link) {
     const { leg, limitS, again } = link;
-    const { faults, headings, burdenS } = await judgeAndTrace(leg, link);
+    const { faults, headings, burdenS } = await judge(leg, link);
     if (faults.length + headings.length === 0) return leg;
     const rival = await again(await penaltiesOn(trip.engine, leg, faults), headings);
     if (!rival || rival.shape === leg.shape || rival.durationS > limitS) return leg;
     // A heading can leave the router no way on but the closed one.
     if (trip.closures.on(rival, 0).length > trip.closures.on(leg, 0).length) return leg;
-    const isLighter = (await judgeAndTrace(rival, link)).burdenS < burdenS;
-    return isLighter && !(await addsHazards(trip, rival, leg)) ? rival : leg;
+    const [judged, isUnfit] = await Promise.all([
+      judge(rival, link),
+      addsHazards(trip, rival, leg),
+    ]);
+    return judged.burdenS < burdenS && !isUnfit ? rival : leg;
   }
 
   return function reconsider(links, rides) {

@@ -37,6 +37,22 @@ function movingHandicapM(candidate, heading) {
   return (turn > SAME_WAY_DEG ? 30 : turn / 10) + Math.min(10, handicapM(candidate));
 }
 
+const spotOn = (road) => ({
+  coordinate: [road.correlated_lon, road.correlated_lat],
+  offM: road.distance,
+});
+
+/** Most places lie nearest to a good road, and then the many others around need no look. */
+async function nearestIfGood(engine, waypoint) {
+  const roads = await roadsNear(engine, {
+    ...pinAt(toCoordinate(waypoint)),
+    search_cutoff: SEARCH_RADIUS_M,
+    minimum_reachability: POCKET_REACH,
+  });
+  const good = roads.find((road) => road.reach >= POCKET_REACH && handicapM(road) === 0);
+  return good && spotOn(good);
+}
+
 async function bestRoadNear(engine, waypoint, leastReach) {
   const [lon, lat] = toCoordinate(waypoint);
   const isMoving = waypoint.heading !== undefined;
@@ -65,11 +81,7 @@ async function bestRoadNear(engine, waypoint, leastReach) {
   if (!best) return null;
 
   const runsAlong = isMoving && Math.abs(turnDeg(waypoint.heading, best.heading)) <= SAME_WAY_DEG;
-  return {
-    coordinate: [best.correlated_lon, best.correlated_lat],
-    heading: runsAlong ? best.heading : undefined,
-    offM: best.distance,
-  };
+  return { ...spotOn(best), heading: runsAlong ? best.heading : undefined };
 }
 
 /** The size of the network that a coordinate on a road lies in, counted up to MAX_REACH. */
@@ -83,6 +95,8 @@ export async function reachAt(engine, coordinate) {
  * road is near. The heading is the road's, and is there only for a rider who is moving along it.
  */
 export async function snapToRoad(engine, waypoint) {
+  const nearest = waypoint.heading === undefined && (await nearestIfGood(engine, waypoint));
+  if (nearest) return nearest;
   let best = null;
   let bestReach = -1;
   // A cut-off pocket of roads gives way to any network nearby that is twice its size.

@@ -36,7 +36,8 @@ const durationOf = (legs) => legs.reduce((sum, leg) => sum + leg.durationS, 0);
 export function createTurner({ engine, options, closures }) {
   const legBetween = (...ends) =>
     requestLeg(engine, {
-      ...costingFor(options),
+      // A loop that is unfit only shows the road ahead, and a long search for a fit one is wasted.
+      ...costingFor({ ...options, unfitS: 2 * TURN_AROUND_S }),
       locations: ends.map(([coordinate, heading]) => pinAt(coordinate, { heading })),
     });
 
