@@ -1,4 +1,4 @@
-// How good a whole ride is: how much of it is ridden twice, and how much the rest turns.
+// How good a whole ride is: how much of it is picked or ridden twice, and how much it turns.
 import simplify from 'simplify-js';
 import { measureLine, toPlane, turnDeg } from './geometry.js';
 import { lengthOfStretches, retracedStretches } from './trail.js';
@@ -49,4 +49,10 @@ export function judgeRide(line) {
     freshTurningDeg,
     freshDegPerKm: lengthM > 0 ? freshTurningDeg / (lengthM / 1000) : 0,
   };
+}
+
+/** The summed segment length over the route distance, never above 1. */
+export function twistyShareOf(segments, routeDistanceM) {
+  const twistyM = segments.reduce((sum, { lengthM }) => sum + lengthM, 0);
+  return routeDistanceM > 0 ? Math.min(1, twistyM / routeDistanceM) : 0;
 }

@@ -1,8 +1,7 @@
 // Joins a tour's legs into the reply of POST /route.
 import { edgeAt, lineLengthM, measureLine } from '../../../core/geometry.js';
 import { encodeLine } from '../../../core/polyline.js';
-import { repeatedLengthM } from '../../../core/rideMeasures.js';
-import { twistyShareOf } from '../../../core/waypoints.js';
+import { repeatedLengthM, twistyShareOf } from '../../../core/rideMeasures.js';
 import { moves } from '../valhalla/leg.js';
 import { maneuversFor } from './maneuvers.js';
 import { noticesFor } from './notices.js';

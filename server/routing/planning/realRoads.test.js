@@ -13,7 +13,7 @@ import { buildRoute } from './buildRoute.js';
 import { buildTilesOf } from '../../testing/areas.js';
 import { openEngine } from '../valhalla/engine.js';
 import { keepRideable } from '../tiles/rideable.js';
-import { assertRides, gapM, lineOf } from '../testing/checkRoute.js';
+import { assertRides, gapM, lineOf, shareRidden } from '../testing/checkRoute.js';
 import { drawFrom } from '../testing/drawFrom.js';
 import { requestFor } from '../testing/scenes.js';
 
@@ -63,6 +63,18 @@ for (const [name, writeMap, start, skipped] of REGIONS) {
         assert.ok(!route.notices.some(({ code }) => code === 'unpaved'), segment.name);
       }
       await pMap(segments, rideOnce, { concurrency: 4 });
+    });
+
+    test('no road is ridden to reach its own entry, and twisty links keep to their time', async () => {
+      const { build, somePicks } = region;
+      for (const [pick] of somePicks(1, 12)) {
+        const direct = await build([pick], { either: true });
+        const before = { endM: direct.segments[0].startM };
+        assert.ok(pick.oneWay || shareRidden(direct, pick.geometry, before) < 0.9, pick.name);
+        const twisty = await build([pick], { either: true, links: 'twisty' });
+        assertRides(twisty, [pick]);
+        assert.ok(twisty.durationS <= 1.5 * direct.durationS, pick.name);
+      }
     });
 
     test('a rider anywhere, facing either way, is re-routed from there', async () => {

@@ -119,10 +119,8 @@ export function createTourPlanner(trip) {
 
     const { broken, parts, durationS } = await joinOnOpenRoads(path, rides);
     if (broken) return cutOff(engine, path, broken);
-    const legs = parts.map(({ leg }) => leg);
-    const links = parts.filter(({ to }) => to).map(({ leg }) => leg);
-    const lengthM = legs.reduce((sum, leg) => sum + leg.lengthM, 0);
-    return { tour: { stops, parts, legs, links, rides: rides.slice(1, -1), durationS, lengthM } };
+    const lengthM = parts.reduce((sum, { leg }) => sum + leg.lengthM, 0);
+    return { tour: { stops, parts, durationS, lengthM } };
   }
 
   return { planTour, rideAlong, linkBetween };
