@@ -6,7 +6,6 @@ import { HAZARD_ATTRIBUTES, hazardsOn } from '../policy/routerTags.js';
 import { rideRoad } from '../routing/planning/rideRoad.js';
 import { keepRideable } from '../routing/tiles/rideable.js';
 import { openEngine } from '../routing/valhalla/engine.js';
-import { IMPORT_CACHE_BYTES } from '../routing/valhalla/valhallaConfig.js';
 import { orNull, VALHALLA_PRECISION } from '../routing/valhalla/leg.js';
 import { figuresOf } from './describeSegment.js';
 import { asOwnRoad } from './records.js';
@@ -101,7 +100,7 @@ async function carry(engine, tileFolder, old) {
 
 /** Each record as its road lies today, under its old id; or as it was, and `retired`. */
 export function carryOver(records, tileFolder) {
-  const engine = openEngine({ tileFolder, cacheBytes: IMPORT_CACHE_BYTES });
+  const engine = openEngine({ tileFolder });
   return pMap(records, async (old) => asOwnRoad(await carry(engine, tileFolder, old)), {
     concurrency: 2,
   });

@@ -8,7 +8,8 @@
 // `tables`: the columns that it fills, as `{ table: columns }`.
 // `build({ cellsOf, runJobs, whenTilesAreBuilt, load, db })`: its steps. `cellsOf(name)` lists a
 //   layer's cells or a spill's keys. `runJobs(label, jobName, tasks)` calls the export of that name
-//   in workers, as `(task, job)`. `load()` puts the rows so far into the staged tables.
+//   in workers, as `(task, job)`. `whenTilesAreBuilt` gives the router's `tileFolder`.
+//   `load()` puts the rows so far into the staged tables.
 //
 // A job has `read(layer, cell)` → `{ ways: [{id, data, refs, line, nodeTags}], points: [{id, type,
 // lng, lat, data}] }`, where a line has null for a missing node. It can `stage(table, row)`, and

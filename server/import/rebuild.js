@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { UserError } from '../errors.js';
 import { mergeExtracts } from '../osm/mergeExtracts.js';
-import { buildTiles } from '../routing/tiles/buildTiles.js';
+import { buildTiles, packTiles } from '../routing/tiles/buildTiles.js';
 import { syncFolderToDisk } from '../syncToDisk.js';
 import { AREAS } from './areas.js';
 import { buildArea } from './cells/buildArea.js';
@@ -29,7 +29,7 @@ async function buildAll({ map, roadFile, tileFolder }, context) {
     .step('Building routing tiles', (options) =>
       buildTiles(roadFile, tileFolder, { ...options, signal: stop.signal }),
     )
-    .then(() => tileFolder);
+    .then(() => packTiles(tileFolder, path.join(path.dirname(roadFile), 'tiles.tar')));
   const parts = [whenTilesAreBuilt];
   try {
     await withWorkers('process', [map], (call) => {

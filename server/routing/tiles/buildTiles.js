@@ -1,14 +1,17 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
+import { create as createTar } from 'tar';
 import { UserError } from '../../errors.js';
-import { IMPORT_CACHE_BYTES, valhallaConfig } from '../valhalla/valhallaConfig.js';
+import { valhallaConfig } from '../valhalla/valhallaConfig.js';
 import { valhallaProgram } from '../valhalla/valhallaPackage.js';
 import { PASS_THROUGH_SCRIPT } from './valhallaFacts.js';
 
 const BUILDER = 'valhalla_build_tiles';
+/** The builder has a cache for each core, and each works on one neighbourhood at a time. */
+const THREAD_CACHE_BYTES = 40_000_000;
 /** Lines of the tile builder's log, and roughly how much of its work is done at each. */
 const MILESTONES = [
   ['Parsing relations', 0.18],
@@ -40,7 +43,8 @@ async function runBuilder(config, roadFile, { onLine, signal }) {
 }
 
 export function builderConfig(tileFolder) {
-  const config = valhallaConfig(resolve(tileFolder), IMPORT_CACHE_BYTES);
+  const config = valhallaConfig(resolve(tileFolder));
+  config.mjolnir.max_cache_size = THREAD_CACHE_BYTES;
   // Each way states its driving side, since most extracts lack the borders that would tell it.
   config.mjolnir.data_processing = { use_admin_db: false };
   // The file holds no paths, so the builder's slow pass that takes them out would find nothing.
@@ -72,4 +76,10 @@ export async function buildTiles(roadFile, tileFolder, { onProgress = () => {}, 
   if (!hasRoads) throw new UserError('The map holds no roads that a motor vehicle may use.');
   await rm(config.mjolnir.graph_lua_name);
   onProgress(1);
+}
+
+/** Valhalla maps a tar of tiles, where it would read a folder's into the memory of each process. */
+export async function packTiles(tileFolder, file) {
+  await createTar({ file, cwd: tileFolder, portable: true }, await readdir(tileFolder));
+  return file;
 }

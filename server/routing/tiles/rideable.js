@@ -2,7 +2,6 @@ import pMap from 'p-map';
 import { isRing } from '../planning/picks.js';
 import { rideRoad } from '../planning/rideRoad.js';
 import { openEngine } from '../valhalla/engine.js';
-import { IMPORT_CACHE_BYTES } from '../valhalla/valhallaConfig.js';
 import { findFoothold, isInPocket } from './connection.js';
 
 async function isRideable(engine, { geometry, oneWay }) {
@@ -19,7 +18,7 @@ async function isRideable(engine, { geometry, oneWay }) {
  * paved public roads. Each is judged alone, and on no date, so a seasonal road stays.
  */
 export async function keepRideable(roads, { tileFolder }) {
-  const engine = openEngine({ tileFolder, cacheBytes: IMPORT_CACHE_BYTES });
+  const engine = openEngine({ tileFolder });
   const verdicts = await pMap(roads, (road) => isRideable(engine, road), { concurrency: 2 });
   return roads.filter((_, i) => verdicts[i]);
 }

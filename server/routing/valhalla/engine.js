@@ -29,10 +29,10 @@ export class EngineUnavailable extends Error {}
 // a new one at that address would route on the old one's tiles, so all are kept.
 const actors = new Map();
 
-function inProcess(tileFolder, cacheBytes) {
+function inProcess(tileFolder) {
   if (!actors.has(tileFolder)) {
     const { Actor } = loadValhalla();
-    actors.set(tileFolder, new Actor(valhallaConfig(tileFolder, cacheBytes)));
+    actors.set(tileFolder, new Actor(valhallaConfig(tileFolder)));
   }
   const actor = actors.get(tileFolder);
   return (action, request) =>
@@ -67,8 +67,8 @@ function overHttp(baseUrl) {
 }
 
 /** Each method takes a request of Valhalla's API, and returns its reply or throws as above. */
-export function openEngine({ tileFolder, valhallaUrl, cacheBytes }) {
-  const call = valhallaUrl ? overHttp(valhallaUrl) : inProcess(tileFolder, cacheBytes);
+export function openEngine({ tileFolder, valhallaUrl }) {
+  const call = valhallaUrl ? overHttp(valhallaUrl) : inProcess(tileFolder);
   return Object.fromEntries(
     Object.keys(ACTIONS).map((action) => [action, (request) => call(action, request)]),
   );

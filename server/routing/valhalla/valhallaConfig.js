@@ -2,8 +2,6 @@
 
 const MAX_TRIP_M = 20_000_000;
 const TILE_CACHE_BYTES = 200_000_000;
-/** An import has a cache for each core, and each works on one neighbourhood at a time. */
-export const IMPORT_CACHE_BYTES = 40_000_000;
 /** How many junctions the router will count to tell whether a road is cut off. */
 export const MAX_REACH = 1000;
 
@@ -51,12 +49,12 @@ const serviceLimits = {
   skadi: { max_shape: 0, min_resample: 10 },
 };
 
-/** One config serves both the tile builder and the router. */
-export const valhallaConfig = (tileFolder, cacheBytes = TILE_CACHE_BYTES) => ({
+/** One config serves both the tile builder and the router. A tar file can stand for the folder. */
+export const valhallaConfig = (tileFolder) => ({
   logging: { type: '' },
   mjolnir: {
-    tile_dir: tileFolder,
-    max_cache_size: cacheBytes,
+    [tileFolder.endsWith('.tar') ? 'tile_extract' : 'tile_dir']: tileFolder,
+    max_cache_size: TILE_CACHE_BYTES,
     // Only a first guess, and the default reserves room for the planet.
     id_table_size: 1_000_000,
     hierarchy: true,
