@@ -9,15 +9,15 @@ const TURN_AROUND_S = 400;
 const LINK_APPEAL = 0.85;
 /** A road that turns less than this share of what the best roads do, per km, makes a ride worse. */
 const DULL_SHARE = 0.55;
-/** For each second on a road that has been ridden before. */
-const REPEAT_COST = 0.5;
+/** For each second on a road that has been ridden before. Bends make the way back less of a chore. */
+const REPEAT = { dull: 1.4, twisty: 0.55 };
 /** So that a whole road is one pick, not several. */
 const PICK_COST_S = 5;
 /** What is left of a road's worth for each rival ride that has it. */
-const SHARED_WORTH = 0.5;
+const SHARED_WORTH = 0.25;
 
 /** For each second that a ride is short. One that is far short is not padded out with repeats. */
-const SHORT = { cost: 3, farShare: 0.15, farCost: 0.7 };
+const SHORT = { cost: 3, farShare: 0.15, farCost: 1.3 };
 const FINAL_LEEWAY = 0.02;
 const ON_TIME = 0.045;
 /** Staying at home is no suggestion. */
@@ -75,7 +75,13 @@ export function aimFor({ options, closures }, visits, durationS) {
       for (const id of stretchesOf(estimate, rival)) worth[id] *= SHARED_WORTH;
     const stretchCost = ({ id, metres }) =>
       (DULL_SHARE * perMetre * metres) / perSecond - LINK_APPEAL * worth[id];
-    const repeatCost = ({ id, seconds }) => LINK_APPEAL * worth[id] + REPEAT_COST * seconds;
+    function repeatCost({ id, seconds, turningDeg }) {
+      const choreS = Math.max(
+        REPEAT.twisty * seconds,
+        REPEAT.dull * (seconds - turningDeg / perSecond),
+      );
+      return LINK_APPEAL * worth[id] + choreS;
+    }
     function visitCost({ stop: { segment } }, visit) {
       const worthS = paths[visit].reduce((sum, id) => sum + worth[id], 0);
       return PICK_COST_S - (segment ? appealOf(segment) - LINK_APPEAL : 0) * worthS;
