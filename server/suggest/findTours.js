@@ -7,8 +7,7 @@ import { aimFor, stretchesOf } from './taste.js';
 const RIDES_PER_PAGE = 3;
 /** Two rides are clearly different if one has no more of its length in common with the other. */
 const MOST_SHARED = 0.7;
-/** Another ride is not worth showing if it misses the time by this much more than the best. */
-const MOST_FURTHER_OFF = 0.1;
+const MOST_OFF = 0.1;
 /** Long links often go another way than expected, so doubt has the roads along them picked. */
 const DOUBT = 0.07;
 /** The time is held loosely at first, so that whole loops can come and go. */
@@ -35,6 +34,13 @@ const ROUNDS = {
 function chooseAmong({ estimate, ranked }, { shown, durationS }) {
   const metresOf = (path) => sumAlong(path, estimate.stretches, 'metres');
   const offS = ({ tour }) => Math.abs(tour.durationS - durationS);
+  const burdenS = ({ links }) => links.reduce((sum, link) => sum + link.burdenS, 0);
+
+  // Being different is no excuse for missing the time, or for a road that is closed or unwanted.
+  const first = ranked().find(({ tour }) => tour.lengthM > 0);
+  const isFit = (one) =>
+    offS(one) <= Math.max(MOST_OFF * durationS, shown.length > 0 ? 0 : 1.5 * offS(first)) &&
+    burdenS(one) <= burdenS(first);
 
   function isUnlike(draft, rival) {
     const [own, taken] = [[...stretchesOf(estimate, draft)], stretchesOf(estimate, rival)];
@@ -44,13 +50,9 @@ function chooseAmong({ estimate, ranked }, { shown, durationS }) {
   const chosen = [];
   while (chosen.length < RIDES_PER_PAGE) {
     const rivals = [...shown, ...chosen.map(({ draft }) => draft)];
-    const mostOffS =
-      chosen.length > 0 ? Math.max(MOST_FURTHER_OFF * durationS, 1.5 * offS(chosen[0])) : Infinity;
     const best = ranked(rivals).find(
       (one) =>
-        one.tour.lengthM > 0 &&
-        offS(one) <= mostOffS &&
-        rivals.every((rival) => isUnlike(one.draft, rival)),
+        one.tour.lengthM > 0 && isFit(one) && rivals.every((rival) => isUnlike(one.draft, rival)),
     );
     if (!best) break;
     chosen.push(best);

@@ -14,7 +14,8 @@ const THROUGH_ROADS = { min_road_class: 'tertiary', max_road_class: 'primary' };
 /** A junction near a spot, on a through road if there is one; or null. */
 async function junctionNear(engine, spot) {
   const location = { lon: spot[0], lat: spot[1], search_cutoff: SEARCH_M };
-  const nearest = async (search_filter) => (await roadsNear(engine, { ...location, search_filter }))[0];
+  const nearest = async (search_filter) =>
+    (await roadsNear(engine, { ...location, search_filter }))[0];
   const road = (await nearest(THROUGH_ROADS)) ?? (await nearest({ min_road_class: 'residential' }));
   if (!road) return null;
   const line = decodeLine(road.edge_info.shape, VALHALLA_PRECISION);
@@ -32,7 +33,11 @@ export async function placesAround(engine, waypoints, spareS) {
   const junctions = await Promise.all(spots.map((spot) => junctionNear(engine, spot)));
   const distinct = new Map(junctions.filter(Boolean).map((at) => [String(at), toPoint(at)]));
   const places = await Promise.all(
-    [...distinct.values()].map(async (point) => ({ kind: 'place', point, ...(await snapToRoad(engine, point)) })),
+    [...distinct.values()].map(async (point) => ({
+      kind: 'place',
+      point,
+      ...(await snapToRoad(engine, point)),
+    })),
   );
   return places.filter(({ coordinate }) => coordinate);
 }

@@ -1,9 +1,8 @@
 // The task behind POST /suggest, which runs in a build worker.
 import { MAX_PICKS } from '../../core/limits.js';
 import { isClosedAt } from '../policy/dates.js';
+import { planTrip } from '../routing/planning/buildRoute.js';
 import { describeTour } from '../routing/planning/describeTour.js';
-import { enterAtNearerEnds } from '../routing/planning/directions.js';
-import { optimiseTour } from '../routing/planning/search/optimise.js';
 import { isRoad, roadStop, waypointsOf } from '../routing/planning/stops.js';
 import { openTrip } from '../routing/planning/trip.js';
 import { chooseCandidates } from './candidates.js';
@@ -15,6 +14,8 @@ const MOST_LATE = 1.05;
 /** Roads are few where the best ride fills less of the time, or is less twisty, than this. */
 const FEW = { filled: 0.9, twistyShare: 0.1 };
 const ENOUGH_ROADS = 8;
+/** Less spare time than this is not worth a stop that the rider did not ask for. */
+const LEAST_SHAPED_S = 900;
 const CLOSURE_STEP_S = 1800;
 
 function tooLittleTime({ durationS }) {
@@ -39,10 +40,28 @@ function suits(road, { options }, { durationS, closed = [] }) {
   );
 }
 
+/** Places are added only where the roads are too few, or turn out to be out of reach. */
+async function fillTime(trip, request, roads, spareS) {
+  const waypoints = waypointsOf(request, trip.stops);
+  const open = roads.filter((road) => suits(road, trip, request));
+  const candidates = chooseCandidates(open, { waypoints, spareS }).map(roadStop);
+  if (candidates.length >= ENOUGH_ROADS || spareS < LEAST_SHAPED_S) {
+    const tours = await findTours(trip, candidates, request);
+    if (tours.length > 0 || request.page > 0) return tours;
+  }
+  const places = await placesAround(trip.engine, waypoints, spareS);
+  return findTours(trip, [...candidates, ...places], request);
+}
+
 async function describeRide(tour, trip, request) {
+  // Added places change the numbers by which notices name the rider's own.
+  let stopIndex = 0;
+  const stops = tour.stops.map((stop) =>
+    isRoad(stop) ? stop : { ...stop, stopIndex: stopIndex++ },
+  );
   const records = tour.stops.filter(isRoad).map(({ segment }) => segment);
   return {
-    ...(await describeTour(tour, trip)),
+    ...(await describeTour({ ...tour, stops }, trip)),
     waypoints: waypointsOf(request, tour.stops),
     records,
     curveCount: records.reduce((sum, { curveCount }) => sum + curveCount, 0),
@@ -61,27 +80,14 @@ function hasFewRoads([best], { durationS }) {
 export async function suggestRides(engine, request, known, roads) {
   const { trip: asked, ...unopened } = await openTrip(engine, request, known);
   if (!asked) return unopened;
-  const { tour: kept, ...unplanned } = await (request.optimise
-    ? optimiseTour(asked)
-    : asked.planTour(await enterAtNearerEnds(asked)));
+  const { tour: kept, ...unplanned } = await planTrip(asked, request);
   if (!kept) return unplanned;
   const { durationS, page } = request;
   if (kept.durationS > MOST_LATE * durationS) return tooLittleTime(kept);
 
   const trip = { ...asked, stops: kept.stops };
-  const waypoints = waypointsOf(request, kept.stops);
-  const spareS = Math.max(0, durationS - kept.durationS);
-  const open = roads.filter((road) => suits(road, trip, request));
-  const candidates = chooseCandidates(open, { waypoints, spareS }).map(roadStop);
-  const withPlaces = async () => [
-    ...candidates,
-    ...(await placesAround(engine, waypoints, spareS)),
-  ];
-  let tours = candidates.length < ENOUGH_ROADS ? [] : await findTours(trip, candidates, request);
-  if (tours.length === 0 && (page === 0 || candidates.length < ENOUGH_ROADS))
-    tours = await findTours(trip, await withPlaces(), request);
-  if (tours.length === 0 && page === 0) tours = [kept];
-
+  const found = await fillTime(trip, request, roads, Math.max(0, durationS - kept.durationS));
+  const tours = found.length === 0 && page === 0 ? [kept] : found;
   const rides = await Promise.all(tours.map((tour) => describeRide(tour, trip, request)));
   return { rides, ...(page === 0 && hasFewRoads(rides, request) && { notice: 'few_roads' }) };
 }

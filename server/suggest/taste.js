@@ -13,6 +13,8 @@ const DULL_SHARE = 0.55;
 const REPEAT = { dull: 1.4, twisty: 0.55 };
 /** So that a whole road is one pick, not several. */
 const PICK_COST_S = 5;
+/** Each stop is announced on the ride, so a shape is made of as few as will do. */
+const PLACE_COST_S = 45;
 /** What is left of a road's worth for each rival ride that has it. */
 const SHARED_WORTH = 0.25;
 
@@ -84,7 +86,7 @@ export function aimFor({ options, closures }, visits, durationS) {
     }
     function visitCost({ stop: { segment } }, visit) {
       const worthS = paths[visit].reduce((sum, id) => sum + worth[id], 0);
-      return PICK_COST_S - (segment ? appealOf(segment) - LINK_APPEAL : 0) * worthS;
+      return segment ? PICK_COST_S - (appealOf(segment) - LINK_APPEAL) * worthS : PLACE_COST_S;
     }
     return {
       timeCost: timeCostFor(durationS, leeway),

@@ -2,11 +2,12 @@
 // Lines from one map share their coordinates, so they join up wherever they meet. It is only for
 // estimates: every road in it is two-way, and every turn is allowed.
 import FlatQueue from 'flatqueue';
-import { distanceM, edgeAt } from '../../../../core/geometry.js';
+import { distanceM, edgeAt, projectOnEdge } from '../../../../core/geometry.js';
 import { bendsOf } from '../../../../core/rideMeasures.js';
 
 /** A sharper turn at a single coordinate is a street corner, and counts no more. */
 const CORNER_DEG = 60;
+const ON_EDGE_M = 1;
 const SLOWEST_MPS = 3;
 const FASTEST_MPS = 36;
 
@@ -66,7 +67,8 @@ function growTree(exits, costs, root) {
   return { via, before };
 }
 
-export function createNetwork() {
+/** `places` are coordinates on roads. One may lie between two of the map's, and then splits that edge. */
+export function createNetwork(places = []) {
   const vertices = new Map();
   /** The vertices where a line ends or turns around, or where roads meet. */
   const nodes = [];
@@ -90,38 +92,57 @@ export function createNetwork() {
     return edge;
   }
 
+  const anchors = places.map(vertexAt);
+
+  function liesInside(anchor, from, to) {
+    const { share, offM } = projectOnEdge(anchor.coordinate, from.coordinate, to.coordinate);
+    return anchor !== from && anchor !== to && share > 0 && share < 1 && offM < ON_EDGE_M;
+  }
+
+  /** The vertices and edges along a line. */
+  function walk(line) {
+    const [passed, edges] = [[vertexAt(line[0])], []];
+    function goTo(to) {
+      const from = passed[edges.length];
+      if (to === from) return;
+      const known = from.edges.find((edge) => across(edge, from) === to);
+      const between = !known && anchors.find((anchor) => liesInside(anchor, from, to));
+      if (between) return [between, to].forEach(goTo);
+      edges.push(known ?? addEdge(from, to));
+      passed.push(to);
+    }
+    for (const coordinate of line) goTo(vertexAt(coordinate));
+    return { passed, edges };
+  }
+
+  /** The time that a trail's known edges do not account for is spread over its new ones. */
+  function measureNewEdges({ passed, edges }, seconds) {
+    let [newM, newS] = [0, seconds];
+    const marks = new Float64Array(passed.length);
+    edges.forEach((edge, i) => {
+      marks[i + 1] = marks[i] + edge.metres;
+      if (edge.seconds < 0) newM += edge.metres;
+      else newS -= edge.seconds;
+    });
+    if (newM === 0) return;
+    const line = passed.map(({ coordinate }) => coordinate);
+    for (const { atM, degrees } of bendsOf(line, marks)) {
+      const edge = edges[edgeAt(marks, atM)];
+      if (edge.seconds < 0) edge.turningDeg = Math.min(degrees, CORNER_DEG);
+    }
+    const pace = clamp(newS / newM, 1 / FASTEST_MPS, 1 / SLOWEST_MPS);
+    for (const edge of edges) if (edge.seconds < 0) edge.seconds = edge.metres * pace;
+  }
+
   return {
     nodeAt: (coordinate) => asNode(vertexAt(coordinate)),
 
     /** Adds a line that takes so many seconds, and returns its trail through the network. */
     add(line, seconds) {
-      const passed = line.map(vertexAt).filter((vertex, i, all) => vertex !== all[i - 1]);
-      const edges = passed.slice(1).map((to, i) => {
-        const from = passed[i];
-        return from.edges.find((edge) => across(edge, from) === to) ?? addEdge(from, to);
-      });
+      const { passed, edges } = walk(line);
       const turns = passed.filter((_, i) => i > 0 && passed[i - 1] === passed[i + 1]);
       [passed[0], passed.at(-1), ...turns].forEach(asNode);
-
-      // The time that the known edges do not account for is spread over the new ones.
-      let [newM, newS] = [0, seconds];
-      for (const edge of edges) {
-        if (edge.seconds < 0) newM += edge.metres;
-        else newS -= edge.seconds;
-      }
-      if (newM > 0) {
-        const pace = clamp(newS / newM, 1 / FASTEST_MPS, 1 / SLOWEST_MPS);
-        const marks = new Float64Array(passed.length);
-        edges.forEach(({ metres }, i) => (marks[i + 1] = marks[i] + metres));
-        for (const { atM, degrees } of bendsOf(
-          passed.map(({ coordinate }) => coordinate),
-          marks,
-        )) {
-          const edge = edges[edgeAt(marks, atM)];
-          if (edge.seconds < 0) edge.turningDeg = Math.min(degrees, CORNER_DEG);
-        }
-        for (const edge of edges) if (edge.seconds < 0) edge.seconds = edge.metres * pace;
-      }
+      measureNewEdges({ passed, edges }, seconds);
       return { passed, edges, seconds, turnArounds: turns.length };
     },
 

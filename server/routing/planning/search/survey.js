@@ -29,7 +29,7 @@ function onVertices({ line, vias }) {
 
 /** `visits` are those of visits.js. A spot is an end of a visit. */
 export function createSurvey(trip, visits) {
-  const network = createNetwork();
+  const network = createNetwork(visits.filter(({ ride }) => !ride).map(({ ends }) => ends[0]));
   const spots = [];
 
   function spotAt(coordinate, pin) {
