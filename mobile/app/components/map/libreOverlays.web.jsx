@@ -49,8 +49,6 @@ export function PlacedMarker({ map, kind, text, lat, lng, heading }) {
 }
 
 const PIN_SIZE = { width: 30, height: 40 };
-/** Placing names takes a frame of its own, so a new pick is drawn first. */
-const NAMES_WAIT_MS = 200;
 
 /** Pins lie over the map, so a blank picture in the place of each keeps town names out of the way. */
 export function PinRoom({ map, markers }) {
@@ -62,8 +60,11 @@ export function PinRoom({ map, markers }) {
   const spots = JSON.stringify(markers.filter(({ kind }) => kind !== 'rider').map(toCoordinate));
   useEffect(() => {
     const data = { type: 'MultiPoint', coordinates: JSON.parse(spots) };
-    const timer = setTimeout(() => map.getSource(PIN_ROOM).setData(data), NAMES_WAIT_MS);
-    return () => clearTimeout(timer);
+    const makeRoom = () => map.getSource(PIN_ROOM).setData(data);
+    // Placing names takes a frame of its own, so a new pick is drawn first.
+    if (map.loaded()) makeRoom();
+    else map.once('idle', makeRoom);
+    return () => void map.off('idle', makeRoom);
   }, [map, spots]);
   return null;
 }
