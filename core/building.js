@@ -24,10 +24,9 @@ function endsOf({ segment: { id, geometry, oneWay }, direction }, previous) {
     : direction === 'backward';
   if (isBackward) ends.reverse();
   const [entry, exit] = ends.map((end) => ({ ...toPoint(end), segmentId: id }));
-  if (either) return [{ ...entry, either }, exit];
   // The ends of a ring cannot tell its direction.
   const isRing = distanceM(ends[0], ends[1]) === 0;
-  return [isRing && isBackward ? { ...entry, reversed: true } : entry, exit];
+  return [{ ...entry, either, ...(isRing && isBackward && { reversed: true }) }, exit];
 }
 
 /** The body of POST /route. */

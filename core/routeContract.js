@@ -12,7 +12,12 @@ const MAX_CLOSED_CHARACTERS = 10_000;
 
 const waypointSchema = pointSchema.extend({
   segmentId: segmentIdSchema.optional().describe('On each entry and exit. A stop has none.'),
-  either: z.boolean().optional().describe('On an entry: the server may enter at the other end.'),
+  either: z
+    .boolean()
+    .optional()
+    .describe(
+      'On an entry: the server may enter at the other end. Where no entry has it, `optimise` may turn any road.',
+    ),
   reversed: z.boolean().optional().describe("On a ring's entry: ride it against its geometry."),
   heading: z
     .number()

@@ -28,11 +28,15 @@ export const turned = (stop) => ({
   reversed: !stop.reversed,
 });
 
-/** The stop for an entry and an exit. A road with `either` is ridden whole, as it lies today. */
-export function roadStopBetween(segment, entry, exit) {
+/**
+ * The stop for an entry and an exit. A road with `either` is ridden whole, as it lies today.
+ * `mayTurn` stands in for an `either` that is not given, unless the road is half ridden.
+ */
+export function roadStopBetween(segment, entry, exit, mayTurn) {
   const whole = roadStop(segment);
   const part = partBetween(segment, entry, exit);
-  if (entry.either && whole.either) return part.reversed ? turned(whole) : whole;
+  const either = entry.either ?? (mayTurn && !part.resumed);
+  if (either && whole.either) return part.reversed ? turned(whole) : whole;
   return { ...whole, ...part, either: false };
 }
 

@@ -5,7 +5,7 @@ import { createClosures } from './closures.js';
 import { partBetween } from './picks.js';
 import { offRoad } from './refusals.js';
 import { snapToRoad } from './snapToRoad.js';
-import { roadStopBetween } from './stops.js';
+import { isRoad, roadStopBetween } from './stops.js';
 import { createTourPlanner } from './tour.js';
 
 /**
@@ -16,6 +16,10 @@ export async function openTrip(engine, request, { segments, closures: dated = []
   const { waypoints, closed = [], links, avoidHighways, avoidTolls } = request;
   const segmentOf = (wanted) => segments.find(({ id }) => id === wanted);
   const { start, stops, finish } = readWaypoints(waypoints);
+  // A new order needs new directions, unless the request says which roads may be turned.
+  const roads = stops.filter(isRoad);
+  const mayTurn =
+    request.optimise && roads.length > 1 && roads.every(({ entry }) => entry.either === undefined);
   const isLoop =
     start.lat === finish.lat && start.lng === finish.lng && start.heading === undefined;
   const asked = [
@@ -27,7 +31,7 @@ export async function openTrip(engine, request, { segments, closures: dated = []
     asked.map(async (stop) =>
       stop.point
         ? { ...stop, ...(await snapToRoad(engine, stop.point)) }
-        : roadStopBetween(segmentOf(stop.id), stop.entry, stop.exit),
+        : roadStopBetween(segmentOf(stop.id), stop.entry, stop.exit, mayTurn),
     ),
   );
   const lost = path.find(({ point, coordinate }) => point && !coordinate);

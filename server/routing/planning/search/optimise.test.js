@@ -61,7 +61,8 @@ test('a road is turned only where the request leaves that open', async () => {
     return segments.find(({ id }) => id === down.id).reversed;
   };
   assert.equal(await reversedWith(true), false);
-  assert.equal(await reversedWith(undefined), true);
+  assert.equal(await reversedWith(false), true);
+  assert.equal(await reversedWith(undefined), false);
 });
 
 test('stops keep their order, and the roads are placed round them', async () => {
