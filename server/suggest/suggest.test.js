@@ -4,6 +4,7 @@ import { after, before, test } from 'node:test';
 import { boundsHold } from '../../core/bounds.js';
 import { lineLengthM, midpointOf, toPoint } from '../../core/geometry.js';
 import { scoreLine } from '../../core/score.js';
+import { isSegment } from '../catalogue/records.js';
 import { record } from '../catalogue/testing/records.js';
 import { createBuilders } from '../routing/builders.js';
 import { routingEndpoints } from '../routing/endpoints.js';
@@ -18,8 +19,7 @@ const HOUR_S = 3600;
 const BLOCK_M = 4000;
 const records = [];
 
-function addRoad(map, geometry, tags, fields) {
-  map.road(geometry, tags);
+function addRecord(geometry, fields) {
   const figures = { lengthM: Math.round(lineLengthM(geometry)), score: scoreLine(geometry) };
   const centroid = toPoint(midpointOf(geometry));
   records.push(record(`zz-${records.length}`, { geometry, centroid, ...figures, ...fields }));
@@ -42,14 +42,15 @@ function drawGrid(map, size, drawRoad = () => false) {
 const hills = scene(
   (map) => {
     const catches = {
-      '2,2': [{ toll: 'yes' }, { toll: true }],
-      '3,2': [{}, { seasonal: 'Oct–May' }],
+      '2,2': { tags: { toll: 'yes' }, fields: { toll: true } },
+      '3,2': { fields: { seasonal: 'Oct–May' } },
     };
     const roads = {};
     drawGrid(map, 5, (from, to, x, y) => {
       const found = catches[[x, y]];
       const line = map.wave(from, to, { bends: found ? 50 : 30, swingM: 25 });
-      return (roads[[x, y]] = addRoad(map, line, ...(found ?? [])));
+      map.road(line, found?.tags);
+      return (roads[[x, y]] = addRecord(line, found?.fields));
     });
     const point = (x, y) => map.point(x * BLOCK_M, y * BLOCK_M);
     return { roads, point, origin: point(2.5, 2) };
@@ -65,11 +66,16 @@ const plain = scene(
   [24, 46],
 );
 
-/** One twisty road at the end of a lane, and nothing else. */
+/** One twisty road in two parts at the end of a lane, and nothing else. */
 const spur = scene(
   (map) => {
     map.road(map.line([0, 0], [2000, 0]));
-    const road = addRoad(map, map.wave([2000, 0], [6000, 0], { bends: 40 }), {}, { deadEnd: true });
+    const line = map.wave([2000, 0], [6000, 0], { bends: 40 });
+    map.road(line);
+    const whole = { deadEnd: true, roadId: 'zz-spur', roadSegmentIds: ['zz-foot', 'zz-top'] };
+    addRecord(line.slice(0, 121), { ...whole, id: 'zz-foot' });
+    addRecord(line.slice(120), { ...whole, id: 'zz-top' });
+    const road = addRecord(line, { ...whole, id: 'zz-spur' });
     return { road, origin: map.point(100, 0) };
   },
   [28, 46],
@@ -77,7 +83,8 @@ const spur = scene(
 
 const catalogue = {
   byIds: async (ids) => ({ segments: records.filter(({ id }) => ids.includes(id)), missing: [] }),
-  roadsAround: async ({ bbox }) => records.filter(({ geometry }) => boundsHold(bbox, geometry[0])),
+  roadsAround: async ({ bbox }) =>
+    records.filter((road) => isSegment(road) && boundsHold(bbox, road.geometry[0])),
   closuresIn: async () => records.filter(({ seasonal }) => seasonal),
 };
 
@@ -172,7 +179,7 @@ test('too little time says how much is needed, and that much is enough', async (
   assert.ok(rides[0].durationS <= 1.05 * error.neededS);
 });
 
-test('one road in reach is ridden once, and the reply says that roads are few', async () => {
+test('one road in reach is one pick, ridden once, and the reply says that roads are few', async () => {
   const { rides, notice } = await suggest({ origin: spur.origin, durationS: 3 * HOUR_S });
   assert.equal(notice, 'few_roads');
   assert.deepEqual(rides.map(idsOf), [[spur.road.id]]);
