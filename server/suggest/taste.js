@@ -1,5 +1,6 @@
 // What makes one ride better than another, as the aim of a search. The unit of cost is a second:
 // one second on the best roads in reach is worth 1.
+import { isSegment } from '../catalogue/records.js';
 import { sumAlong } from '../routing/planning/search/network.js';
 import { isRoad } from '../routing/planning/stops.js';
 import { appealOf } from './candidates.js';
@@ -12,6 +13,7 @@ const DULL_SHARE = 0.55;
 /** For each second on a road that has been ridden before. Bends make the way back less of a chore. */
 const REPEAT = { dull: 1.4, twisty: 0.55 };
 /** So that a whole road is one pick, not several. */
+const WHOLE_ROAD_APPEAL = 0.06;
 const PICK_COST_S = 5;
 /** Each stop is announced on the ride, so a shape is made of as few as will do. */
 const PLACE_COST_S = 45;
@@ -85,8 +87,10 @@ export function aimFor({ options, closures }, visits, durationS) {
       return LINK_APPEAL * worth[id] + choreS;
     }
     function visitCost({ stop: { segment } }, visit) {
+      if (!segment) return PLACE_COST_S;
+      const appeal = appealOf(segment) + (isSegment(segment) ? 0 : WHOLE_ROAD_APPEAL);
       const worthS = paths[visit].reduce((sum, id) => sum + worth[id], 0);
-      return segment ? PICK_COST_S - (appealOf(segment) - LINK_APPEAL) * worthS : PLACE_COST_S;
+      return PICK_COST_S - (appeal - LINK_APPEAL) * worthS;
     }
     return {
       timeCost: timeCostFor(durationS, leeway),

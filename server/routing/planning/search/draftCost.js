@@ -7,12 +7,14 @@
 //   visitCost              for each visit: what making it costs, which is below 0 for a good road
 //   stretchCost, repeatCost   for each stretch that a path can hold: what riding it costs, and how
 //                          much more each time after the first
+//   turnAroundS            what turning around at a place costs
 //   timeCost(seconds)      what the whole riding time costs
 
 export const visitOf = (way) => way >> 1;
 
 /** Returns `costOf(draft, most)`, which may stop once it exceeds `most`. */
-export function createCosting({ visits, step, visitCost, stretchCost, repeatCost, timeCost }) {
+export function createCosting(table) {
+  const { visits, step, visitCost, stretchCost, repeatCost, timeCost, turnAroundS } = table;
   const size = 2 * visits.length;
   // Each step's seconds and its cost without repeats, side by side, worked out when first needed.
   const steps = new Float32Array(2 * size * size).fill(-1);
@@ -40,8 +42,13 @@ export function createCosting({ visits, step, visitCost, stretchCost, repeatCost
 
     // Repeats are slow to count and can only add, so most drafts never get this far.
     lap++;
+    let arrival = -1;
     for (let i = 1; i < draft.length && cost <= most; i++) {
       const { path } = step(draft[i - 1], draft[i]);
+      if (path.length === 0) continue;
+      // A step knows of turning around at a road's ends, but not of the way that a place was reached.
+      if (path[0] === arrival && !visits[visitOf(draft[i - 1])].ride) cost += turnAroundS;
+      arrival = path[path.length - 1];
       for (let j = 0; j < path.length; j++) {
         if (lastRidden[path[j]] === lap) cost += repeatCost[path[j]];
         lastRidden[path[j]] = lap;

@@ -42,7 +42,7 @@ export function createSearch(trip, visits, aim) {
     visits.forEach(({ stop, optional }, visit) => {
       if (optional && refusedIds.has(stop.id)) costs.visitCost[visit] = REFUSED_COST;
     });
-    return { visits, step: estimate.step, ...costs };
+    return { visits, step: estimate.step, turnAroundS: aim.turnAroundS, ...costs };
   }
 
   /**

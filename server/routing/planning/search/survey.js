@@ -35,10 +35,10 @@ export function createSurvey(trip, visits) {
   function spotAt(coordinate, pin) {
     const node = network.nodeAt(coordinate);
     const known = spots.find((spot) => spot.node === node);
+    if (known) return known;
     // Its probes are trails by the spot that they lead to, or null where there is no way.
-    return (
-      known ?? spots[spots.push({ id: spots.length, node, coordinate, pin, probes: new Map() }) - 1]
-    );
+    spots.push({ id: spots.length, node, coordinate, pin, probes: new Map() });
+    return spots.at(-1);
   }
 
   const ways = visits.flatMap(({ ends, ride }) => {
@@ -131,7 +131,6 @@ export function createSurvey(trip, visits) {
     estimate: (wishes) =>
       createEstimate(network, ways, {
         ...wishes,
-
         guessS: matrix && ((from, to) => (roughS(from, to) * totals.probedS) / totals.roughS),
       }),
   };

@@ -11,8 +11,11 @@ const ALLOWANCES = { road: { most: MAX_PICKS }, place: { most: MAX_STOPS } };
 const overlaps = (a, b) => a && b && (covers(a, b) || covers(b, a));
 
 /**
- * The origin, the trip's stops, the finish, and then the `optional` stops. An optional road that cannot
- * be ridden is left out, and for one of the trip's own the result is null.
+ * The origin, the trip's stops, the finish, and then the `optional` stops. An optional road that
+ * cannot be ridden is left out, and for one of the trip's own the result is null.
+ *
+ * Visits with a `rank` keep their order. `ends` are a visit's entry and exit, and `points` the same
+ * on a plane. `clashes` marks the visits that rule it out, and `near` lists the nearest optional ones.
  */
 export async function listVisits(trip, { optional = [], keepsOrder = false } = {}) {
   const endAt = ({ coordinate }) => ({ stop: { kind: 'end', coordinate } });
@@ -47,6 +50,7 @@ export async function listVisits(trip, { optional = [], keepsOrder = false } = {
       visits,
       (other) => other.stop === stop || overlaps(stop.segment, other.stop.segment),
     );
+  // Written out, since copies made by spreading would slow the annealer down.
   return visits.map((visit, i) => ({
     stop: visit.stop,
     ride: visit.ride,
