@@ -6,6 +6,4 @@ export const placeAt = ({ lat, lng }) => ({
   placeId: null,
 });
 
-export const isUnnamed = (place) => place.label === placeAt(place).label;
-
 export const devicePlaceAt = (position) => ({ ...placeAt(position), fromDevice: true });
