@@ -2,7 +2,7 @@
 import { buildRequestFor, withBuild } from './building.js';
 import { editPlan, followDevice, placeStop, roadStop, setEnd } from './draft.js';
 import { metresBetween } from './geometry.js';
-import { placeAt } from './place.js';
+import { devicePlaceAt, placeAt } from './place.js';
 import { idOf, roadsOf } from './route.js';
 import { readWaypoints } from './waypoints.js';
 
@@ -10,10 +10,13 @@ const NEAR_MAP_M = 25_000;
 const MAX_KNOWN_NAMES = 3;
 
 /** Starts a draft at the rider, or at the map's centre if they are looking somewhere else. */
-export const startNear = (draft, position, centre) =>
-  position && (!centre || metresBetween(position, centre) <= NEAR_MAP_M)
-    ? followDevice(draft, position)
-    : setEnd(draft, 'start', centre ? placeAt(centre) : null);
+export function startNear(draft, position, centre) {
+  if (position && (!centre || metresBetween(position, centre) <= NEAR_MAP_M)) {
+    return followDevice(draft, position);
+  }
+  // With no fix, the map may still be centred on the rider's home, which sharing must hide.
+  return setEnd(draft, 'start', centre ? (position ? placeAt : devicePlaceAt)(centre) : null);
+}
 
 /** The body of POST /suggest: rides that keep all of a plan. */
 export const suggestRequestFor = (plan, hours, page) => ({

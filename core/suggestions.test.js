@@ -18,11 +18,11 @@ function rideThrough(stops) {
 test('a ride starts at the rider, unless the map shows somewhere else or location is denied', () => {
   const startOf = (position, lat) => {
     const { plan } = startNear(createDraft({ id: 'a', now: '' }), position, { lat, lng: 8 });
-    return [plan.start.lat, plan.followsDevice];
+    return [plan.start.lat, plan.followsDevice, plan.start.fromDevice];
   };
-  assert.deepEqual(startOf({ lat: 46, lng: 8 }, 46.2), [46, 'start']);
-  assert.deepEqual(startOf({ lat: 46, lng: 8 }, 46.3), [46.3, null]);
-  assert.deepEqual(startOf(null, 46.2), [46.2, null]);
+  assert.deepEqual(startOf({ lat: 46, lng: 8 }, 46.2), [46, 'start', true]);
+  assert.deepEqual(startOf({ lat: 46, lng: 8 }, 46.3), [46.3, null, undefined]);
+  assert.deepEqual(startOf(null, 46.2), [46.2, null, true]);
 });
 
 test("a ride keeps the rider's stops and flips, and adds free picks and pins", () => {

@@ -14,7 +14,8 @@ const needsReading = ({ build }) => Boolean(build?.notices.some(isGrave));
 /** The sheet's level. A finished build makes room for its line, and a shown row for itself. */
 function useLevelFor(route, shownId) {
   const isClear = statusOf(route) === 'built' && !needsReading(route);
-  const [level, setLevel] = useState(isClear && !shownId ? SHEET.low : SHEET.half);
+  // A named route was opened to be edited, and any other that is built, to be looked at.
+  const [level, setLevel] = useState(isClear && !shownId && !route.name ? SHEET.low : SHEET.half);
   const [seen, setSeen] = useState({ build: route.build, shownId });
   if (seen.build !== route.build || seen.shownId !== shownId) {
     setSeen({ build: route.build, shownId });

@@ -40,7 +40,7 @@ export function SuggestSheet({ centre, onShow, ...sheet }) {
       {...sheet}
       route={route}
       title={t('suggest.action')}
-      intro={t(route.plan.start?.fromDevice ? 'suggest.fromRider' : 'suggest.fromMap')}
+      intro={t(route.plan.followsDevice ? 'suggest.fromRider' : 'suggest.fromMap')}
       onShow={setRide}
       onChoose={choose}
     />
