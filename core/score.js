@@ -23,6 +23,10 @@ export function scoreFor(turningDeg, lengthM) {
   return Math.min(MAX_SCORE, Math.round(degreesPerKm / DEGREES_PER_KM_PER_POINT));
 }
 
+/** About how many degrees a record turns in all. */
+export const turningOf = ({ score, lengthM }) =>
+  (score * DEGREES_PER_KM_PER_POINT * lengthM) / 1000;
+
 /** Absolute heading change in degrees per km, divided by 30 and held within 0..100. */
 export function scoreLine(line) {
   const turningDeg = turnsAlong(line).reduce((sum, turn) => sum + Math.abs(turn), 0);

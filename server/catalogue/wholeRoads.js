@@ -1,5 +1,5 @@
 // A whole road is a run of segments that a rider would take in one go, with what lies between them.
-import { DEGREES_PER_KM_PER_POINT } from '../../core/score.js';
+import { turningOf } from '../../core/score.js';
 import { cutRoad } from './cutting/cutRoad.js';
 import { cutAtLoops, stopAtBarriers } from './cutting/obstacles.js';
 import { lengthOf } from './cutting/stretch.js';
@@ -57,10 +57,10 @@ function runsOf(road, stretches) {
 }
 
 /** A back lane to a farm or an inn must turn a lot to be worth riding up and down. */
-const isStub = ({ deadEnd, roadClass, score, lengthM }) =>
-  deadEnd &&
-  BACK_LANES.includes(roadClass) &&
-  (score * DEGREES_PER_KM_PER_POINT * lengthM) / 1000 < MIN_STUB_TURNING_DEG;
+const isStub = (record) =>
+  record.deadEnd &&
+  BACK_LANES.includes(record.roadClass) &&
+  turningOf(record) < MIN_STUB_TURNING_DEG;
 
 /** The roads worth riding along a traced road, each as `{parts, whole}`. One part has no `whole`. */
 export function roadsAlong(road, surroundings) {

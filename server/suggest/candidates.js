@@ -1,6 +1,6 @@
 // Chooses the roads that a suggestion may use, by straight-line estimates alone.
 import { distanceM, toCoordinate, toPlane } from '../../core/geometry.js';
-import { DEGREES_PER_KM_PER_POINT } from '../../core/score.js';
+import { turningOf } from '../../core/score.js';
 import { isSegment } from '../catalogue/records.js';
 import { nearestEndsM } from '../routing/planning/search/neighbours.js';
 
@@ -25,8 +25,6 @@ const FAR = { nearness: 1.5, count: 15, perHour: 2 };
 const CLASS_APPEAL = { unclassified: 0.9, residential: 0.6 };
 
 export const appealOf = ({ roadClass }) => CLASS_APPEAL[roadClass] ?? 1;
-
-const turningOf = ({ score, lengthM }) => (score * DEGREES_PER_KM_PER_POINT * lengthM) / 1000;
 
 /** The least that a coordinate adds to a line by lying on the way. */
 function detourM(coordinate, line) {

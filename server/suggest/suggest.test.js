@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { boundsHold } from '../../core/bounds.js';
 import { lineLengthM, midpointOf, toPoint } from '../../core/geometry.js';
+import { encodeLine } from '../../core/polyline.js';
 import { scoreLine } from '../../core/score.js';
 import { isSegment } from '../catalogue/records.js';
 import { record } from '../catalogue/testing/records.js';
@@ -147,6 +148,13 @@ test('the best roads are used, unless they are closed or have a toll that is avo
     assert.ok(!idsOf(ride).includes(tolled) && !idsOf(ride).includes(seasonal));
     assert.deepEqual(ride.notices, []);
   }
+
+  const closed = [{ polyline: encodeLine(roads['2,2'].geometry.slice(20, 40)) }];
+  const { rides: diverted } = await suggest({ origin, closed });
+  assert.deepEqual(
+    diverted.map((ride) => idsOf(ride).includes(tolled)),
+    [false, false, false],
+  );
 });
 
 test("filling a trip keeps the rider's picks, stops and ends, in their order", async () => {

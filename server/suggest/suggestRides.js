@@ -25,17 +25,15 @@ function tooLittleTime({ durationS }) {
 }
 
 /** Whether a road suits the rider's options, and is open for as long as the ride lasts. */
-function suits(road, { options }, { durationS, closed = [] }) {
+function suits(road, { options, closures }, { durationS, closed = [] }) {
   const times = Array.from(
     { length: Math.ceil(durationS / CLOSURE_STEP_S) + 1 },
     (_, step) => Date.parse(options.departure) + 1000 * step * CLOSURE_STEP_S,
   );
+  const leg = { line: road.geometry, lengthM: road.lengthM, durationS: 0 };
   return !(
     (options.avoidTolls && road.toll) ||
-    (options.avoidHighways && road.roadClass === 'motorway') ||
-    closed.some(({ segmentId }) =>
-      [road.id, road.roadId, ...road.roadSegmentIds].includes(segmentId),
-    ) ||
+    (closed.length > 0 && closures.on(leg, 0).length > 0) ||
     times.some((time) => isClosedAt(road, time))
   );
 }
