@@ -23,6 +23,8 @@ const MAX_GUESSES = 4;
 const SAME_GUESS_M = 12;
 const WRONG_WAY_COST = 4;
 const DOUBT_COST = 2;
+/** On hairpins ridden both ways, a drifting fix fits the next leg of the way back for some seconds. */
+const TURNED_DOUBT_COST = 6;
 const HOPELESS_COST = 25;
 
 /**
@@ -101,6 +103,13 @@ function successorsOf(guess, course, track, fix) {
   });
 }
 
+function doubtBetween({ maneuvers }, earlier, later) {
+  const turnsBetween = ({ type, atM }) =>
+    type === 'turn-around' && atM > earlier.alongM + LOOK_BACK_M && atM < later.alongM;
+  const isFar = later.alongM - earlier.alongM > LOOK_AHEAD_M;
+  return isFar && maneuvers.some(turnsBetween) ? TURNED_DOUBT_COST : DOUBT_COST;
+}
+
 /** The track after a fix, or null if the fix is over 50 m from the line within reach. */
 export function follow(course, track, fix) {
   const guesses = track.guesses.flatMap((guess) => successorsOf(guess, course, track, fix));
@@ -109,7 +118,7 @@ export function follow(course, track, fix) {
   // In doubt, take the earlier place: progress cannot be undone, and would skip a turn.
   const kept = bestOf(guesses);
   const chosen = kept.reduce((best, guess) =>
-    guess.cost <= DOUBT_COST && guess.alongM < best.alongM ? guess : best,
+    guess.alongM < best.alongM && guess.cost <= doubtBetween(course, guess, best) ? guess : best,
   );
   const alongM = Math.min(course.lengthM, Math.max(track.alongM, chosen.alongM));
   return { alongM, seenM: chosen.seenM, offM: chosen.offM, fix, guesses: kept };
