@@ -22,8 +22,11 @@ function doubled(array) {
   return larger;
 }
 
-/** A dot in the middle of each step along a line, on a plane that is true near a meridian. */
-function dotsAlong(line, meridian) {
+/**
+ * A dot in the middle of each step along a line, on a plane that is true near a meridian. A line
+ * too short for that has one in its own middle.
+ */
+function dotsAlong(line, meridian, firstM = STEP_M / 2) {
   let dots = new Float64Array(DOT * 4 * line.length);
   let size = 0;
   let lengthM = 0;
@@ -36,7 +39,7 @@ function dotsAlong(line, meridian) {
     const eastM = (eastDeg * (fromScale + toScale)) / 2;
     const northM = (line[i][1] - from[1]) * METRES_PER_DEGREE;
     const edgeM = Math.sqrt(eastM * eastM + northM * northM);
-    for (let atM = (size / DOT + 0.5) * STEP_M; atM < lengthM + edgeM; atM += STEP_M) {
+    for (let atM = firstM + (size / DOT) * STEP_M; atM < lengthM + edgeM; atM += STEP_M) {
       if (size === dots.length) dots = doubled(dots);
       const share = (atM - lengthM) / edgeM;
       dots[size++] = (fromDeg + eastDeg * share) * (fromScale + (toScale - fromScale) * share);
@@ -47,6 +50,7 @@ function dotsAlong(line, meridian) {
     fromScale = toScale;
     lengthM += edgeM;
   }
+  if (size === 0 && lengthM > 0) return dotsAlong(line, meridian, lengthM / 2);
   return { dots: dots.subarray(0, size), lengthM };
 }
 

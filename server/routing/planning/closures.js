@@ -1,12 +1,14 @@
 // Roads that are shut: by date, as the map says, or because a rider has found them so.
 import { boundsOf, boundsOverlap } from '../../../core/bounds.js';
-import { lineLengthM } from '../../../core/geometry.js';
+import { lineLengthM, midpointOf, projectOnLine } from '../../../core/geometry.js';
 import { createTrail, lengthOfStretches, SAME_LINE_M } from '../../../core/trail.js';
 import { isClosedAt } from '../../policy/dates.js';
 import { memo } from './memo.js';
 
 /** A leg that shares less than this with a longer closure only passes its end. */
 const TOUCH_M = 25;
+/** A shorter one on the map, such as a gate, is ridden only if its middle lies this near the leg. */
+const THROUGH_M = 1;
 
 /**
  * Returns `on(leg, startS)`: the stretches of a leg that are shut when the rider gets there, as
@@ -22,9 +24,13 @@ export function createClosures({ dated, reported, departure }) {
     const box = boundsOf(leg.line);
     const near = all.filter((one) => boundsOverlap(box, one.box));
     const trail = near.length > 0 && createTrail([leg.line], SAME_LINE_M);
-    function isRidden({ line }) {
+    function isRidden({ line, closure }) {
       const sharedM = lengthOfStretches(trail.stretchesOf(line));
-      return sharedM > 0 && sharedM >= Math.min(TOUCH_M, lineLengthM(line) / 2);
+      if (sharedM === 0) return false;
+      const lengthM = lineLengthM(line);
+      return closure && lengthM < TOUCH_M
+        ? projectOnLine(midpointOf(line), leg.line, leg.marks).offM < THROUGH_M
+        : sharedM >= Math.min(TOUCH_M, lengthM / 2);
     }
     return near.filter(isRidden).flatMap((one) =>
       createTrail([one.line], SAME_LINE_M)
