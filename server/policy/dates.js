@@ -18,6 +18,8 @@ const spelledOut = new RegExp(`\\b${MONTH}[a-z]+`, 'gi');
 const dayFirst = new RegExp(`\\b(\\d\\d?)\\.? ${MONTH}\\b(?! \\d\\d?\\b)( \\d{4})?`, 'gi');
 const monthsOfYears = new RegExp(`(\\d{4} ${MONTH}) ?- ?(\\d{4} ${MONTH})(?! \\d)`, 'gi');
 
+/** Parts a ban, as access.js words it, into when it holds and when it is lifted. */
+const EXCEPTION = /^outside | except /;
 const HOLIDAYS = /,\s*[PS]H\b|\b[PS]H\s*,|;\s*[PS]H\b[^;]*/g;
 
 /** Rewrites the forms that mappers often use, and that the syntax does not have. */
@@ -86,7 +88,7 @@ export function isClosedAt({ seasonal, geometry: [coordinate] }, time) {
   const date = wallClock(time, coordinate);
   const holds = (condition) => hoursOf(condition, country, coordinate[1] < 0)?.getState(date);
   return seasonal.split('; ').some((ban) => {
-    const [when, unless] = ban.split(/^outside | except /);
+    const [when, unless] = ban.split(EXCEPTION);
     const isExcepted = unless?.split(' or ').some((condition) => holds(condition) !== false);
     return (when === '' || holds(when) === true) && !isExcepted;
   });
@@ -96,7 +98,8 @@ export function isClosedAt({ seasonal, geometry: [coordinate] }, time) {
 export function isOver(text, time) {
   const year = new Date(time).getUTCFullYear();
   return text.split('; ').every((part) => {
-    const years = part.match(/\b20\d\d\b/g);
-    return years && !/^outside|\+/.test(part) && Math.max(...years) < year;
+    const [when] = part.split(EXCEPTION);
+    const years = when.match(/\b20\d\d\b/g);
+    return years && !when.includes('+') && Math.max(...years) < year;
   });
 }

@@ -141,6 +141,12 @@ test('works of past years are over', () => {
   );
 });
 
+test('a yearly closure outlives an exception for a past year', () => {
+  const { closure } = way('access:conditional=no @ (Oct-May); yes @ (2021 Dec 24)');
+  assert.equal(isOver(closure, '2030-06-01'), false);
+  assert.equal(isOver('2016 except Su', '2030-06-01'), true);
+});
+
 test('a turn restriction for either vehicle is given to the router', () => {
   for (const [tags, restriction] of [
     ['type=restriction|restriction=no_left_turn|except=bicycle', 'no_left_turn'],
