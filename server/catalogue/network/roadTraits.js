@@ -1,4 +1,5 @@
 // What a way's tags say about it as a road to offer.
+import { metresPer } from '../../../core/units.js';
 import { cleanText } from '../../osm/cleanText.js';
 import { nodeVerdict, wayVerdict } from '../../policy/verdicts.js';
 
@@ -8,7 +9,7 @@ const OFFERED_CLASSES = new Set([...MAIN_CLASSES, ...MINOR_CLASSES]);
 const STREET_CLASSES = new Set([...OFFERED_CLASSES, 'motorway', 'living_street', 'road']);
 const TOWN_KPH = 50;
 const SLOW_KPH = 30;
-const KM_PER_MILE = 1.609;
+const KM_PER_MILE = metresPer('mi') / 1000;
 const CIRCLES = new Set(['roundabout', 'circular', 'jughandle']);
 
 /** Whether a way makes a junction where it meets a road, as a path or a driveway does not. */

@@ -1,4 +1,5 @@
 // What to tell the rider at one of Valhalla's steps, if anything.
+import { RANKS } from '../valhalla/roadsAlong.js';
 
 /** Valhalla's maneuver numbers, by the type that the app knows. */
 const NUMBERS = {
@@ -23,7 +24,6 @@ const TYPES = new Map(
 );
 const U_TURN_RIGHT = 12;
 const TURNS = /^(slight-|sharp-|keep-)?(left|right)$|^turn-around$/;
-const SERVICE_RANK = 7;
 
 /** A shorter street is not announced between a leg's start and its first turn. */
 const MIN_STREET_KM = 0.1;
@@ -59,7 +59,7 @@ function onlyBends(junction) {
   const { before, after, sideRanks } = junction;
   const rank = Math.max(before.rank, after.rank);
   const isLesser = (sideRank) =>
-    sideRank > rank && (isSameRoad(junction) || sideRank === SERVICE_RANK);
+    sideRank > rank && (isSameRoad(junction) || sideRank === RANKS.service_other);
   return sideRanks.every(isLesser);
 }
 

@@ -10,7 +10,7 @@ import { twistinessOf } from './twistiness.js';
 /** A twisty link takes at most so many times as long as the direct one. */
 const MAX_TWISTY_TIME = 1.5;
 /** The router's likings for bends, which are tried in turn until one keeps to that time. */
-export const CURVATURES = [1, 0.92, 0.84, 0.76, 0.68, 0.6];
+const CURVATURES = [1, 0.92, 0.84, 0.76, 0.68, 0.6];
 const AT_JUNCTION_M = 1;
 const MAX_SEAM_M = 5;
 

@@ -36,7 +36,7 @@ const serviceLimits = {
     max_alternates: 0,
     max_alternates_shape: 0,
   },
-  // Without this, `exclude_tolls` and `exclude_highways` are ignored.
+  // Without this, `exclude_highways` is ignored.
   allow_hard_exclusions: true,
   hierarchy_limits: { allow_modification: true },
   max_exclude_locations: 50,
