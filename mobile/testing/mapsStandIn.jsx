@@ -13,7 +13,7 @@ import {
 import { Platform, View } from 'react-native';
 
 export const PROVIDER_GOOGLE = 'google';
-export const MAP_SIZE = { width: 390, height: 1200 };
+const MAP_SIZE = { width: 390, height: 1200 };
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const WORLD = { center: { latitude: 0, longitude: 0 }, zoom: 2, heading: 0 };

@@ -1,11 +1,14 @@
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { APP_VERSION } from '../constants/version';
-import { useRetries } from '../hooks/useRetries';
+import { useConnection } from '../hooks/useConnection';
 import { feedbackQueue } from '../storage/feedbackQueue';
 import { newId } from '../utils/newId';
 import { useMessages } from './MessagesContext';
 import { useServices } from './ServicesContext';
+
+/** A server that was down gives no sign when it is back. */
+const RETRY_MS = 30_000;
 
 const FeedbackContext = createContext(null);
 
@@ -13,6 +16,7 @@ export function FeedbackProvider({ children }) {
   const { t } = useTranslation();
   const { toast } = useMessages();
   const { sendFeedback } = useServices();
+  const { isOnline } = useConnection();
   const [queued, setQueued] = useState([]);
   const underWay = useRef(new Set());
   const thank = () => toast(t('feedback.sent'), { tone: 'success' });
@@ -38,7 +42,15 @@ export function FeedbackProvider({ children }) {
       underWay.current.delete(entry.id);
     }
   }
-  useRetries(queued.at(-1)?.id, () => queued.forEach(deliver));
+
+  const deliverAll = useEffectEvent(() => queued.forEach(deliver));
+  const newestId = queued.at(-1)?.id;
+  useEffect(() => {
+    if (!newestId || !isOnline) return;
+    deliverAll();
+    const timer = setInterval(() => deliverAll(), RETRY_MS);
+    return () => clearInterval(timer);
+  }, [newestId, isOnline]);
 
   /** Queues a message. Rejects only if it can be neither stored nor sent. */
   async function submit({ message, log }) {
