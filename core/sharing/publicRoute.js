@@ -1,15 +1,9 @@
 // A start or finish that came from the device is often the rider's home, and is not for sharing.
 import { endsBlocker } from '../building.js';
-import {
-  distanceM,
-  measureLine,
-  metresBetween,
-  sliceLine,
-  toCoordinate,
-  toPoint,
-} from '../geometry.js';
+import { distanceM, measureLine, metresBetween, sliceLine, toCoordinate } from '../geometry.js';
+import { roadEndOf } from '../place.js';
 import { decodeLine, encodeLine } from '../polyline.js';
-import { finishOf, isRoad, planKeyOf, riddenPlanOf, statusOf } from '../route.js';
+import { finishOf, planKeyOf, riddenPlanOf, statusOf } from '../route.js';
 
 const CLEAR_OF_HOME_M = 500;
 const CIRCLE_STEP_M = 1000;
@@ -19,14 +13,6 @@ export const privateEndsOf = (plan) =>
   (plan.tripType === 'oneway' ? ['start', 'finish'] : ['start']).filter(
     (end) => plan[end]?.fromDevice,
   );
-
-/** Where the first road begins, or the last one ends: public, and known with no server. */
-function roadEndOf({ stops }, end) {
-  const isStart = end === 'start';
-  const { segment, direction } = stops.filter(isRoad).at(isStart ? 0 : -1);
-  const spot = segment.geometry.at(isStart === (direction === 'backward') ? -1 : 0);
-  return { label: segment.name, ...toPoint(spot), placeId: null };
-}
 
 /**
  * How much of a line's beginning to drop, up to `maxM`. The circle that it must leave is centred on

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { editPlan, placeStop, setEnd } from '../../../core/draft.js';
 import { MAX_STOPS } from '../../../core/limits.js';
-import { devicePlaceAt, placeAt } from '../../../core/place.js';
+import { devicePlaceAt, placeAt, roadEndOf } from '../../../core/place.js';
 import { placesOf } from '../../../core/route.js';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
@@ -19,7 +19,7 @@ import { useDraft } from '../context/DraftContext';
 import { useCoverage } from '../hooks/useCoverage';
 import { useLocateOrExplain } from '../hooks/useLocateOrExplain';
 import { newId } from '../utils/newId';
-import { startOfFirstRoad, stopLetter } from '../utils/places';
+import { stopLetter } from '../utils/places';
 
 const STREETS_RADIUS_M = 1500;
 const PIN_KINDS = { start: 'origin', finish: 'destination', stop: 'stop' };
@@ -100,7 +100,7 @@ export function PlacePickerScreen({ navigation, route: { params } }) {
               <Chip
                 icon="flag-outline"
                 label={t('places.firstRoad')}
-                onPress={() => choose(startOfFirstRoad(draft.plan))}
+                onPress={() => choose(roadEndOf(draft.plan, 'start'))}
               />
             )}
           </View>

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { setEnd } from '../../../../core/draft.js';
+import { roadEndOf } from '../../../../core/place.js';
 import { palette, sizes, spacing } from '../../constants/theme';
 import { useDraft } from '../../context/DraftContext';
 import { useIsWide } from '../../hooks/useIsWide';
-import { startOfFirstRoad } from '../../utils/places';
 import { TextLimit } from '../AppText';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
@@ -26,7 +26,9 @@ function BuildProblem({ problem }) {
         <Chip
           icon="flag-outline"
           label={t('builder.startAtFirstRoad')}
-          onPress={() => setDraft((route) => setEnd(route, 'start', startOfFirstRoad(route.plan)))}
+          onPress={() =>
+            setDraft((route) => setEnd(route, 'start', roadEndOf(route.plan, 'start')))
+          }
         />
       )}
     </TextLimit>
