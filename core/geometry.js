@@ -35,6 +35,11 @@ export function headingDeg(from, to) {
   return (Math.atan2(east, north) / RADIANS + 360) % 360;
 }
 
+const COMPASS = ['north', 'east', 'south', 'west'];
+
+/** The point of the compass that is nearest a heading of 0 or more. */
+export const compassPointOf = (heading) => COMPASS[Math.round(heading / 90) % COMPASS.length];
+
 /** The turn from one heading to another: positive to the right, negative to the left. */
 export const turnDeg = (fromHeading, toHeading) => wrapDegrees(toHeading - fromHeading);
 

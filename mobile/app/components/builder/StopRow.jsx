@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { flipRoad, setDirection } from '../../../../core/draft.js';
-import { headingDeg } from '../../../../core/geometry.js';
+import { compassPointOf, headingDeg } from '../../../../core/geometry.js';
 import { directionOf, idOf, isRoad } from '../../../../core/route.js';
 import { palette, shadows, sizes, spacing } from '../../constants/theme';
 import { useDraft } from '../../context/DraftContext';
@@ -14,11 +14,9 @@ import { IconBox } from '../Row';
 import { ScoreBadge } from '../ScoreBadge';
 import { Touchable } from '../Touchable';
 
-const COMPASS = ['north', 'east', 'south', 'west'];
-
 function compassOf({ geometry }, direction) {
   const degrees = headingDeg(geometry[0], geometry.at(-1)) + (direction === 'backward' ? 180 : 0);
-  return COMPASS[Math.round((degrees + 360) / 90) % COMPASS.length];
+  return compassPointOf(degrees);
 }
 
 /** Opening a row shows Move up and Move down, for those who cannot drag, and its `children`. */

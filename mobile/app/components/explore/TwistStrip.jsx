@@ -1,14 +1,13 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { distanceM, headingDeg } from '../../../../core/geometry.js';
+import { compassPointOf, distanceM, headingDeg } from '../../../../core/geometry.js';
 import { bandOf, MAX_SCORE } from '../../../../core/score.js';
 import { lineUnder, STRIP_STEP_M, twistStrip } from '../../../../core/twistStrip.js';
 import { bandShades, palette, sizes, spacing } from '../../constants/theme';
 import { useDistanceText } from '../../hooks/useDistanceText';
 import { AppText } from '../AppText';
 
-const COMPASS = ['north', 'east', 'south', 'west'];
 const FLOOR = 8;
 const RISE = 30;
 const STEPS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
@@ -16,8 +15,8 @@ const STEPS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
 /** Which end of the road is which, so that the strip can be matched to the map. */
 function endsOf(line) {
   if (distanceM(line[0], line.at(-1)) === 0) return ['ringStart', 'ringEnd'];
-  const towards = Math.round(headingDeg(line[0], line.at(-1)) / 90);
-  return [COMPASS[(towards + 2) % 4], COMPASS[towards % 4]];
+  const towards = headingDeg(line[0], line.at(-1));
+  return [towards + 180, towards].map(compassPointOf);
 }
 
 /** The road from end to end. Tighter stretches are darker, and taller too. Touch marks one. */
