@@ -1,7 +1,6 @@
 import { catalogue } from './catalogue';
 import { sendFeedback } from './feedback';
-import { nearestTown } from './nearestTown';
-import { geocode } from './places';
+import { geocode, nearestTown } from './places';
 import { route, suggest } from './routing';
 import { forecast } from './weather';
 
