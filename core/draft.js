@@ -90,12 +90,6 @@ export function addStops(route, added, position) {
   return fits ? editPlan(route, { stops }) : null;
 }
 
-export const addRoads = (route, segments) =>
-  addStops(
-    route,
-    segments.map((segment) => roadStop(segment)),
-  );
-
 export function removeStop(route, id) {
   const stops = route.plan.stops.filter((stop) => idOf(stop) !== id);
   return stops.length < route.plan.stops.length ? editPlan(route, { stops }) : route;

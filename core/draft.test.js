@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import {
-  addRoads,
   addStops,
   createDraft,
   editPlan,
@@ -19,7 +18,14 @@ import {
 } from './draft.js';
 import { decodeLine } from './polyline.js';
 import { covers, idOf, roadsOf, statusOf } from './route.js';
-import { built, builtRoute, HOME, plannedRoute, zigzagRoad } from './testing/savedRoutes.js';
+import {
+  addRoads,
+  built,
+  builtRoute,
+  HOME,
+  plannedRoute,
+  zigzagRoad,
+} from './testing/savedRoutes.js';
 
 const SEEDED = { seed: 1, numRuns: 300 };
 const AWAY = { ...HOME, label: 'Ordino', lat: 42.556 };

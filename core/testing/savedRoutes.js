@@ -1,5 +1,5 @@
 import { buildRequestFor, withBuild } from '../building.js';
-import { createDraft, editPlan, roadStop } from '../draft.js';
+import { addStops, createDraft, editPlan, roadStop } from '../draft.js';
 import { lineLengthM, midpointOf, toPoint } from '../geometry.js';
 import { roadsOf } from '../route.js';
 import { straightRoute } from './straightRouter.js';
@@ -39,3 +39,9 @@ export const built = (route) =>
   withBuild(route, straightRoute(roadsOf(route.plan), buildRequestFor(route.plan).waypoints).route);
 
 export const builtRoute = (options) => built(plannedRoute(options));
+
+export const addRoads = (route, segments) =>
+  addStops(
+    route,
+    segments.map((segment) => roadStop(segment)),
+  );

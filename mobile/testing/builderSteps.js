@@ -1,6 +1,7 @@
 // Steps in and round the Route Builder.
 import { fireEvent, screen } from '@testing-library/react-native';
-import { addRoads, createDraft } from '../../core/draft.js';
+import { createDraft } from '../../core/draft.js';
+import { addRoads } from '../../core/testing/savedRoutes.js';
 import { draftRecord } from '../app/context/DraftContext';
 import { newId } from '../app/utils/newId';
 import { SEGMENTS } from './fixedSegments';
