@@ -22,6 +22,10 @@ const nameAhead = (session) =>
 
 const choiceOf = ({ name, segmentId, stopIndex }) => ({ name, segmentId, stopIndex });
 
+/** Whether a choice is a pick or a stop, and not just the road ahead. */
+export const isTarget = ({ segmentId, stopIndex }) =>
+  segmentId !== undefined || stopIndex !== undefined;
+
 /**
  * What Skip may mean, the likeliest first. Each has a `name`, and the fields of a `skip` event:
  * a `segmentId`, a `stopIndex`, or neither for the road just ahead.
@@ -43,8 +47,7 @@ export function skipChoices(session) {
 export function takeSkip(before, choice) {
   const session = { ...before, pending: null, failure: null };
   const under = roadUnder(session);
-  const isTarget = choice.segmentId !== undefined || choice.stopIndex !== undefined;
-  const isHere = !isTarget || (under && isSameTarget(under, choice));
+  const isHere = !isTarget(choice) || (under && isSameTarget(under, choice));
   const stretch = isHere && isOnLine(session) && stretchAhead(session);
   if (!stretch) return changeTarget(session, choice, { status: 'skipped' });
 

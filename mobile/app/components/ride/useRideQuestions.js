@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isTarget } from '../../../../core/guidance/skip.js';
 import { useMessages } from '../../context/MessagesContext';
-
-const isTarget = ({ segmentId, stopIndex }) => segmentId !== undefined || stopIndex !== undefined;
 
 /** `end()` and `skip(choices)` ask first. A question is taken back when the ride is over. */
 export function useRideQuestions(ride, isOver) {
