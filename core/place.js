@@ -9,6 +9,8 @@ export const placeAt = ({ lat, lng }) => ({
   placeId: null,
 });
 
+export const isUnnamed = (place) => place.label === placeAt(place).label;
+
 export const devicePlaceAt = (position) => ({ ...placeAt(position), fromDevice: true });
 
 /** The Place where a plan's first road begins, for 'start', or its last one ends, for 'finish'. */

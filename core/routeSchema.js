@@ -1,7 +1,7 @@
 // A draft or a saved route, as a device stores it.
 import { z } from 'zod';
 import { measureLine, projectOnLine, sliceLine } from './geometry.js';
-import { placeAt } from './place.js';
+import { isUnnamed } from './place.js';
 import { decodeLine } from './polyline.js';
 import { planKeyOf } from './route.js';
 import { placeSchema, pointSchema, tripTypeSchema } from './schemas.js';
@@ -82,7 +82,7 @@ function withDirections({ spans, segments, polyline }) {
 
 // Version 1 could not tell the device's position from a pin, and the first may be someone's home.
 const upgradePlace = (place) =>
-  place && place.label === placeAt(place).label ? { ...place, fromDevice: true } : place;
+  place && isUnnamed(place) ? { ...place, fromDevice: true } : place;
 
 function fromVersion1(flat) {
   const { id, name, createdAt, updatedAt, status, maneuvers } = flat;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isUnnamed } from '../../../core/place.js';
 import { flatRouteOf, statusOf } from '../../../core/route.js';
 import { spacing } from '../constants/theme';
 import { useMessages } from '../context/MessagesContext';
@@ -9,12 +10,23 @@ import { usePosition } from '../context/PositionContext';
 import { useGuidance } from '../context/GuidanceContext';
 import { openLocationSettings } from '../ride/locationAccess';
 import { feelTap } from '../utils/haptics';
+import { stopLetter } from '../utils/places';
 import { AppText, TextLimit } from './AppText';
 import { Button } from './Button';
 import { Chip } from './Chip';
 
 // These buttons never scroll, so they must leave room for what does.
 const MAX_TEXT_GROWTH = 1.2;
+
+/** A stop with no name goes by the letter on its pin, or its coordinates would be read aloud. */
+function rideOf(route) {
+  const flat = flatRouteOf(route);
+  const named = ({ place, atM }, index) => ({
+    place: isUnnamed(place) ? { ...place, label: stopLetter(index) } : place,
+    atM,
+  });
+  return { ...flat, stops: flat.stops.map(named) };
+}
 
 /** Start and Preview ride. Until the route is built, `buildButton` or a reason stands by Start. */
 export function RideButtons({ route, buildButton }) {
@@ -30,13 +42,13 @@ export function RideButtons({ route, buildButton }) {
   async function startRide() {
     feelTap();
     setIsStarting(true);
-    if (await start(flatRouteOf(route))) navigation.navigate('Ride');
+    if (await start(rideOf(route))) navigation.navigate('Ride');
     else locate({ ask: false });
     setIsStarting(false);
   }
 
   function previewRide() {
-    preview(flatRouteOf(route));
+    preview(rideOf(route));
     navigation.navigate('Ride');
   }
 

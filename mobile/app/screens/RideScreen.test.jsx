@@ -1,7 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { setAvoid } from '../../../core/draft.js';
-import { madeUpPlan, replyAlong } from '../../../core/testing/madeUpRoute.js';
+import { withBuild } from '../../../core/building.js';
+import { addStops, placeStop, setAvoid } from '../../../core/draft.js';
+import { toPoint } from '../../../core/geometry.js';
+import { placeAt } from '../../../core/place.js';
+import { madeUpPlan, replyAlong, spot } from '../../../core/testing/madeUpRoute.js';
 import { device, setOnline } from '../../testing/device';
 import { press, settle } from '../../testing/renderApp';
 import { phone } from '../../testing/rideDevice';
@@ -57,6 +60,19 @@ test('a whole ride is spoken, saves one log, and stops the task', async () => {
   ]);
   expect(await readUnfinishedRide()).toBeNull();
   expect(phone.isAwake).toBe(false);
+});
+
+test('a stop with no name goes by the letter on its pin', async () => {
+  const pin = placeStop('pin', placeAt(toPoint(spot([1000, 0]))));
+  // prettier-ignore
+  const reply = replyAlong([[0, 0], [1000, 0], [1000, 1000], [1000, 1500]], { turns: { 1: 'stop' }, picks: { a: [1, 2] } });
+  await startRide(withBuild(addStops(CORNER, [pin]), reply));
+  expect(screen.getByText('A')).toBeTruthy();
+  await rideFrom([0, 0], [1000, 0]);
+  expect(phone.spoken.slice(-2)).toEqual([
+    expect.stringMatching(/Stop at A\.$/),
+    'You have reached A.',
+  ]);
 });
 
 test('prompts use the chosen units, and Mute silences both voice and chime', async () => {

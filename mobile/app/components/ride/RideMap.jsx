@@ -4,6 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { pointOf } from '../../../../core/geometry.js';
 import { riderOf, wayThrough } from '../../../../core/guidance/summary.js';
 import { sizes, spacing } from '../../constants/theme';
+import { stopLetter } from '../../utils/places';
 import { endMarkersOf } from '../map/framing';
 import { LayerButton } from '../map/LayerButton';
 import { RoadMap } from '../map/RoadMap';
@@ -47,7 +48,9 @@ export function RideMap({ session, cover }) {
   );
 
   const stopMarkers = session.stops.flatMap(({ status }, i) =>
-    status === 'skipped' ? [] : { kind: 'stop', ...pointOf(route.stops[i].place) },
+    status === 'skipped'
+      ? []
+      : { kind: 'stop', text: stopLetter(i), ...pointOf(route.stops[i].place) },
   );
 
   return (
