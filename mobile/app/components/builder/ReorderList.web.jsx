@@ -17,7 +17,7 @@ function SortableRow({ id, item, index, isShown, renderRow }) {
     id,
   });
   useEffect(() => {
-    if (isShown) node.current.scrollIntoView({ block: 'nearest' });
+    if (isShown) node.current.scrollIntoView({ block: 'start' });
   }, [isShown, node]);
 
   const style = {
