@@ -64,24 +64,28 @@ export function createBuilders({
     }
   }
 
-  async function attempt(task, args) {
-    const folder = await currentFolder();
+  async function attempt(task, loadArgs) {
+    const [folder, args] = await Promise.all([currentFolder(), loadArgs()]);
     if (!folder && !valhallaUrl) {
       throw new ApiError(422, 'no_route', 'This server has no map data yet.');
     }
     const result = await execute(folder, task, args);
     if (!result.refusal && !result.unavailable) return result;
     // An import may have removed the tiles under this build.
-    if (folder !== (await currentFolder())) return attempt(task, args);
+    if (folder !== (await currentFolder())) return attempt(task, loadArgs);
     if (await missingTiles()) throw noTiles();
-    if (result.refusal) return result;
+    const { refusal } = result;
+    if (refusal) throw new ApiError(422, refusal.code, refusal.message, refusal.details);
     console.error(result.unavailable);
     throw new ApiError(503, 'unavailable', 'The router is unavailable. Try again shortly.');
   }
 
   return {
-    /** The result of a task in buildWorker.js. `caller` is `{ address, signal, urgent }`. */
-    run: (task, args, caller) => enqueue(() => attempt(task, args), caller),
+    /**
+     * The result of a task in buildWorker.js, or its refusal as an ApiError. `loadArgs()` waits for
+     * its turn too, so that a flood cannot fill the database. `caller` is as fairQueue.js takes it.
+     */
+    run: (task, loadArgs, caller) => enqueue(() => attempt(task, loadArgs), caller),
     /** The folder that should hold the current tiles and does not, or null. */
     missingTiles,
     async assertHealthy() {

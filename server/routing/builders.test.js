@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { test } from 'node:test';
 import { eventually, listProcesses } from './testing/processes.js';
-import { requestFor, scene } from './testing/scenes.js';
+import { requestFor, scene, sceneCatalogue } from './testing/scenes.js';
 import { codeOf, serve, serveRemotely } from './testing/serveRoutes.js';
 
 const { origin, picks } = scene((map) => {
@@ -24,7 +24,8 @@ function watchWorkers() {
   return () => workerIds().filter((pid) => !others.includes(pid));
 }
 
-test('refuses builds past the bound or the wait, and ends one that hangs', SLOW, async () => {
+test('refuses builds past the bound or the wait, and ends one that hangs', SLOW, async (t) => {
+  const lookUps = t.mock.method(sceneCatalogue, 'closuresIn');
   const remote = await serveRemotely({ workers: 1, maxWaiting: 1, waitMs: 500, timeoutMs: 3000 });
   remote.valhalla.intercept = () => {};
   const settled = [];
@@ -34,6 +35,7 @@ test('refuses builds past the bound or the wait, and ends one that hangs', SLOW,
   };
   await Promise.all(['running', 'waiting', 'surplus'].map(ask));
   assert.deepEqual(settled, ['surplus: 503 busy', 'waiting: 503 busy', 'running: 503 timeout']);
+  assert.equal(lookUps.mock.callCount(), 1, 'only a build that has its turn reads the database');
 
   remote.valhalla.intercept = null;
   let reply;

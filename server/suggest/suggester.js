@@ -1,6 +1,5 @@
 import { boundsAround } from '../../core/bounds.js';
 import { coordinateAt, lineLengthM, toCoordinate, toPoint } from '../../core/geometry.js';
-import { ApiError } from '../errors.js';
 import { loadKnown } from '../routing/planning/known.js';
 import { REACH_MPS } from './candidates.js';
 
@@ -41,14 +40,13 @@ async function loadRoads(catalogue, { waypoints, durationS }) {
   return [...segments, ...(await catalogue.byIds(parts.map(({ roadId }) => roadId))).segments];
 }
 
+async function loadArgs(catalogue, request) {
+  const roads = await loadRoads(catalogue, request);
+  const further = roads.map(({ centroid }) => toCoordinate(centroid));
+  return [request, await loadKnown(catalogue, request, further), roads];
+}
+
 export const createSuggester = ({ catalogue, builders }) => ({
   /** The reply to a valid POST /suggest. Throws an ApiError where there is no ride. */
-  async suggest(request, caller) {
-    const roads = await loadRoads(catalogue, request);
-    const further = roads.map(({ centroid }) => toCoordinate(centroid));
-    const known = await loadKnown(catalogue, request, further);
-    const { refusal, ...reply } = await builders.run('suggest', [request, known, roads], caller);
-    if (refusal) throw new ApiError(422, refusal.code, refusal.message, refusal.details);
-    return reply;
-  },
+  suggest: (request, caller) => builders.run('suggest', () => loadArgs(catalogue, request), caller),
 });
