@@ -10,14 +10,17 @@ const SCALES = [
   { share: 0.2, roads: 180 },
 ];
 const MOST_BOXES = 5;
+/** No line that can be ridden in the time needs more. A longer one would read a continent's roads. */
+const MOST_WIDENING = 3;
 
 /** Boxes that cover the ground within a distance of a line. */
 function boxesAlong(line, radiusM) {
   const lengthM = lineLengthM(line);
   const count = Math.min(MOST_BOXES, Math.ceil(lengthM / (2 * radiusM)) || 1);
   const partM = lengthM / count;
+  const boxM = Math.min(radiusM + partM / 2, MOST_WIDENING * radiusM);
   return Array.from({ length: count }, (_, i) =>
-    boundsAround(toPoint(coordinateAt(line, (i + 0.5) * partM)), radiusM + partM / 2),
+    boundsAround(toPoint(coordinateAt(line, (i + 0.5) * partM)), boxM),
   );
 }
 
