@@ -82,6 +82,14 @@ const spur = scene(
   [28, 46],
 );
 
+const scrap = scene(
+  (map) => {
+    map.road(map.line([0, 0], [60, 0]), { highway: 'service' });
+    return { origin: map.point(30, 0) };
+  },
+  [32, 46],
+);
+
 const catalogue = {
   byIds: async (ids) => ({ segments: records.filter(({ id }) => ids.includes(id)), missing: [] }),
   roadsAround: async ({ bbox }) =>
@@ -203,8 +211,9 @@ test('with no twisty road, a loop is still found, and is not padded with repeats
   assert.equal((await post('/route', { waypoints })).polyline, polyline);
 });
 
-test('a start far from any road and a time out of range are refused', async () => {
+test('a start with no road or no way on, and a time out of range, are refused', async () => {
   assert.equal((await suggest({ origin: { lat: 0, lng: 0 } })).error.code, 'origin_off_road');
+  assert.equal((await suggest(scrap)).error.code, 'origin_cut_off');
   for (const durationS of [HOUR_S - 1, 8 * HOUR_S + 1]) {
     assert.match((await suggest({ origin: plain.origin, durationS })).error.message, /durationS/);
   }

@@ -18,6 +18,10 @@ const ENOUGH_ROADS = 8;
 const LEAST_SHAPED_S = 900;
 const CLOSURE_STEP_S = 1800;
 
+const NOWHERE_TO_GO = {
+  refusal: { code: 'origin_cut_off', message: 'The start is on a road that leads nowhere.' },
+};
+
 function tooLittleTime({ durationS }) {
   const neededS = Math.ceil(durationS);
   const message = `These waypoints alone take ${Math.ceil(neededS / 60)} minutes.`;
@@ -86,6 +90,7 @@ export async function suggestRides(engine, request, known, roads) {
   const trip = { ...asked, stops: kept.stops };
   const found = await fillTime(trip, request, roads, Math.max(0, durationS - kept.durationS));
   const tours = found.length === 0 && page === 0 ? [kept] : found;
+  if (tours[0]?.lengthM < 1) return NOWHERE_TO_GO;
   const rides = await Promise.all(tours.map((tour) => describeRide(tour, trip, request)));
   return { rides, ...(page === 0 && hasFewRoads(rides, request) && { notice: 'few_roads' }) };
 }

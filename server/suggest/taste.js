@@ -11,9 +11,9 @@ const LINK_APPEAL = 0.85;
 /** A road that turns less than this share of what the best roads do, per km, makes a ride worse. */
 const DULL_SHARE = 0.55;
 /** For each second on a road that has been ridden before. Bends make the way back less of a chore. */
-const REPEAT = { dull: 1.4, twisty: 0.55 };
+const REPEAT = { dull: 1.4, twisty: 0.7 };
 /** So that a whole road is one pick, not several. */
-const WHOLE_ROAD_APPEAL = 0.06;
+const WHOLE_ROAD_APPEAL = 0.04;
 const PICK_COST_S = 5;
 /** Each stop is announced on the ride, so a shape is made of as few as will do. */
 const PLACE_COST_S = 45;

@@ -25,6 +25,7 @@ export function createSearch(trip, visits, aim) {
   const planned = [];
   const refusedIds = new Set();
   let seed = 0;
+  let roundsPlanned = 0;
 
   const estimateFor = (round) => survey.estimate({ ...round, turnAroundS: aim.turnAroundS });
 
@@ -34,7 +35,10 @@ export function createSearch(trip, visits, aim) {
   }
 
   const planTour = memo((draft) => trip.planTour(draft.slice(1, -1).map(stopOf)), String);
-  const isMet = (draft) =>
+
+  /** A planned draft that meets the aim is left alone, though the first gets one second look. */
+  const isSettled = (draft, isFirst) =>
+    roundsPlanned > (isFirst ? 1 : 0) &&
     planned.some((one) => String(one.draft) === String(draft) && aim.isMet(one.tour));
 
   function tableFor(estimate, rivals, stage) {
@@ -53,7 +57,7 @@ export function createSearch(trip, visits, aim) {
     const estimate = estimateFor(round);
     const improved = [...rivals];
     for (let draft of drafts) {
-      for (const stage of round.stages) {
+      for (const stage of isSettled(draft, improved.length === rivals.length) ? [] : round.stages) {
         const moves = stage.moves * Math.max(LEAST_EFFORT, 1 / (1 + improved.length));
         draft = anneal(tableFor(estimate, improved, stage), draft, {
           ...stage,
@@ -89,7 +93,7 @@ export function createSearch(trip, visits, aim) {
 
     /**
      * Anneals some drafts once for each round. After a round of `probing` their links are probed.
-     * After one of `planning` their tours are planned, until none is new or the aim `isMet`.
+     * After one of `planning` their tours are planned, until none is new or all are settled.
      */
     async run(start, { probing, planning }, rivals) {
       let drafts = start;
@@ -99,7 +103,9 @@ export function createSearch(trip, visits, aim) {
       }
       for (const round of planning) {
         drafts = await improve(drafts, round, rivals, (draft) => early(planTour(draft)));
-        if (!(await learnTours(drafts)) || drafts.every(isMet)) break;
+        roundsPlanned++;
+        if (!(await learnTours(drafts)) || drafts.every((draft, i) => isSettled(draft, i === 0)))
+          break;
       }
     },
 
