@@ -79,7 +79,9 @@ const anyOf = (conditions) => conditions.join(' or ').replace(/;\s*/g, ';');
 
 function describeBan({ when, unless }) {
   if (!when) return `outside ${anyOf(unless)}`;
-  return unless.length > 0 ? `${when} except ${anyOf(unless)}` : when;
+  // In "Mo-Fr; We off", the second part is no ban of its own.
+  const dates = /\b(off|closed)\b/.test(when) || unless.length > 0 ? anyOf([when]) : when;
+  return unless.length > 0 ? `${dates} except ${anyOf(unless)}` : dates;
 }
 
 /**
