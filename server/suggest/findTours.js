@@ -5,8 +5,8 @@ import { listVisits } from '../routing/planning/search/visits.js';
 import { aimFor, stretchesOf } from './taste.js';
 
 const RIDES_PER_PAGE = 3;
-/** Two rides are clearly different if one has no more of its length in common with the other. */
-const MOST_SHARED = 0.7;
+/** A ride is clearly different from another if they have no more than this of it in common. */
+const MOST_SHARED = { metres: 0.8, turningDeg: 0.7 };
 const MOST_OFF = 0.1;
 /** Long links often go another way than expected, so doubt has the roads along them picked. */
 const DOUBT = 0.07;
@@ -32,7 +32,7 @@ const ROUNDS = {
 };
 
 function chooseAmong({ estimate, ranked }, { shown, durationS }) {
-  const metresOf = (path) => sumAlong(path, estimate.stretches, 'metres');
+  const sumOf = (path, figure) => sumAlong(path, estimate.stretches, figure);
   const offS = ({ tour }) => Math.abs(tour.durationS - durationS);
   const burdenS = ({ links }) => links.reduce((sum, link) => sum + link.burdenS, 0);
 
@@ -44,7 +44,10 @@ function chooseAmong({ estimate, ranked }, { shown, durationS }) {
 
   function isUnlike(draft, rival) {
     const [own, taken] = [[...stretchesOf(estimate, draft)], stretchesOf(estimate, rival)];
-    return metresOf(own.filter((id) => taken.has(id))) < MOST_SHARED * metresOf(own);
+    const shared = own.filter((id) => taken.has(id));
+    return Object.entries(MOST_SHARED).every(
+      ([figure, most]) => sumOf(shared, figure) <= most * sumOf(own, figure),
+    );
   }
 
   const chosen = [];
