@@ -23,8 +23,10 @@ function oldestFirst(regions) {
   return regions.map((region) => (region.timeS ? dated.shift() : region));
 }
 
+export const GO_BACK = 'To go back to it, run twisty import --replace with every extract that you want.';
+
 const olderMessage = (extract, newer) =>
-  `${titleOf(extract)} is older than the map's ${titleOf(newer)}. To go back to it, run twisty import --replace with every extract that you want.`;
+  `${titleOf(extract)} is older than the map's ${titleOf(newer)}. ${GO_BACK}`;
 
 function lossMessage(extract, older) {
   const percent = Math.ceil(100 * older.footprint.beyond(extract.footprint).share);

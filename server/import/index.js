@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { UserError } from '../errors.js';
-import { chooseRegions } from './chooseRegions.js';
+import { chooseRegions, GO_BACK } from './chooseRegions.js';
 import { fetchExtracts, keepExtract, surveyRegions } from './gatherRegions.js';
 import { withImportSession } from './importSession.js';
 import { rebuild } from './rebuild.js';
@@ -25,45 +25,45 @@ async function rebuildFrom({ regions, replaced }, session) {
   await rebuild(regions, replaced, session);
 }
 
-/** Builds the map afresh. Earlier regions of the same names count as replaced. */
+/** Builds the map afresh. Only earlier regions of the same names count as replaced. */
 async function replaceAll(extracts, session) {
   const { regions, replaced } = chooseRegions([], await surveyRegions(extracts, session));
   const namesakes = session.regions.filter((old) => regions.some(({ name }) => name === old.name));
   await rebuildFrom({ regions, replaced: [...replaced, ...namesakes] }, session);
 }
 
+/** Surveys the earlier regions and the `added` extracts, and chooses among them. */
+async function choose({ kept, known, added }, session) {
+  // A file that is named again stands in for its copy, which may be lost.
+  const earlier = kept.map((old) => ({ ...old, file: known.find(({ id }) => id === old.id)?.file }));
+  const surveyed = await surveyRegions(added, session);
+  return chooseRegions(await surveyRegions(earlier, session), surveyed);
+}
+
 /** Adds extracts to the `kept` regions. `refuse(message)` hears of each that may not join them. */
 async function update(extracts, kept, session, refuse) {
   const { db, progress } = session;
   const outdated = kept.length > 0 ? await listReplaced(db) : [];
-  const wanted = extracts.filter((extract) => !isAmong(outdated, extract));
-  // An extract may be named together with the newer one that took its place.
-  const isExcused = ({ name }) => wanted.some((other) => other.name === name);
-  for (const extract of extracts.filter((one) => !wanted.includes(one) && !isExcused(one))) {
-    refuse(
-      `A newer extract has replaced ${extract.source}. To go back to it, run twisty import --replace with every extract that you want.`,
-    );
+  const known = extracts.filter((extract) => isAmong(kept, extract));
+  const added = extracts.filter((extract) => !isAmong([...kept, ...outdated], extract));
+  for (const extract of known) if (extract.urlDigest) await saveSource(db, extract);
+
+  // An old extract may be named together with the one that took its place.
+  const refuseOlder = known.length > 0 ? progress.note : refuse;
+  for (const { source } of extracts.filter((extract) => isAmong(outdated, extract))) {
+    refuseOlder(`A newer extract has replaced ${source}. ${GO_BACK}`);
   }
 
-  const known = wanted.filter((extract) => isAmong(kept, extract));
-  for (const extract of known) if (extract.urlDigest) await saveSource(db, extract);
-  const added = wanted.filter((extract) => !known.includes(extract));
   if (!(await holdsExactly([...kept, ...added], session))) {
-    // A file that is named again stands in for its copy, which may be lost.
-    const earlier = kept.map((old) => ({
-      ...old,
-      file: known.find(({ id }) => id === old.id)?.file,
-    }));
-    const surveyed = await surveyRegions(added, session);
-    const choice = chooseRegions(await surveyRegions(earlier, session), surveyed);
-    for (const { extract, isOlder, message } of choice.refusals) {
-      if (!isOlder || !known.some(({ name }) => name === extract.name)) refuse(message);
-      if (isOlder) await saveReplaced(db, [extract]);
+    const { regions, replaced, refusals } = await choose({ kept, known, added }, session);
+    const older = refusals.filter(({ isOlder }) => isOlder).map(({ extract }) => extract);
+    for (const { isOlder, message } of refusals) (isOlder ? refuseOlder : refuse)(message);
+    await saveReplaced(db, older);
+    if (!(await holdsExactly(regions, session))) {
+      return rebuildFrom({ regions, replaced: [...outdated, ...older, ...replaced] }, session);
     }
-    if (!(await holdsExactly(choice.regions, session))) return rebuildFrom(choice, session);
   }
-  if (known.length > 0)
-    progress.note(`Already imported: ${known.map(({ name }) => name).join(', ')}.`);
+  for (const { name } of known) progress.note(`Already imported: ${name}.`);
 }
 
 function fail(message) {

@@ -8,7 +8,7 @@ import { AREAS } from './areas.js';
 import { buildArea } from './cells/buildArea.js';
 import { splitMap } from './cells/splitMap.js';
 import { inputsToMerge } from './chooseRegions.js';
-import { currentTileSet, saveRegions, saveReplaced } from './regions.js';
+import { currentTileSet, saveRegions } from './regions.js';
 import { withSegmentTotals } from './segmentTotals.js';
 import { createStaging } from './staging.js';
 import { withWorkers } from './workers.js';
@@ -78,8 +78,7 @@ export async function rebuild(regions, replaced, session) {
       if ((await currentTileSet(tx)) !== previousTileSet) {
         throw new UserError('Another import changed the database meanwhile. Run this one again.');
       }
-      await saveReplaced(tx, replaced);
-      await saveRegions(tx, totals, tileSet);
+      await saveRegions(tx, { regions: totals, replaced, tileSet });
     }),
   );
 

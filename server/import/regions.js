@@ -34,8 +34,8 @@ export const saveSource = (db, { id, source, urlDigest }) =>
     urlDigest,
   ]);
 
-export async function saveRegions(tx, regions, tileSet) {
-  await tx.query('DELETE FROM regions; DELETE FROM current_tiles');
+export async function saveRegions(tx, { regions, replaced, tileSet }) {
+  await tx.query('DELETE FROM regions; DELETE FROM replaced_extracts; DELETE FROM current_tiles');
   await tx.query('INSERT INTO current_tiles (name, format) VALUES ($1, $2)', [tileSet, MAP_FORMAT]);
   for (const [position, region] of regions.entries()) {
     const { id, name, source, urlDigest, bbox, segmentCount, sample } = region;
@@ -45,5 +45,8 @@ export async function saveRegions(tx, regions, tileSet) {
       [id, position, name, source, urlDigest, bbox, segmentCount, sample],
     );
   }
-  await tx.query('DELETE FROM replaced_extracts WHERE id IN (SELECT id FROM regions)');
+  await saveReplaced(
+    tx,
+    replaced.filter(({ id }) => !regions.some((region) => region.id === id)),
+  );
 }

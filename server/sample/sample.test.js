@@ -17,7 +17,6 @@ import { isInside } from './drawWater.js';
 import { edgesCross } from './ground.js';
 import { SAMPLE_BOUNDS, writeSampleExtract } from './index.js';
 import { TOWNS } from './island.js';
-import { OPEN_SEA } from './site.js';
 
 const path = scratchExtractPath();
 const map = drawIsland();
@@ -58,7 +57,8 @@ test('has a motorway, a toll road and a pass that shuts in winter', () => {
 test('lies within its bounds, in open sea', async () => {
   for (const { lng, lat } of nodes) assert.ok(boundsOverlap(SAMPLE_BOUNDS, [lng, lat, lng, lat]));
   assert.equal(iso1A2Code(toCoordinate(centreOf(SAMPLE_BOUNDS))), null);
-  assert.deepEqual((await worldCities()).within(OPEN_SEA), []);
+  const openSea = SAMPLE_BOUNDS.map((degrees, i) => degrees + (i < 2 ? -7 : 7));
+  assert.deepEqual((await worldCities()).within(openSea), []);
 });
 
 test('no road or shore crosses another, or itself, without a junction', () => {

@@ -12,6 +12,3 @@ export const toLngLat = ([east, north]) => [
 export const fromKm = ([east, north]) => [east * 1000, north * 1000];
 
 export const SAMPLE_BOUNDS = [...toLngLat([-13_000, -20_000]), ...toLngLat([13_000, 21_000])];
-
-/** A box round the island that holds no real land. */
-export const OPEN_SEA = [CENTRE[0] - 7, CENTRE[1] - 8, CENTRE[0] + 7, CENTRE[1] + 8];
