@@ -23,7 +23,8 @@ function oldestFirst(regions) {
   return regions.map((region) => (region.timeS ? dated.shift() : region));
 }
 
-export const GO_BACK = 'To go back to it, run twisty import --replace with every extract that you want.';
+export const GO_BACK =
+  'To go back to it, run twisty import --replace with every extract that you want.';
 
 const olderMessage = (extract, newer) =>
   `${titleOf(extract)} is older than the map's ${titleOf(newer)}. ${GO_BACK}`;

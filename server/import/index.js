@@ -35,7 +35,10 @@ async function replaceAll(extracts, session) {
 /** Surveys the earlier regions and the `added` extracts, and chooses among them. */
 async function choose({ kept, known, added }, session) {
   // A file that is named again stands in for its copy, which may be lost.
-  const earlier = kept.map((old) => ({ ...old, file: known.find(({ id }) => id === old.id)?.file }));
+  const earlier = kept.map((old) => ({
+    ...old,
+    file: known.find(({ id }) => id === old.id)?.file,
+  }));
   const surveyed = await surveyRegions(added, session);
   return chooseRegions(await surveyRegions(earlier, session), surveyed);
 }
