@@ -18,17 +18,22 @@ async function removeAllBut(folder, keep) {
   }
 }
 
-/** Removes the files and tables that the database does not name: an old import's, or a failed one's. */
+/** Removes the working files, tiles and tables that an old import left, or a failed one. */
 async function sweep(db, paths, spareTileSet) {
   await remove(paths.scratch);
+  const tileSets = [await currentTileSet(db), spareTileSet].filter(Boolean);
+  await removeAllBut(paths.tileSets, tileSets.map(paths.tileSet));
+  await dropStagedTables(db);
+}
+
+/** Until a database has a real map, the copies may be all that is left of one that was lost. */
+async function sweepExtracts(db, paths) {
   const regions = await listRegions(db);
+  if (regions.every(({ sample }) => sample)) return;
   await removeAllBut(
     paths.extracts,
     regions.map(({ id }) => paths.extract(id)),
   );
-  const tileSets = [await currentTileSet(db), spareTileSet].filter(Boolean);
-  await removeAllBut(paths.tileSets, tileSets.map(paths.tileSet));
-  await dropStagedTables(db);
 }
 
 function explain(error, { dataFolder, databaseUrl }) {
@@ -46,9 +51,10 @@ async function runSession({ db, settings, progress }, paths, work) {
   const tileSet = await currentTileSet(db);
   const regions = await listRegions(db);
   // Servers on PostgreSQL run through an import, and may be midway through a route on the old tiles.
-  const tidy = () => sweep(db, paths, settings.databaseUrl && tileSet);
+  const clear = () => sweep(db, paths, settings.databaseUrl && tileSet);
+  const tidy = () => clear().then(() => sweepExtracts(db, paths));
   try {
-    await tidy();
+    await clear();
     await mkdir(paths.scratch);
     // A killed import's workers finish the job in hand, and must not write among these files.
     const scratch = await mkdtemp(paths.scratch + path.sep);

@@ -12,7 +12,7 @@ export const openEmbeddedDatabase = async () =>
   openDatabase({ dataFolder: await emptyDataFolder() });
 
 /** A migrated, empty database on a PostgreSQL of its own, which `close()` stops. */
-export async function openPostgresDatabase() {
+async function openPostgresDatabase() {
   const postgres = await startPostgres();
   try {
     const db = await openDatabase({ databaseUrl: postgres.url });

@@ -1,6 +1,7 @@
 // Valhalla first turns tags into facts of its own, with a Lua script that knows every tag and vehicle.
 // That takes over a third of a build. The policy writes few kinds of tag, so this does the same for
 // those. The test beside it holds the two to the same tiles.
+import { metresPer } from '../../../core/units.js';
 
 /**
  * The script that Valhalla runs instead. A node with no tags lets all pass. Every vehicle goes where a
@@ -39,13 +40,12 @@ const RESTRICTIONS = [
 ];
 /** Pedestrians, bicycles and wheelchairs. */
 const NO_MOTORS_MASK = '262';
-const KM_PER_MILE = 1.609344;
 
 const yes = (isSo) => (isSo ? 'true' : undefined);
 const wholeNumber = (text) => Number(/^\d+/.exec(text)?.[0]);
 
 function speedOf(text) {
-  const kph = Math.round(wholeNumber(text) * (text.endsWith('mph') ? KM_PER_MILE : 1));
+  const kph = Math.round(wholeNumber(text) * (text.endsWith('mph') ? metresPer('mi') / 1000 : 1));
   return kph >= 10 ? kph : undefined;
 }
 
