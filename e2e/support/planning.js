@@ -22,18 +22,20 @@ export async function expandSheet(app) {
 }
 
 // The list mounts and drops its rows as it scrolls, so a try may miss.
-async function addFromList(app, pick) {
+async function tryToAdd(app, pick) {
   const add = (await rowOf(app, pick)).getByRole('button', { name: /^Add / });
   await app.part(`result-${pick.roadId}`).evaluate((row) => row.scrollIntoView(), null, TRY);
   if (await add.count()) await add.click(TRY);
   assert.ok((await storedDraft(app)).segmentIds.includes(pick.id));
 }
 
+export const addFromList = (app, segment) => eventually(() => tryToAdd(app, segment));
+
 /** Searches, and adds the best roads from the list. Returns them. */
 export async function pickBest(app, count) {
   const picks = (await findTwisties(app)).segments.slice(0, count);
   await expandSheet(app);
-  for (const pick of picks) await eventually(() => addFromList(app, pick));
+  for (const pick of picks) await addFromList(app, pick);
   return picks;
 }
 
