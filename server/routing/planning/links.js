@@ -1,11 +1,12 @@
 // The ways between stops. A link runs between two ends, each `{ coordinate, ride }`, where `ride`
 // is the leg along the pick that ends or begins there.
-import { distanceM } from '../../../core/geometry.js';
+import { distanceM, edgeAt } from '../../../core/geometry.js';
+import { bendsOf } from '../../../core/rideMeasures.js';
 import { costingFor } from '../valhalla/costing.js';
 import { pinAt, requestLeg } from '../valhalla/leg.js';
+import { RANKS, roadsAlong } from '../valhalla/roadsAlong.js';
 import { addsHazards } from './hazards.js';
 import { byValue, memo } from './memo.js';
-import { twistinessOf } from './twistiness.js';
 
 /** A twisty link takes at most so many times as long as the direct one. */
 const MAX_TWISTY_TIME = 1.5;
@@ -13,6 +14,21 @@ const MAX_TWISTY_TIME = 1.5;
 const CURVATURES = [1, 0.92, 0.84, 0.76, 0.68, 0.6];
 const AT_JUNCTION_M = 1;
 const MAX_SEAM_M = 5;
+const CORNER_M = 25;
+
+/** The degrees per km that a leg turns on the open road: not in side streets, nor at junctions. */
+async function twistinessOf(engine, leg) {
+  const roads = (await roadsAlong(engine, leg)) ?? [];
+  const starts = [...roads.map(({ at }) => leg.marks[at]), Infinity];
+  const corners = leg.steps.map((step) => leg.marks[step.begin_shape_index]);
+  function isOnOpenRoad({ atM }) {
+    const road = roads[edgeAt(starts, atM)];
+    if (road?.roundabout || road?.rank >= RANKS.residential) return false;
+    return corners.every((cornerM) => Math.abs(cornerM - atM) > CORNER_M);
+  }
+  const bends = bendsOf(leg.line, leg.marks).filter(isOnOpenRoad);
+  return (1000 * bends.reduce((sum, { degrees }) => sum + degrees, 0)) / Math.max(1, leg.lengthM);
+}
 
 /** A trip that starts or stops at a junction must not first touch some other road of it. */
 const pinOf = ({ coordinate, ride }, heading) => ({

@@ -1,10 +1,18 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { MAX_FORECAST_DAYS_AHEAD } from '../../../../core/limits.js';
 import { buildFits, departureOf } from '../../../../core/route.js';
-import { forecastRequestFor, isForecastable, weatherStopsOf } from '../../../../core/weather.js';
+import {
+  forecastRequestFor,
+  hasValues,
+  isForecastable,
+  weatherStopsOf,
+} from '../../../../core/weather.js';
+import { ServiceError } from '../../api/http';
 import { palette } from '../../constants/theme';
+import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { describeFailure } from '../../utils/format';
 import { AppText } from '../AppText';
@@ -14,7 +22,20 @@ import { ModalSheet } from '../ModalSheet';
 import { Notice } from '../Notice';
 import { Toggle } from '../Toggle';
 import { Forecast } from './Forecast';
-import { useForecast } from './useForecast';
+
+/** The query for a forecast. A null request waits. */
+function useForecast(request) {
+  const { forecast } = useServices();
+
+  async function ask() {
+    const reply = await forecast(request.points, request.time);
+    const isWhole = reply.points?.length === request.points.length;
+    if (!isWhole || !reply.points.some(hasValues)) throw new ServiceError({ code: 'unavailable' });
+    return reply;
+  }
+
+  return useQuery({ queryKey: ['forecast', request], queryFn: request ? ask : skipToken });
+}
 
 function ForecastFailure({ error, onRetry }) {
   const { t } = useTranslation();
