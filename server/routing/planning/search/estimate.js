@@ -9,10 +9,10 @@ const NO_WAY_S = 24 * 3600;
 const riskS = (seconds) => 60 + seconds + Math.min(seconds, 3600) ** 2 / 400;
 
 /**
- * `guessS(from, to)`, if there is one, is the likely time between two spots. Taking `hope` times
- * that makes untried links tempting, and `doubt` is the share of their risk that counts against them.
+ * `guessS(from, to)`, if there is one, is the likely time between two spots. `doubt` is the share
+ * of its risk that counts against a link that has not been planned.
  */
-export function createEstimate(network, ways, { guessS, hope = 1, doubt = 0, turnAroundS }) {
+export function createEstimate(network, ways, { guessS, doubt = 0, turnAroundS }) {
   const { stretches, pathOf, pathBetween } = network.view('seconds');
   const rides = ways.map(({ trail }, way) => (way % 2 ? pathOf(trail).reverse() : pathOf(trail)));
   const along = ({ seconds, turnArounds }, path) => ({ seconds, turnArounds, path });
@@ -24,11 +24,10 @@ export function createEstimate(network, ways, { guessS, hope = 1, doubt = 0, tur
     if (back) return along(back, pathOf(back).reverse());
     const path = pathBetween(from.node, to.node);
     const knownS = path ? sumAlong(path, stretches, 'seconds') : NO_WAY_S;
-    const isUntried = guessS && there !== null && back !== null;
-    const seconds = isUntried ? Math.min(knownS, hope * guessS(from, to)) : knownS;
+    const likelyS = guessS ? guessS(from, to) : knownS;
     // Known roads that take about as long as the guess are very likely the way.
-    const isLikely = path && (!isUntried || knownS <= guessS(from, to) * 1.05);
-    return { seconds, turnArounds: 0, path: isLikely ? path : [] };
+    const isLikely = path && knownS <= 1.05 * likelyS;
+    return { seconds: Math.min(knownS, likelyS), turnArounds: 0, path: isLikely ? path : [] };
   }
 
   function stepBetween(from, to, planned) {

@@ -4,8 +4,10 @@ import { listVisits } from './visits.js';
 
 /** Of two orders that take about as long, the one that turns around less is better. */
 const TURN_AROUND_S = 45;
-const MOVES_PER_PAIR = 60;
+const MOVES_PER_TRIPLE = 10;
 const HEATS = [300, 10];
+/** A second tour is planned only if it promises more than a few seconds. */
+const DOUBT = 0.008;
 
 const quickest = (visits) => ({
   turnAroundS: TURN_AROUND_S,
@@ -27,11 +29,8 @@ export async function optimiseTour(trip) {
 
   const search = createSearch(trip, visits, quickest(visits));
   await search.survey.timeAllPairs();
-  const stages = [{ moves: MOVES_PER_PAIR * visits.length ** 2, heats: HEATS }];
-  await search.run([search.given], {
-    probing: [{ stages }, { stages, hope: 0.95 }],
-    planning: [{ stages }, { stages, doubt: 0.008 }],
-  });
+  const stages = [{ moves: MOVES_PER_TRIPLE * visits.length ** 3, heats: HEATS }];
+  await search.run([search.given], { planning: [{ stages }, { stages, doubt: DOUBT }] });
   const [best] = search.conclude().ranked();
   // If nothing works, the order as given names the cause.
   return best ? { tour: best.tour } : trip.planTour(trip.stops);

@@ -4,7 +4,7 @@
 //
 // An aim says what is wanted: `turnAroundS`, `burdenOf(part)` and `isMet(tour)` for planned tours, and
 // `costsFor(estimate, rivals, stage)`, which gives the costs of a table in draftCost.js.
-// A round has the estimate's `hope` or `doubt`, and `stages` with the annealer's `moves` and `heats`.
+// A round has the estimate's `doubt`, and `stages` with the annealer's `moves` and `heats`.
 import { setImmediate } from 'node:timers/promises';
 import { memo } from '../memo.js';
 import { turned } from '../stops.js';
@@ -95,7 +95,7 @@ export function createSearch(trip, visits, aim) {
      * Anneals some drafts once for each round. After a round of `probing` their links are probed.
      * After one of `planning` their tours are planned, until none is new or all are settled.
      */
-    async run(start, { probing, planning }, rivals) {
+    async run(start, { probing = [], planning }, rivals) {
       let drafts = start;
       for (const round of probing) {
         drafts = await improve(drafts, round, rivals, (draft) => early(survey.sendProbes(draft)));

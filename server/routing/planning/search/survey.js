@@ -18,8 +18,8 @@ const ROUNDABOUT_WAY = 2.3;
 const NEXT_DOOR_M = 300;
 /** The straight-line speed of a link for which the matrix has no time. */
 const CROW_MPS = 10;
-/** What bends add to the matrix's times, until probes have shown better. */
-const FIRST_GUESS = { roughS: 1000, probedS: 1100 };
+/** What bends add to the matrix's times, until planned links have shown better. */
+const FIRST_GUESS = { roughS: 1000, plannedS: 1100 };
 
 /** A ride without the coordinates of its pins, which lie between the map's own and match no others. */
 function onVertices({ line, vias }) {
@@ -73,10 +73,7 @@ export function createSurvey(trip, visits) {
     const asked = pairs.filter((pair) => isUntried(pair) && pair.from.probes.set(pair.to, null));
     const legs = await Promise.all(asked.map(send));
     asked.forEach(({ from, to }, i) => {
-      if (!legs[i]) return;
-      from.probes.set(to, addLink(from, to, legs[i]));
-      totals.roughS += matrix ? roughS(from, to) : 0;
-      totals.probedS += legs[i].durationS;
+      if (legs[i]) from.probes.set(to, addLink(from, to, legs[i]));
     });
   }
 
@@ -122,6 +119,8 @@ export function createSurvey(trip, visits) {
           burdenS: parts.reduce((sum, part) => sum + burdenOf(part), 0),
         };
         from.links.set(to, link);
+        totals.roughS += matrix ? roughS(from.exit, to.entry) : 0;
+        totals.plannedS += leg.durationS;
         to.seconds = ride?.durationS ?? to.seconds;
         return link;
       });
@@ -131,7 +130,7 @@ export function createSurvey(trip, visits) {
     estimate: (wishes) =>
       createEstimate(network, ways, {
         ...wishes,
-        guessS: matrix && ((from, to) => (roughS(from, to) * totals.probedS) / totals.roughS),
+        guessS: matrix && ((from, to) => (roughS(from, to) * totals.plannedS) / totals.roughS),
       }),
   };
 }
