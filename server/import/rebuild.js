@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { statSync } from 'node:fs';
 import path from 'node:path';
 import { UserError } from '../errors.js';
 import { mergeExtracts } from '../osm/mergeExtracts.js';
@@ -13,6 +14,9 @@ import { withSegmentTotals } from './segmentTotals.js';
 import { createStaging } from './staging.js';
 import { withWorkers } from './workers.js';
 
+/** Above this size, the tile builder's last stages are too large to run beside the cell jobs. */
+const LARGE_MAP_BYTES = 300e6;
+
 /** The path of one plain file that holds all the regions. */
 async function mergeRegions(regions, { paths, progress }) {
   const inputs = inputsToMerge(regions.map((one) => ({ ...one, path: paths.extract(one.id) })));
@@ -25,14 +29,16 @@ async function mergeRegions(regions, { paths, progress }) {
 /** Builds the tiles and the areas' tables side by side. The first failure stops the rest. */
 async function buildAll({ map, roadFile, tileFolder }, context) {
   const stop = new AbortController();
-  const whenTilesAreBuilt = context
-    .step('Building routing tiles', (options) =>
-      buildTiles(roadFile, tileFolder, { ...options, signal: stop.signal }),
-    )
-    .then(() => packTiles(tileFolder, path.join(path.dirname(roadFile), 'tiles.tar')));
-  const parts = [whenTilesAreBuilt];
+  const parts = [];
   try {
-    await withWorkers('process', [map], (call) => {
+    await withWorkers('process', [map], (call, whenIdle) => {
+      const whenMemoryIsFree = statSync(map).size > LARGE_MAP_BYTES ? whenIdle : undefined;
+      const whenTilesAreBuilt = context
+        .step('Building routing tiles', (options) =>
+          buildTiles(roadFile, tileFolder, { ...options, signal: stop.signal, whenMemoryIsFree }),
+        )
+        .then(() => packTiles(tileFolder, path.join(path.dirname(roadFile), 'tiles.tar')));
+      parts.push(whenTilesAreBuilt);
       parts.push(...AREAS.map((area) => buildArea(area, { ...context, call, whenTilesAreBuilt })));
       return Promise.all(parts);
     });

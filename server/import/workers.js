@@ -38,10 +38,18 @@ function createWorkers(workerType, mapBytes) {
   };
   let [pool, calls, idleTimer, hasEnded] = [null, 0, null, false];
 
+  const sleepers = [];
+
+  function rest() {
+    if (sleepers.length > 0) stop();
+    else idleTimer = setTimeout(stop, IDLE_MS);
+  }
+
   function stop() {
     clearTimeout(idleTimer);
     const stopped = pool?.terminate(true);
     pool = null;
+    for (const wake of sleepers.splice(0)) wake();
     return stopped;
   }
 
@@ -54,9 +62,11 @@ function createWorkers(workerType, mapBytes) {
         pool ??= workerpool.pool(SCRIPT, options);
         return await pool.exec('callExport', task).catch(rethrow);
       } finally {
-        if (--calls === 0 && !hasEnded) idleTimer = setTimeout(stop, IDLE_MS);
+        if (--calls === 0 && !hasEnded) rest();
       }
     },
+    /** Resolves once no worker has a job. */
+    whenIdle: () => (calls === 0 ? stop() : new Promise((wake) => sleepers.push(wake))),
     async end() {
       hasEnded = true;
       await stop();
@@ -64,9 +74,9 @@ function createWorkers(workerType, mapBytes) {
   };
 }
 
-/** Runs `work(call)` with a pool for work on these files, and ends the pool. */
+/** Runs `work(call, whenIdle)` with a pool for work on these files, and ends the pool. */
 export async function withWorkers(workerType, files, work) {
   const bytes = files.reduce((sum, file) => sum + statSync(file).size, 0);
-  const { call, end } = createWorkers(workerType, bytes);
-  return work(call).finally(end);
+  const { call, whenIdle, end } = createWorkers(workerType, bytes);
+  return work(call, whenIdle).finally(end);
 }

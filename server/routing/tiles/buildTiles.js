@@ -25,8 +25,15 @@ const MILESTONES = [
 ];
 const NO_ROADS = /with 0 routable ways|Filtered (\d+) directededges out of \1$/;
 
-async function runBuilder(config, roadFile, { onLine, signal }) {
-  const args = [valhallaProgram(BUILDER), '-i', JSON.stringify(config), resolve(roadFile)];
+async function runBuilder(config, roadFile, stages, { onLine, signal }) {
+  signal?.throwIfAborted();
+  const args = [
+    valhallaProgram(BUILDER),
+    '-i',
+    JSON.stringify(config),
+    ...stages,
+    resolve(roadFile),
+  ];
   const child = fork(new URL('./tether.js', import.meta.url), args, { execArgv: [], silent: true });
   signal?.addEventListener('abort', () => child.kill());
   const complaints = [];
@@ -56,8 +63,10 @@ export function builderConfig(tileFolder) {
 /**
  * Builds routing tiles from a file of routable roads into a folder of their own.
  * `onProgress` gets the share of the work that is done, from 0 to 1, and `signal` stops it.
+ * The last stages take the most memory, and wait for `whenMemoryIsFree()`.
  */
-export async function buildTiles(roadFile, tileFolder, { onProgress = () => {}, signal } = {}) {
+export async function buildTiles(roadFile, tileFolder, options = {}) {
+  const { onProgress = () => {}, signal, whenMemoryIsFree } = options;
   const config = builderConfig(tileFolder);
   config.mjolnir.graph_lua_name = resolve(tileFolder, 'pass-through.lua');
   await mkdir(tileFolder, { recursive: true });
@@ -69,11 +78,14 @@ export async function buildTiles(roadFile, tileFolder, { onProgress = () => {}, 
     if (share > done) onProgress((done = share));
     if (NO_ROADS.test(line)) hasRoads = false;
   }
+  const run = (...stages) => runBuilder(config, roadFile, stages, { onLine: follow, signal });
   // With no roads, the builder crashes in one of several ways that say nothing of the cause.
-  await runBuilder(config, roadFile, { onLine: follow, signal }).catch((error) => {
+  await run('--end', 'bss').catch((error) => {
     if (hasRoads) throw error;
   });
   if (!hasRoads) throw new UserError('The map holds no roads that a motor vehicle may use.');
+  await whenMemoryIsFree?.();
+  await run('--start', 'hierarchy');
   await rm(config.mjolnir.graph_lua_name);
   onProgress(1);
 }
