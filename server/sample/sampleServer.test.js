@@ -18,7 +18,8 @@ async function route(stops, options) {
   const waypoints = stops.map(({ lat, lng, segmentId }) => ({ lat, lng, segmentId }));
   const { status, body } = await server.post('/route', { waypoints, ...options });
   assert.equal(status, 200, JSON.stringify(body));
-  return { ...body, streets: body.maneuvers.map(({ street }) => street).join() };
+  const namesOn = ({ street, streets = [] }) => [street, ...streets.map(({ name }) => name)];
+  return { ...body, streets: body.maneuvers.flatMap(namesOn).join() };
 }
 
 test('after the router’s check, a search is full, and the road of 85 can be ridden', async () => {
