@@ -27,7 +27,9 @@ test('after the router’s check, a search is full, and the road of 85 can be ri
   assert.ok(total > segments.length);
   assert.ok(countByBand(segments).every((count) => count > 0));
 
-  const { id, geometry } = segments.find(({ score }) => score === 85);
+  const { id, geometry } = segments.find(
+    ({ name, score }) => name === 'Skylark Road' && score === 85,
+  );
   const home = await find('3 Market Street, Saltby');
   assert.deepEqual([home.label, home.detail], ['3 Market Street', 'Saltby, Sample Island']);
   const ends = [geometry[0], geometry.at(-1)].map((end) => ({ ...toPoint(end), segmentId: id }));
