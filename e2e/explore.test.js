@@ -14,7 +14,14 @@ import {
 } from './support/app.js';
 import { rowOf } from './support/list.js';
 import { mapAtRest, moveMap, shadesIn, strokesIn, tapMap } from './support/map.js';
-import { expandSheet, findTwisties, pickBest, storedDraft } from './support/planning.js';
+import {
+  addFromList,
+  expandSheet,
+  findTwisties,
+  pickBest,
+  storedDraft,
+  tryToAdd,
+} from './support/planning.js';
 
 const DARKEST_BLUE = '#051A4F';
 const CAPPED = 'Showing top 100 — zoom in for more.';
@@ -47,8 +54,15 @@ describe('Explore, on the sample region', { skip: skipWithoutChromium() }, () =>
 
   test('acceptance 6: the 26th pick is refused with a message', async (t) => {
     const app = await openApp(t);
-    await pickBest(app, 26);
-    await app.text('A route holds up to 25 roads. Remove one to add more.').waitFor();
+    const { segments } = await findTwisties(app);
+    await expandSheet(app);
+    for (const pick of segments.slice(0, 25)) await addFromList(app, pick);
+    await eventually(async () => {
+      await tryToAdd(app, segments[25]);
+      await app
+        .text('A route holds up to 25 roads. Remove one to add more.')
+        .waitFor({ timeout: 2000 });
+    });
     await app.text('25 picked').waitFor();
     assert.equal((await storedDraft(app)).segmentIds.length, 25);
   });

@@ -21,15 +21,18 @@ export async function expandSheet(app) {
   await app.button('Expand the sheet').click();
 }
 
-// The list mounts and drops its rows as it scrolls, so a try may miss.
-async function tryToAdd(app, pick) {
+/** The list mounts and drops its rows as it scrolls, so a try may miss. */
+export async function tryToAdd(app, pick) {
   const add = (await rowOf(app, pick)).getByRole('button', { name: /^Add / });
   await app.part(`result-${pick.roadId}`).evaluate((row) => row.scrollIntoView(), null, TRY);
   if (await add.count()) await add.click(TRY);
-  assert.ok((await storedDraft(app)).segmentIds.includes(pick.id));
 }
 
-export const addFromList = (app, segment) => eventually(() => tryToAdd(app, segment));
+export const addFromList = (app, pick) =>
+  eventually(async () => {
+    await tryToAdd(app, pick);
+    assert.ok((await storedDraft(app)).segmentIds.includes(pick.id));
+  });
 
 /** Searches, and adds the best roads from the list. Returns them. */
 export async function pickBest(app, count) {
