@@ -14,10 +14,26 @@ export function RoadList({ segments, sortBy, header, empty, onOpen, style }) {
   const toggleParts = useCallback((id) => setIsOpen((open) => ({ ...open, [id]: !open[id] })), []);
 
   const roads = useMemo(() => listRoads(segments, sortBy), [segments, sortBy]);
-  const rows = roads.flatMap(({ road, parts, bestScore }) => [
-    { key: road.id, Row: ResultRow, road, bestScore, isOpen: Boolean(isOpen[road.id]) },
-    ...(isOpen[road.id] ? parts : []).map((part) => ({ key: part.id, Row: PartRow, road: part })),
-  ]);
+  const rowProps = (road) => ({
+    road,
+    isPicked: isPicked(road),
+    onOpen,
+    onPick: pick,
+    onUnpick: unpick,
+  });
+
+  // Parts share their road's cell. New cells wait until a browser is idle, which a busy map delays.
+  const renderRoad = ({ item: { road, parts, bestScore } }) => (
+    <>
+      <ResultRow
+        {...rowProps(road)}
+        bestScore={bestScore}
+        isOpen={Boolean(isOpen[road.id])}
+        onToggleParts={toggleParts}
+      />
+      {isOpen[road.id] && parts.map((part) => <PartRow key={part.id} {...rowProps(part)} />)}
+    </>
+  );
 
   const hasHeader = Boolean(header);
   useEffect(() => {
@@ -28,20 +44,11 @@ export function RoadList({ segments, sortBy, header, empty, onOpen, style }) {
     <FlatList
       ref={list}
       aria-label={t('explore.results')}
-      data={rows}
+      data={roads}
+      keyExtractor={({ road }) => road.id}
       initialNumToRender={8}
       windowSize={5}
-      renderItem={({ item: { key, Row, ...row } }) => (
-        <Row
-          key={key}
-          {...row}
-          isPicked={isPicked(row.road)}
-          onOpen={onOpen}
-          onPick={pick}
-          onUnpick={unpick}
-          onToggleParts={toggleParts}
-        />
-      )}
+      renderItem={renderRoad}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       style={style}
