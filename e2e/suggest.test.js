@@ -37,6 +37,12 @@ describe('Suggestions', { skip: skipWithoutChromium() || skipWithoutExtracts() }
       .first()
       .press('Enter');
     assert.equal((await build(app)).segments.length, ride.segments.length - 1);
+
+    await app.button('Back').click();
+    await eventually(async () => {
+      const { y } = await app.button(/^Find twisties/).boundingBox();
+      assert.ok(y > SMALL_PHONE.height / 2, `Explore's sheet is back at ${y}`);
+    });
   });
 
   test('each ride is drawn as it is chosen', async (t) => {

@@ -1,4 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
@@ -50,6 +51,7 @@ export function MapSheet(props) {
   const { areaHeight, footerHeight = 0, level, onLevel, onCover, header, hidden, children } = props;
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const isFocused = useIsFocused();
   const [headerHeight, setHeaderHeight] = useState(MIN_STEP);
 
   const heights = useMemo(() => {
@@ -75,6 +77,9 @@ export function MapSheet(props) {
       </View>
     );
   }
+
+  // A browser gives a covered screen no height, after which the library's sheet loses its place.
+  if (!isFocused && Platform.OS === 'web') return null;
 
   const isFull = level === SHEET.full;
   // A keyboard can reach what the lowest sheet hides.

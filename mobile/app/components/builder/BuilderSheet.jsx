@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { Platform } from 'react-native';
 import { statusOf } from '../../../../core/route.js';
 import { MapSheet, SHEET } from '../MapSheet';
 import { BuilderActions } from './BuilderActions';
@@ -30,10 +28,6 @@ export function BuilderSheet({ route, building, areaHeight, onCover, onFill, ...
   const [barHeight, setBarHeight] = useState(0);
   const shownId = list.blamedId ?? list.shownId;
   const [level, setLevel] = useLevelFor(route, shownId);
-
-  // A browser gives a covered screen no height, after which the library's sheet can stay shut.
-  const isCovered = !useIsFocused() && Platform.OS === 'web';
-  if (isCovered) return null;
 
   return (
     <>
