@@ -183,7 +183,7 @@ describe(
     test('a browser with no WebGL still plans through the list', async (t) => {
       const app = await openApp(t, { at });
       await app.page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
-      await app.page.reload();
+      await app.restart();
       await app.text(/^This browser can't draw the map/).waitFor();
       await app.button('Go to my location').click();
       await app.button(/twisty roads, best first/).click();

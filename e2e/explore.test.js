@@ -71,7 +71,7 @@ describe('Explore, on the sample region', { skip: skipWithoutChromium() }, () =>
     const app = await openApp(t);
     await app.toggle('Satellite view').click();
     await app.text('Satellite imagery is in the phone app.').waitFor();
-    await app.page.reload();
+    await app.restart();
     assert.equal(await app.toggle('Satellite view').getAttribute('aria-checked'), 'true');
   });
 
@@ -89,7 +89,7 @@ describe('Explore, on the sample region', { skip: skipWithoutChromium() }, () =>
     await app.radio(/^Twisty, score 40/).click();
     await moveMap(app, road.geometry[0], 12);
     const before = await app.stored('view');
-    await app.page.reload();
+    await app.restart();
     await app.text('1 picked').waitFor();
     const { segments } = await findTwisties(app);
     assert.ok(segments.some(({ id }) => id === road.id));
@@ -101,7 +101,7 @@ describe('Explore, on the sample region', { skip: skipWithoutChromium() }, () =>
   test('offline, and with no map tiles, the lines and picks still work', async (t) => {
     const app = await openApp(t);
     await app.page.route('**/tiles/**', (request) => request.abort());
-    await app.page.reload();
+    await app.restart();
     const [road] = (await findTwisties(app)).segments;
     await app.context.setOffline(true);
     await moveMap(app, midpointOf(road.geometry), 13);

@@ -66,7 +66,7 @@ describe('Handling', { skip: skipWithoutChromium() || skipWithoutExtracts() }, (
     await openBuilder(app);
 
     await entriesAre(app, 1);
-    await app.page.reload();
+    await app.restart();
     await app.button(/^Open Route Builder, 1 road picked/).waitFor();
     await entriesAre(app, 0);
   });
@@ -209,7 +209,7 @@ describe('Handling', { skip: skipWithoutChromium() || skipWithoutExtracts() }, (
       stored.value.plan.stops[0].segment.geometry = [null, null];
       localStorage.setItem('twisty/draft', JSON.stringify(stored));
     });
-    await app.page.reload();
+    await app.restart();
     await app.button('Start with no picks').click();
     await app.button('Open Route Builder, 0 roads picked').waitFor();
     assert.ok(await app.page.evaluate(() => localStorage.getItem('twisty-unreadable/draft')));

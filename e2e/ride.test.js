@@ -90,7 +90,7 @@ describe('riding', { skip: skipWithoutChromium() || skipWithoutExtracts() }, () 
   test('a chime that could not load raises no error', async (t) => {
     const app = await openApp(t, { at: ANDORRA_LA_VELLA });
     await app.page.route('**/*.wav', (request) => request.abort());
-    await app.page.reload();
+    await app.restart();
     const route = await planRoundTrip(app, 1);
     await app.button('Start').click();
     await rideAlong(app, decodeLine(route.polyline), { toM: 300 });
@@ -156,7 +156,7 @@ describe('riding', { skip: skipWithoutChromium() || skipWithoutExtracts() }, () 
     await app.part('ride-guiding').waitFor();
     await rideAlong(app, line, { toM: 600 });
 
-    await app.page.reload();
+    await app.restart();
     await inDialog(app, 'Resume').click();
     await app.part('ride-guiding').waitFor();
     await rideAlong(app, line, { fromM: 660, toM: 1000 });

@@ -72,13 +72,13 @@ describe('saved routes', { skip: skipWithoutChromium() || skipWithoutExtracts() 
     await openSaved(app, 'Sunday loop');
     await app.button('Delete').click();
     await inDialog(app, 'Cancel').click();
-    await app.page.reload();
+    await app.restart();
 
     await openSaved(app, 'Sunday loop');
     await app.button('Delete').click();
     await inDialog(app, 'Delete').click();
     await app.text(EMPTY).waitFor();
-    await app.page.reload();
+    await app.restart();
     await app.tab('Routes').click();
     await app.text(EMPTY).waitFor();
   });
@@ -212,7 +212,7 @@ describe('saved routes', { skip: skipWithoutChromium() || skipWithoutExtracts() 
     // Both would send it again if it were still queued.
     await app.context.setOffline(true);
     await app.context.setOffline(false);
-    await app.page.reload();
+    await app.restart();
     await mapAtRest(app);
 
     const sent = replies.map((reply) => [reply.status(), reply.request().postDataJSON()]);

@@ -55,6 +55,8 @@ export async function openProfile(browser, server, options = {}) {
     tab: (name) => visible(page.getByRole('tab', { name })),
     text: (text) => visible(page.getByText(text, { exact: true })),
     part: (testId) => visible(page.getByTestId(testId)),
+    /** Reloads. A dialog that has just closed rewinds the history, which can abort the first try. */
+    restart: () => eventually(() => page.reload()),
     /** The value of one of the app's stored records. */
     stored: (name) =>
       page.evaluate((key) => JSON.parse(localStorage.getItem(key))?.value, `twisty/${name}`),

@@ -2,10 +2,8 @@
 import assert from 'node:assert/strict';
 import { flatRouteOf } from '../../core/route.js';
 import { eventually } from './app.js';
-import { rowOf } from './list.js';
+import { rowOf, TRY } from './list.js';
 import { mapAtRest } from './map.js';
-
-const TRY = { timeout: 10_000 };
 
 /** Taps Find twisties, and returns the server's reply. */
 export async function findTwisties(app) {
@@ -21,10 +19,8 @@ export async function expandSheet(app) {
   await app.button('Expand the sheet').click();
 }
 
-/** The list mounts and drops its rows as it scrolls, so a try may miss. */
 export async function tryToAdd(app, pick) {
   const add = (await rowOf(app, pick)).getByRole('button', { name: /^Add / });
-  await app.part(`result-${pick.roadId}`).evaluate((row) => row.scrollIntoView(), null, TRY);
   if (await add.count()) await add.click(TRY);
 }
 
