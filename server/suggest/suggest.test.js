@@ -54,7 +54,12 @@ const hills = scene(
       return (roads[[x, y]] = addRecord(line, found?.fields));
     });
     const point = (x, y) => map.point(x * BLOCK_M, y * BLOCK_M);
-    return { roads, point, origin: point(2.5, 2) };
+    // A farm, down a private gravel lane.
+    const lane = map.line([0, 0], [-300, 0], [-600, 0], [-900, 0]);
+    map.road(lane.slice(0, 2));
+    map.road(lane.slice(1, 3), { access: 'private', surface: 'gravel' });
+    map.road(lane.slice(2));
+    return { roads, point, origin: point(2.5, 2), farm: map.point(-850, 0) };
   },
   [20, 46],
 );
@@ -217,4 +222,9 @@ test('a start with no road or no way on, and a time out of range, are refused', 
   for (const durationS of [HOUR_S - 1, 8 * HOUR_S + 1]) {
     assert.match((await suggest({ origin: plain.origin, durationS })).error.message, /durationS/);
   }
+});
+
+test('a start on private land gets a ride', async () => {
+  const { rides } = await suggest({ origin: hills.farm, durationS: 2 * HOUR_S, links: 'twisty' });
+  assert.ok(rides[0].records.length > 0 && Math.abs(rides[0].durationS / (2 * HOUR_S) - 1) < 0.1);
 });
