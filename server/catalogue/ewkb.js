@@ -15,9 +15,10 @@ export function toEwkb(line) {
 
 export function fromEwkb(hex) {
   const bytes = Buffer.from(hex, 'hex');
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const line = [];
   for (let at = FIRST_POINT; at < bytes.length; at += POINT_BYTES) {
-    line.push([bytes.readDoubleLE(at), bytes.readDoubleLE(at + 8)]);
+    line.push([view.getFloat64(at, true), view.getFloat64(at + 8, true)]);
   }
   return line;
 }
