@@ -112,6 +112,9 @@ test('town streets, slow gentle lanes and short back lanes to nowhere are left o
   assert.equal(await count(gentle, { maxspeed: 'DE:urban', lit: 'yes' }), 0);
   assert.equal(await count(gentle, { maxspeed: '20 mph' }), 0);
   assert.equal(await count(bends(0, 3000), { maxspeed: '30' }), 1);
+  const lit = { lit: 'yes', maxspeed: '30' };
+  assert.equal(await count(bends(0, 3000), { ...lit, highway: 'tertiary' }), 1);
+  assert.equal(await count(bends(0, 3000), { ...lit, highway: 'unclassified' }), 0);
   assert.equal(await count(bends(0, 1200), { highway: 'tertiary' }), 1);
   assert.equal(await count(bends(0, 1200), { highway: 'unclassified' }), 0);
 });

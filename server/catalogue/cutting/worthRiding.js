@@ -5,8 +5,8 @@ import { bendsIn, junctionsIn, lengthOf, MIN_SEGMENT_M, sharesOf, wholeOf } from
 
 /** About one quarter turn per kilometre. */
 const MIN_SCORE = 3;
-/** Under a limit of 30 km/h, only hairpins are any fun. */
-const MIN_SLOW_SCORE = 15;
+/** Under a limit of 30 km/h, or under street lamps, only hairpins are any fun. */
+const HAIRPIN_SCORE = 15;
 const MOST = 2 / 3;
 const MIN_BENDS = 3;
 const MIN_BENDING_DEG = 360;
@@ -33,13 +33,18 @@ export const dropScraps = keepIf((road, stretch) => {
 
 const shareWith = (road, stretch, trait) => sharesOf(road, stretch, trait).get(true) ?? 0;
 
+const scoreOf = (road, { fromM, toM }) => scoreLine(sliceLine(road.line, fromM, toM, road.marks));
+
 export const dropGentle = keepIf((road, stretch) => {
-  const least = shareWith(road, stretch, 'slow') > MOST ? MIN_SLOW_SCORE : MIN_SCORE;
-  return scoreLine(sliceLine(road.line, stretch.fromM, stretch.toM, road.marks)) >= least;
+  const least = shareWith(road, stretch, 'slow') > MOST ? HAIRPIN_SCORE : MIN_SCORE;
+  return scoreOf(road, stretch) >= least;
 });
 
+/** The climb out of a town is often lit, and is still the reason to go there. */
 export const dropTownStreets = keepIf(
-  (road, stretch) => shareWith(road, stretch, 'builtUp') <= MOST,
+  (road, stretch) =>
+    shareWith(road, stretch, 'builtUp') <= MOST ||
+    (shareWith(road, stretch, 'classified') > MOST && scoreOf(road, stretch) >= HAIRPIN_SCORE),
 );
 
 /** A road that steps round blocks or fields turns a lot, but mostly in square corners. */

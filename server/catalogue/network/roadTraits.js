@@ -5,6 +5,7 @@ import { nodeVerdict, wayVerdict } from '../../policy/verdicts.js';
 
 const MAIN_CLASSES = ['trunk', 'primary', 'secondary'];
 const MINOR_CLASSES = ['tertiary', 'unclassified', 'residential'];
+const CLASSIFIED = new Set([...MAIN_CLASSES, 'tertiary']);
 const OFFERED_CLASSES = new Set([...MAIN_CLASSES, ...MINOR_CLASSES]);
 const STREET_CLASSES = new Set([...OFFERED_CLASSES, 'motorway', 'living_street', 'road']);
 const TOWN_KPH = 50;
@@ -42,6 +43,7 @@ export function roadTraits(tags) {
     direction: verdict.direction,
     closure: verdict.closure,
     toll: verdict.toll,
+    classified: CLASSIFIED.has(tags.highway),
     builtUp: isBuiltUp(tags),
     slow: speedLimitOf(tags) <= SLOW_KPH,
     surfaceUnknown: !tags.surface && MINOR_CLASSES.includes(tags.highway),
