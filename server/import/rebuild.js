@@ -12,9 +12,9 @@ import { inputsToMerge } from './chooseRegions.js';
 import { currentTileSet, saveRegions } from './regions.js';
 import { withSegmentTotals } from './segmentTotals.js';
 import { createStaging } from './staging.js';
-import { withWorkers } from './workers.js';
+import { withWorkers, WORKER_COUNT } from './workers.js';
 
-/** Above this size, the tile builder's last stages are too large to run beside the cell jobs. */
+/** Above this size, the tile builder's widest stages take too much memory to run beside the cell jobs. */
 const LARGE_MAP_BYTES = 300e6;
 
 /** The path of one plain file that holds all the regions. */
@@ -31,11 +31,14 @@ async function buildAll({ map, roadFile, tileFolder }, context) {
   const stop = new AbortController();
   const parts = [];
   try {
-    await withWorkers('process', [map], (call, whenIdle) => {
-      const whenMemoryIsFree = statSync(map).size > LARGE_MAP_BYTES ? whenIdle : undefined;
+    await withWorkers('process', [map], (call, alone) => {
+      const share = {
+        threads: WORKER_COUNT,
+        ...(statSync(map).size > LARGE_MAP_BYTES && { alone }),
+      };
       const whenTilesAreBuilt = context
         .step('Building routing tiles', (options) =>
-          buildTiles(roadFile, tileFolder, { ...options, signal: stop.signal, whenMemoryIsFree }),
+          buildTiles(roadFile, tileFolder, { ...options, ...share, signal: stop.signal }),
         )
         .then(() => packTiles(tileFolder, path.join(path.dirname(roadFile), 'tiles.tar')));
       parts.push(whenTilesAreBuilt);

@@ -37,7 +37,8 @@ function createWorkers(workerType, mapBytes) {
     workerThreadOpts: { execArgv: [], resourceLimits: { maxYoungGenerationSizeMb: 96 } },
   };
   let [pool, calls, idleTimer, hasEnded] = [null, 0, null, false];
-
+  /** While other work has the machine to itself, what new calls wait for. */
+  let pause = null;
   const sleepers = [];
 
   function rest() {
@@ -49,12 +50,13 @@ function createWorkers(workerType, mapBytes) {
     clearTimeout(idleTimer);
     const stopped = pool?.terminate(true);
     pool = null;
-    for (const wake of sleepers.splice(0)) wake();
+    for (const wake of sleepers.splice(0)) wake(stopped);
     return stopped;
   }
 
   return {
     async call(...task) {
+      while (pause) await pause;
       if (hasEnded) throw new Error('The workers have ended.');
       clearTimeout(idleTimer);
       calls++;
@@ -65,8 +67,13 @@ function createWorkers(workerType, mapBytes) {
         if (--calls === 0 && !hasEnded) rest();
       }
     },
-    /** Resolves once no worker has a job. */
-    whenIdle: () => (calls === 0 ? stop() : new Promise((wake) => sleepers.push(wake))),
+    /** Lets the running calls finish, ends their workers, and holds new calls back until `work` is done. */
+    alone(work) {
+      const idle = calls === 0 ? stop() : new Promise((wake) => sleepers.push(wake));
+      const result = Promise.resolve(idle).then(work);
+      pause = Promise.allSettled([result]).then(() => (pause = null));
+      return result;
+    },
     async end() {
       hasEnded = true;
       await stop();
@@ -74,9 +81,9 @@ function createWorkers(workerType, mapBytes) {
   };
 }
 
-/** Runs `work(call, whenIdle)` with a pool for work on these files, and ends the pool. */
+/** Runs `work(call, alone)` with a pool for work on these files, and ends the pool. */
 export async function withWorkers(workerType, files, work) {
   const bytes = files.reduce((sum, file) => sum + statSync(file).size, 0);
-  const { call, whenIdle, end } = createWorkers(workerType, bytes);
-  return work(call, whenIdle).finally(end);
+  const { call, alone, end } = createWorkers(workerType, bytes);
+  return work(call, alone).finally(end);
 }

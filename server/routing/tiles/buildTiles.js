@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { create as createTar } from 'tar';
@@ -61,13 +61,33 @@ export function builderConfig(tileFolder) {
 }
 
 /**
+ * To make one tile of main roads, the builder reads up to 256 local ones, and by default keeps them
+ * all. It needs only one at a time, but refuses a tile that is larger than a strict cache.
+ */
+async function withStrictCache(config) {
+  const folder = config.mjolnir.tile_dir;
+  const tiles = (await readdir(folder, { recursive: true })).filter((name) =>
+    name.endsWith('.gph'),
+  );
+  let bytes = THREAD_CACHE_BYTES;
+  for (const name of tiles) bytes = Math.max(bytes, 2 * (await stat(resolve(folder, name))).size);
+  const cache = {
+    use_lru_mem_cache: true,
+    lru_mem_cache_hard_control: true,
+    max_cache_size: bytes,
+  };
+  return { ...config, mjolnir: { ...config.mjolnir, ...cache } };
+}
+
+/**
  * Builds routing tiles from a file of routable roads into a folder of their own.
  * `onProgress` gets the share of the work that is done, from 0 to 1, and `signal` stops it.
- * The last stages take the most memory, and wait for `whenMemoryIsFree()`.
+ * The stages that use every core, and the most memory, are run through `alone(work)`.
  */
 export async function buildTiles(roadFile, tileFolder, options = {}) {
-  const { onProgress = () => {}, signal, whenMemoryIsFree } = options;
+  const { onProgress = () => {}, signal, threads, alone = (work) => work() } = options;
   const config = builderConfig(tileFolder);
+  config.mjolnir.concurrency = threads;
   config.mjolnir.graph_lua_name = resolve(tileFolder, 'pass-through.lua');
   await mkdir(tileFolder, { recursive: true });
   await writeFile(config.mjolnir.graph_lua_name, PASS_THROUGH_SCRIPT);
@@ -78,14 +98,18 @@ export async function buildTiles(roadFile, tileFolder, options = {}) {
     if (share > done) onProgress((done = share));
     if (NO_ROADS.test(line)) hasRoads = false;
   }
-  const run = (...stages) => runBuilder(config, roadFile, stages, { onLine: follow, signal });
-  // With no roads, the builder crashes in one of several ways that say nothing of the cause.
-  await run('--end', 'bss').catch((error) => {
+  const run = (first, last, settings = config) =>
+    runBuilder(settings, roadFile, ['--start', first, '--end', last], { onLine: follow, signal });
+  try {
+    await run('initialize', 'constructedges');
+    await alone(() => run('build', 'bss'));
+  } catch (error) {
+    // With no roads, the builder crashes in one of several ways that say nothing of the cause.
     if (hasRoads) throw error;
-  });
+  }
   if (!hasRoads) throw new UserError('The map holds no roads that a motor vehicle may use.');
-  await whenMemoryIsFree?.();
-  await run('--start', 'hierarchy');
+  await run('hierarchy', 'hierarchy', await withStrictCache(config));
+  await alone(() => run('shortcuts', 'cleanup'));
   await rm(config.mjolnir.graph_lua_name);
   onProgress(1);
 }
