@@ -8,6 +8,7 @@ export const SAME_LINE_M = 5;
 const STEP_M = 10;
 /** A dot's neighbours lie within half a cell, so in one of four. */
 const CELL_M = 32;
+const MERIDIAN_STEP = 2;
 /** The cosine of 35°. */
 const PARALLEL = 0.82;
 /** A dot is x and y in metres, then its direction as the shares that point east and north. */
@@ -54,18 +55,34 @@ function dotsAlong(line, meridian, firstM = STEP_M / 2) {
   return { dots: dots.subarray(0, size), lengthM };
 }
 
+const dotted = new WeakMap();
+
+/** One line is held against many trails, which mostly share a meridian. It must not change. */
+function dotsOf(line, meridian) {
+  if (dotted.get(line)?.meridian !== meridian)
+    dotted.set(line, { meridian, ...dotsAlong(line, meridian) });
+  return dotted.get(line);
+}
+
 /** Returns `isBeside(others, at, before)`: whether the dot `at` has a neighbour that is `before`. */
 function indexDots(dots, withinM) {
   const heads = new Int32Array(2 ** Math.ceil(Math.log2(dots.length + 1))).fill(-1);
   const links = new Int32Array(dots.length / DOT);
   const slotOf = (column, row) =>
     (Math.imul(column, 73856093) ^ Math.imul(row, 19349663)) & (heads.length - 1);
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
   for (let at = dots.length - DOT; at >= 0; at -= DOT) {
+    west = Math.min(west, dots[at] - CELL_M);
+    east = Math.max(east, dots[at] + CELL_M);
+    south = Math.min(south, dots[at + 1] - CELL_M);
+    north = Math.max(north, dots[at + 1] + CELL_M);
     const slot = slotOf(Math.floor(dots[at] / CELL_M), Math.floor(dots[at + 1] / CELL_M));
     links[at / DOT] = heads[slot];
     heads[slot] = at;
   }
   return function isBeside(others, at, before) {
+    if (others[at] < west || others[at] > east) return false;
+    if (others[at + 1] < south || others[at + 1] > north) return false;
     const column = Math.floor(others[at] / CELL_M - 0.5);
     const row = Math.floor(others[at + 1] / CELL_M - 0.5);
     for (let cell = 0; cell < 4; cell++) {
@@ -73,12 +90,12 @@ function indexDots(dots, withinM) {
       for (; near >= 0 && near < before; near = links[near / DOT]) {
         const x = others[at] - dots[near];
         const y = others[at + 1] - dots[near + 1];
-        const east = dots[near + 2];
-        const north = dots[near + 3];
+        const aheadX = dots[near + 2];
+        const aheadY = dots[near + 3];
         if (
-          Math.abs(x * north - y * east) <= withinM &&
-          Math.abs(x * east + y * north) <= 0.7 * STEP_M &&
-          Math.abs(others[at + 2] * east + others[at + 3] * north) >= PARALLEL
+          Math.abs(x * aheadY - y * aheadX) <= withinM &&
+          Math.abs(x * aheadX + y * aheadY) <= 0.7 * STEP_M &&
+          Math.abs(others[at + 2] * aheadX + others[at + 3] * aheadY) >= PARALLEL
         ) {
           return true;
         }
@@ -106,8 +123,8 @@ export const lengthOfStretches = (stretches) =>
 
 /** The road that some lines cover, to `withinM` (up to 14) on either side. */
 export function createTrail(lines, withinM) {
-  const meridian = lines[0]?.[0][0];
-  const parts = lines.map((line) => dotsAlong(line, meridian).dots);
+  const meridian = Math.round(lines[0]?.[0][0] / MERIDIAN_STEP) * MERIDIAN_STEP;
+  const parts = lines.map((line) => dotsOf(line, meridian).dots);
   const starts = [0];
   for (const part of parts) starts.push(starts.at(-1) + part.length);
   const dots = new Float64Array(starts.at(-1));
@@ -117,7 +134,7 @@ export function createTrail(lines, withinM) {
     /** The stretches of a line, as [fromM, toM], that run along the first `count` of the lines. */
     stretchesOf(line, count = lines.length) {
       if (count === 0) return [];
-      const walked = dotsAlong(line, meridian);
+      const walked = dotsOf(line, meridian);
       return stretchesWhere(walked, (at) => isBeside(walked.dots, at, starts[count]));
     },
   };

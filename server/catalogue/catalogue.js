@@ -17,9 +17,10 @@ const MOST_TURNING = `
   WHERE offered AND (bounds && $1::geometry OR bounds && $2::geometry)
   ORDER BY score * length_m DESC, id COLLATE "C" LIMIT $3`;
 
+// Many ways share a closure, and the embedded database is slow to return each row.
 const CLOSURES = `
-  SELECT seasonal, ST_AsHEXEWKB(geom, 'NDR') AS line FROM closures
-  WHERE geom && $1::geometry OR geom && $2::geometry`;
+  SELECT seasonal, string_agg(encode(ST_AsEWKB(geom, 'NDR'), 'hex'), ' ') AS lines FROM closures
+  WHERE geom && $1::geometry OR geom && $2::geometry GROUP BY seasonal`;
 
 const toPolygon = ([w, s, e, n]) =>
   `SRID=4326;POLYGON((${w} ${s},${w} ${n},${e} ${n},${e} ${s},${w} ${s}))`;
@@ -54,7 +55,9 @@ export function createCatalogue(db) {
       const rows = await db.query(CLOSURES, halvesOf(bbox));
       return rows
         .filter(({ seasonal }) => !isOver(seasonal, Date.now()))
-        .map(({ line, seasonal }) => ({ geometry: fromEwkb(line), seasonal }));
+        .flatMap(({ lines, seasonal }) =>
+          lines.split(' ').map((line) => ({ geometry: fromEwkb(line), seasonal })),
+        );
     },
 
     /** Records in the order asked for, those of older maps included, and the ids that are unknown. */

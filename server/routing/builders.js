@@ -10,6 +10,9 @@ import { createFairQueue } from './fairQueue.js';
 
 const beside = (name) => fileURLToPath(new URL(name, import.meta.url));
 
+/** Twice the default. A build's lines then mostly die before they are copied. */
+const YOUNG_HEAP = '--max-semi-space-size=32';
+
 const hasTiles = async (folder) => (await readdir(folder).catch(() => [])).length > 0;
 
 const noTiles = () => new ApiError(503, 'unavailable', 'This server has lost its routing tiles.');
@@ -31,7 +34,7 @@ export function createBuilders({
   function poolFor(folder) {
     if (current && current.folder === folder) return current.pool;
     current?.pool.terminate();
-    const forkOpts = { execArgv: ['--require', beside('lowerPriority.cjs')] };
+    const forkOpts = { execArgv: [YOUNG_HEAP, '--require', beside('lowerPriority.cjs')] };
     const options = { workerType: 'process', maxWorkers, forkOpts };
     current = { folder, pool: workerpool.pool(beside('buildWorker.js'), options) };
     return current.pool;

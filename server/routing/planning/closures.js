@@ -23,7 +23,10 @@ export function createClosures({ dated, reported, departure }) {
   const metBy = memo((leg) => {
     const box = boundsOf(leg.line);
     const near = all.filter((one) => boundsOverlap(box, one.box));
-    const trail = near.length > 0 && createTrail([leg.line], SAME_LINE_M);
+    // Most legs meet none, which the closures' short lines show soonest.
+    const lines = near.map(({ line }) => line);
+    if (createTrail(lines, SAME_LINE_M).stretchesOf(leg.line).length === 0) return [];
+    const trail = createTrail([leg.line], SAME_LINE_M);
     function isRidden({ line, closure }) {
       const sharedM = lengthOfStretches(trail.stretchesOf(line));
       if (sharedM === 0) return false;

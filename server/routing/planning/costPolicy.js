@@ -9,20 +9,23 @@ import { roadsAlong } from '../valhalla/roadsAlong.js';
 /** How many times its riding time a road counts for, when it is ridden a second time. */
 export const PICK_AGAIN = 2.5;
 export const ROAD_AGAIN = 1.3;
+/** The same for a dull stretch of a twisty link. */
+export const DULL_ROAD = 1.5;
 /** What turning around counts for, against riding on round a loop. */
 export const TURN_AROUND_S = 120;
 /** The detour that is worth taking round one closed stretch. */
 export const CLOSED_S = 3 * 3600;
 
-/** A shorter repeat is not worth a detour. */
-const MIN_REPEAT_M = 300;
+/** A shorter stretch is not worth a detour. */
+const MIN_FAULT_M = 300;
 const CLEAR_OF_JUNCTION_M = 7;
 
 const ridingS = (leg, fromM, toM) => Math.max(0.1, (leg.durationS * (toM - fromM)) / leg.lengthM);
 
-export const repeatFaults = (leg, stretches, times) =>
+/** The faults of stretches that count for so many `times` their riding time. */
+export const faultsOver = (leg, stretches, times) =>
   stretches
-    .filter(([fromM, toM]) => toM - fromM > MIN_REPEAT_M)
+    .filter(([fromM, toM]) => toM - fromM > MIN_FAULT_M)
     .map((stretch) => ({ stretch, costS: (times - 1) * ridingS(leg, ...stretch) }));
 
 /**

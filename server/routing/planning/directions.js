@@ -1,6 +1,6 @@
 // Which end of a road to enter, where the order is given and the direction is left open.
 import { costingFor } from '../valhalla/costing.js';
-import { orNull, pinAt } from '../valhalla/leg.js';
+import { orNull, placeAt } from '../valhalla/leg.js';
 import { entryOf, exitOf, isMidway, turned } from './stops.js';
 
 const waysOf = (stop) => (stop.either ? [stop, turned(stop)] : [stop]);
@@ -13,8 +13,8 @@ export async function enterAtNearerEnds({ engine, origin, stops, options }) {
     const from = path.slice(0, i).findLastIndex((stop) => !isMidway(stop, road));
     const request = {
       ...costingFor({ ...options, needsHighway: true }),
-      sources: waysOf(path[from]).map((way) => pinAt(exitOf(way))),
-      targets: waysOf(road).map((way) => pinAt(entryOf(way))),
+      sources: waysOf(path[from]).map((way) => placeAt(exitOf(way))),
+      targets: waysOf(road).map((way) => placeAt(entryOf(way))),
       verbose: false,
     };
     const reply = await engine.matrix(request).catch(orNull);

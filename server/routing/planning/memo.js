@@ -9,3 +9,6 @@ export function memo(compute, keyOf = (first) => first) {
 }
 
 export const byValue = (...args) => JSON.stringify(args);
+
+/** For a question that is asked ahead of time. Any failure is met where its answer is awaited. */
+export const early = (asking) => asking.catch(() => {});

@@ -2,7 +2,7 @@
 import { distanceM } from '../../../core/geometry.js';
 import { createTrail, SAME_LINE_M } from '../../../core/trail.js';
 import { endHeading, moves, turnsAroundAt } from '../valhalla/leg.js';
-import { penaltiesOn, PICK_AGAIN, repeatFaults, ROAD_AGAIN, TURN_AROUND_S } from './costPolicy.js';
+import { faultsOver, penaltiesOn, PICK_AGAIN, ROAD_AGAIN, TURN_AROUND_S } from './costPolicy.js';
 import { addsHazards } from './hazards.js';
 import { memo } from './memo.js';
 
@@ -10,8 +10,8 @@ const ROUND_TRIP_GAP_M = 50;
 const AT_END_M = 20;
 
 /**
- * Returns `reconsider(links, rides)`, which gives a leg for each link. A link is what `findLink`
- * gave, with its ends `from` and `to`.
+ * Returns `reconsider(links, rides)`, which promises a leg for each link that has one. A link is the
+ * promise of what `findLink` gave, with its ends `from` and `to`.
  */
 export function createReconsiderer(trip, turner) {
   const isTwisty = trip.options.links === 'twisty';
@@ -25,10 +25,8 @@ export function createReconsiderer(trip, turner) {
   async function judge(leg, { from, to, repeatsIn }) {
     const rides = [from.ride, to.ride].filter(Boolean);
     const faults = [
-      ...rides.flatMap((ride) =>
-        repeatFaults(leg, trailOf(ride).stretchesOf(leg.line), PICK_AGAIN),
-      ),
-      ...repeatFaults(leg, repeatsIn(leg), ROAD_AGAIN),
+      ...rides.flatMap((ride) => faultsOver(leg, trailOf(ride).stretchesOf(leg.line), PICK_AGAIN)),
+      ...faultsOver(leg, repeatsIn(leg), ROAD_AGAIN),
     ];
     const ends = [
       { ...from, atM: 0, turn: turner.before(leg, from.heading, from.kind === 'origin') },
@@ -58,27 +56,32 @@ export function createReconsiderer(trip, turner) {
     if (!rival || rival.shape === leg.shape || rival.durationS > limitS) return leg;
     // A heading can leave the router no way on but the closed one.
     if (trip.closures.on(rival, 0).length > trip.closures.on(leg, 0).length) return leg;
-    const [judged, isUnfit] = await Promise.all([
-      judge(rival, link),
+    const [isUnfit, judged] = await Promise.all([
       addsHazards(trip, rival, leg),
+      judge(rival, link),
     ]);
     return judged.burdenS < burdenS && !isUnfit ? rival : leg;
   }
 
   return function reconsider(links, rides) {
-    // Every twisty link minds the picks and the links before it. Of direct ones, the way home does.
-    const minds = (i) => isTwisty || (isRoundTrip && i === links.length - 1);
-    const lines = [...rides, ...links.slice(0, -1).map(({ leg }) => leg)].map(({ line }) => line);
-    const trail = minds(links.length - 1) && createTrail(lines, SAME_LINE_M);
-    return Promise.all(
-      links.map((link, i) => {
-        const arrival = link.from.kind === 'place' && links[i - 1].leg;
-        return betterLeg({
-          ...link,
-          ...(arrival && moves(arrival) && { from: { heading: endHeading(arrival) } }),
-          repeatsIn: (leg) => (minds(i) ? trail.stretchesOf(leg.line, rides.length + i) : []),
-        });
-      }),
-    );
+    const trailOfTour = memo(async () => {
+      const legs = (await Promise.all(links.slice(0, -1))).flatMap(({ leg }) => leg ?? []);
+      return createTrail(
+        [...rides, ...legs].map(({ line }) => line),
+        SAME_LINE_M,
+      );
+    });
+    return links.map(async (finding, i) => {
+      const link = await finding;
+      if (!link.leg) return null;
+      // Every twisty link minds the picks and the links before it. Of direct ones, the way home does.
+      const trail = (isTwisty || (isRoundTrip && i === links.length - 1)) && (await trailOfTour());
+      const arrival = link.from.kind === 'place' && (await links[i - 1]).leg;
+      return betterLeg({
+        ...link,
+        ...(arrival && moves(arrival) && { from: { heading: endHeading(arrival) } }),
+        repeatsIn: (leg) => (trail ? trail.stretchesOf(leg.line, rides.length + i) : []),
+      });
+    });
   };
 }

@@ -1,8 +1,9 @@
 // Makes the router follow one road. Left to itself, it takes the tunnel under the pass.
 import { coordinateAt, measureLine } from '../../../core/geometry.js';
 import { costingFor } from '../valhalla/costing.js';
-import { checkCoverage } from './coverage.js';
 import { headingAt, pinAt, requestLeg } from '../valhalla/leg.js';
+import { checkCoverage } from './coverage.js';
+import { memo } from './memo.js';
 
 const PIN_SPACING_M = 1000;
 /** Enough to take a ring the right way round. */
@@ -64,3 +65,10 @@ export async function rideRoad(engine, line) {
   }
   return best?.leg ?? null;
 }
+
+/** Returns `rideOf(id, line)`, which rides each part of a road once in each direction. */
+export const createRider = (engine) =>
+  memo(
+    (id, line) => rideRoad(engine, line),
+    (id, line) => `${id} ${line[0]} ${line[1]} ${line.at(-1)}`,
+  );

@@ -118,12 +118,27 @@ const notWorthIt = Object.entries({
   gravel: orStraight(bendsAt(200), { surface: 'gravel', maxspeed: '80' }),
 });
 
+/** The router rates a road by its average coordinate, so one chicane makes a straight look twisty. */
+const besideChicane = scene((map) => {
+  map.road(map.wave([-10_000, 0], [0, 0], { bends: 50 }));
+  const chicane = map.wave([3000, 0], [3100, 0], { bends: 2, swingM: 12 });
+  map.road([map.at(0, 0), ...chicane, map.at(6000, 0)], { name: 'Straight' });
+  const bends = map.wave([100, 200], [5900, 200], { bends: 50, swingM: 20 });
+  map.road([map.at(0, 0), ...bends, map.at(6000, 0)], { name: 'Other' });
+  map.road(map.line([6000, 0], [6200, 0]));
+  return { origin: map.point(-10_000, 0), destination: map.point(6200, 0) };
+});
+
 describe('twisty links', () => {
   const takesOther = async (trip) => streetsOf(await build(trip)).includes('Other');
 
   test('take the bends beside a straight road, which direct ones do not', async () => {
     assert.equal(await takesOther(besideBends), false);
     assert.equal(await takesOther({ ...besideBends, links: 'twisty' }), true);
+  });
+
+  test('leave a straight that only looks twisty to the router', async () => {
+    assert.equal(await takesOther({ ...besideChicane, links: 'twisty' }), true);
   });
 
   for (const [name, trip] of notWorthIt) {

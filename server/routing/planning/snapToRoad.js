@@ -2,7 +2,7 @@
 import { measureLine, projectOnLine, toCoordinate, turnDeg } from '../../../core/geometry.js';
 import { MAX_DISTANCE_TO_ROAD_M } from '../../../core/limits.js';
 import { decodeLine } from '../../../core/polyline.js';
-import { localHeading, pinAt, VALHALLA_PRECISION } from '../valhalla/leg.js';
+import { localHeading, pinAt, placeAt, VALHALLA_PRECISION } from '../valhalla/leg.js';
 import { MAX_REACH } from '../valhalla/valhallaConfig.js';
 import { roadsNear } from './roadsNear.js';
 
@@ -86,7 +86,7 @@ async function bestRoadNear(engine, waypoint, leastReach) {
 
 /** The size of the network that a coordinate on a road lies in, counted up to MAX_REACH. */
 export async function reachAt(engine, coordinate) {
-  const location = { ...pinAt(coordinate), search_cutoff: 2, minimum_reachability: MAX_REACH };
+  const location = { ...placeAt(coordinate), search_cutoff: 2, minimum_reachability: MAX_REACH };
   return Math.max(0, ...(await roadsNear(engine, location)).map(({ reach }) => reach));
 }
 

@@ -1,12 +1,12 @@
 // Plans the legs for stops in a given order. What one order has worked out, the next reuses.
 import { endHeading, moves, startHeading } from '../valhalla/leg.js';
+import { roadsAlong } from '../valhalla/roadsAlong.js';
 import { CLOSED_S, penaltiesOn } from './costPolicy.js';
 import { createLinkFinder } from './links.js';
-import { memo } from './memo.js';
+import { early } from './memo.js';
 import { trimToEnds } from './picks.js';
 import { createReconsiderer } from './reconsider.js';
 import { cutOff, unrideable } from './refusals.js';
-import { rideRoad } from './rideRoad.js';
 import { callOnTheWay, isRoad } from './stops.js';
 import { createTurner } from './turning.js';
 
@@ -26,14 +26,10 @@ const reaching = (stop, ride) =>
  * to a place to turn around, and back.
  */
 export function createTourPlanner(trip) {
-  const { engine, origin, finish, closures } = trip;
+  const { engine, origin, finish, closures, rideOf } = trip;
   const findLink = createLinkFinder(trip);
   const turner = createTurner(trip);
   const reconsider = createReconsiderer(trip, turner);
-  const rideOf = memo(
-    (id, line) => rideRoad(engine, line),
-    (id, line) => `${id} ${line[0]} ${line[1]} ${line.at(-1)}`,
-  );
 
   /** The leg along a road, or null. `ends` are the trip's ends that it lies next to. */
   const rideAlong = ({ id, line, resumed }, ends) =>
@@ -61,14 +57,17 @@ export function createTourPlanner(trip) {
 
   /** `shut` holds, for each link, the penalties that keep it off closed roads. */
   async function join(path, rides, shut) {
-    const links = await Promise.all(
-      shut.map(async (penalties, i) => {
-        const [from, to] = [leaving(path[i], rides[i]), reaching(path[i + 1], rides[i + 1])];
-        return { from, to, ...(await findLink(from, to, penalties)) };
-      }),
-    );
-    if (links.some(({ leg }) => !leg)) return { broken: links.map(({ leg }) => !leg) };
-    const legs = await reconsider(links, rides.filter(Boolean));
+    const links = shut.map(async (penalties, i) => {
+      const [from, to] = [leaving(path[i], rides[i]), reaching(path[i + 1], rides[i + 1])];
+      return { from, to, ...(await findLink(from, to, penalties)) };
+    });
+    const ridden = rides.filter(Boolean);
+    // The directions will need the roads under each leg, and need not wait for the slowest link.
+    const trace = async (leg) => (await leg) && roadsAlong(engine, await leg);
+    const settling = reconsider(links, ridden);
+    for (const leg of [...ridden, ...settling]) early(trace(leg));
+    const legs = await Promise.all(settling);
+    if (legs.some((leg) => !leg)) return { broken: legs.map((leg) => !leg) };
     const parts = await withTurns(
       legs.flatMap((leg, index) => {
         const [to, ride] = [path[index + 1], rides[index + 1]];

@@ -2,15 +2,17 @@
 import { decodeLine } from '../../../core/polyline.js';
 import { readWaypoints } from '../../../core/waypoints.js';
 import { createClosures } from './closures.js';
+import { early } from './memo.js';
 import { partBetween } from './picks.js';
 import { offRoad } from './refusals.js';
+import { createRider } from './rideRoad.js';
 import { snapToRoad } from './snapToRoad.js';
 import { isRoad, roadStopBetween } from './stops.js';
 import { createTourPlanner } from './tour.js';
 
 /**
  * Takes a valid request and what `loadKnown` gave for it. Returns `{ refusal }`, or `{ trip }`:
- * `{ engine, origin, stops, finish, options, closures }` and the functions of a tour planner.
+ * `{ engine, rideOf, origin, stops, finish, options, closures }` and the functions of a tour planner.
  */
 export async function openTrip(engine, request, { segments, closures: dated = [] }) {
   const { waypoints, closed = [], links, avoidHighways, avoidTolls } = request;
@@ -27,13 +29,14 @@ export async function openTrip(engine, request, { segments, closures: dated = []
     ...stops,
     ...(isLoop ? [] : [{ kind: 'destination', point: finish }]),
   ];
-  const path = await Promise.all(
-    asked.map(async (stop) =>
-      stop.point
-        ? { ...stop, ...(await snapToRoad(engine, stop.point)) }
-        : roadStopBetween(segmentOf(stop.id), stop.entry, stop.exit, mayTurn),
-    ),
-  );
+  const rideOf = createRider(engine);
+  async function place(stop) {
+    if (stop.point) return { ...stop, ...(await snapToRoad(engine, stop.point)) };
+    const road = roadStopBetween(segmentOf(stop.id), stop.entry, stop.exit, mayTurn);
+    early(rideOf(road.id, road.line));
+    return road;
+  }
+  const path = await Promise.all(asked.map(place));
   const lost = path.find(({ point, coordinate }) => point && !coordinate);
   if (lost) return offRoad(lost);
   if (isLoop) path.push(path[0]);
@@ -46,6 +49,7 @@ export async function openTrip(engine, request, { segments, closures: dated = []
   const departure = request.departure ?? new Date().toISOString();
   const trip = {
     engine,
+    rideOf,
     origin: path[0],
     stops: path.slice(1, -1),
     finish: path.at(-1),

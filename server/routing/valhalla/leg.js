@@ -6,6 +6,7 @@ import { EngineRefusal } from './engine.js';
 
 export const VALHALLA_PRECISION = 6;
 const ON_ROAD_M = 30;
+const AT_JUNCTION_M = 1;
 const HEADING_SPAN_M = 10;
 const REVERSAL_SPAN_M = 3;
 const U_TURN = { type: 13, instruction: 'Turn around.' };
@@ -19,6 +20,12 @@ export const pinAt = ([lon, lat], { heading, type } = {}) => ({
   node_snap_tolerance: 0,
   minimum_reachability: 0,
   search_cutoff: ON_ROAD_M,
+});
+
+/** The same for a place that may lie on a junction or at a gate, and is then on every road there. */
+export const placeAt = (coordinate, options) => ({
+  ...pinAt(coordinate, options),
+  node_snap_tolerance: AT_JUNCTION_M,
 });
 
 /** Turns the router's "there is no answer" into null, and lets any other failure through. */

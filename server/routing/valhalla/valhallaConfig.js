@@ -82,7 +82,11 @@ export const valhallaConfig = (tileFolder) => ({
   thor: {
     source_to_target_algorithm: 'select_optimal',
     // Side streets are searched for 2 km round each end, not 5. That saves a fifth in a town.
-    bidirectional_astar: { hierarchy_limits: { expand_within_distance: { 2: 2000 } } },
+    // The search ends a minute's cost after its two halves meet, not seven.
+    bidirectional_astar: {
+      threshold_delta: 60,
+      hierarchy_limits: { expand_within_distance: { 2: 2000 } },
+    },
     // The matrix only proposes orders, so it stops soon after it has joined two places.
     costmatrix: {
       min_iterations: 10,
