@@ -14,12 +14,12 @@ const GETTING_ON_S = 120;
 const NEIGHBOURS = 4;
 
 /**
- * Most roads are taken from close by, where even the modest ones are needed to close a loop. A few
+ * Most roads are taken from close by, where even the modest ones are needed to close a loop. The rest
  * are the best from further off, in case those are worth the way. The higher the `nearness`, the
  * less a far road counts.
  */
-const CLOSE = { nearness: 8, count: 80, perHour: 18 };
-const FAR = { nearness: 1.5, count: 15, perHour: 2 };
+const CLOSE = { nearness: 8, count: 50, perHour: 18 };
+const FAR = { nearness: 1.5, count: 35, perHour: 2 };
 
 /** Narrow lanes and streets turn a lot, but a rider would rather have the same bends on a road. */
 const CLASS_APPEAL = { unclassified: 0.9, residential: 0.6 };

@@ -9,20 +9,21 @@ const RIDES_PER_PAGE = 3;
 const MOST_SHARED = { metres: 0.8, turningDeg: 0.7 };
 const MOST_OFF = 0.1;
 /** Long links often go another way than expected, so doubt has the roads along them picked. */
-const DOUBT = 0.07;
+const DOUBT = 0.05;
 /** The time is held loosely at first, so that whole loops can come and go. */
 const DRAFTING = {
   doubt: DOUBT,
+  tries: 3,
   stages: [
-    { moves: 130_000, heats: [220, 40], leeway: 0.3 },
-    { moves: 15_000, heats: [80, 20], leeway: 0.05 },
+    { moves: 20_000, heats: [220, 40], leeway: 0.3 },
+    { moves: 6000, heats: [80, 20], leeway: 0.05 },
   ],
 };
 const MENDING = [{ moves: 15_000, heats: [60, 10] }];
 const ROUNDS = {
   probing: [
     DRAFTING,
-    { doubt: DOUBT, stages: [{ moves: 40_000, heats: [150, 20], leeway: 0.06 }] },
+    { doubt: DOUBT, stages: [{ moves: 28_000, heats: [150, 20], leeway: 0.06 }] },
   ],
   planning: [
     { doubt: DOUBT, stages: MENDING },

@@ -59,9 +59,35 @@ const hills = scene(
     map.road(lane.slice(0, 2));
     map.road(lane.slice(1, 3), { access: 'private', surface: 'gravel' });
     map.road(lane.slice(2));
-    return { roads, point, origin: point(2.5, 2), farm: map.point(-850, 0) };
+    // Yards behind locked gates. Rounding puts a start just before its gate, or just behind it.
+    const yards = [1, 2, 3, 4].map((y) => {
+      const drive = map.line([0, y * BLOCK_M], [-300 - 0.37 * y, y * BLOCK_M], [-350, y * BLOCK_M]);
+      map.addNode(drive[1], { barrier: 'gate', locked: 'yes' });
+      map.road(drive, { highway: 'unclassified' });
+      return toPoint(drive[2]);
+    });
+    return { roads, point, yards, origin: point(2.5, 2), farm: map.point(-850, 0) };
   },
   [20, 46],
+);
+
+/** The best roads by far make a loop of their own, beyond 200 m of gravel from three corners. */
+const beyondGravel = scene(
+  (map) => {
+    function addWave(from, to, bends) {
+      const line = map.wave(from, to, { bends, swingM: 25 });
+      map.road(line);
+      return addRecord(line);
+    }
+    drawGrid(map, 3, (from, to) => addWave(from, to, 25));
+    for (const y of [0, BLOCK_M, 2 * BLOCK_M]) {
+      map.road(map.line([0, y], [-200, y]), { surface: 'gravel' });
+      map.road(map.line([-200, y], [-2000, y]));
+      if (y > 0) for (const x of [-200, -2000]) addWave([x, y - BLOCK_M], [x, y], 60);
+    }
+    return { origin: map.point(0.5 * BLOCK_M, BLOCK_M) };
+  },
+  [22, 46],
 );
 
 const plain = scene(
@@ -227,4 +253,17 @@ test('a start with no road or no way on, and a time out of range, are refused', 
 test('a start on private land gets a ride', async () => {
   const { rides } = await suggest({ origin: hills.farm, durationS: 2 * HOUR_S, links: 'twisty' });
   assert.ok(rides[0].records.length > 0 && Math.abs(rides[0].durationS / (2 * HOUR_S) - 1) < 0.1);
+});
+
+test('a start at a locked gate gets a ride', async () => {
+  for (const origin of hills.yards) assertOnTime((await suggest({ origin })).rides[0]);
+});
+
+test('no ride crosses gravel to better roads', async () => {
+  const { rides } = await suggest({ origin: beyondGravel.origin, links: 'twisty' });
+  assert.ok(rides.length > 1);
+  for (const ride of rides) {
+    assertOnTime(ride);
+    assert.deepEqual(ride.notices, []);
+  }
 });

@@ -6,10 +6,12 @@ import { isRoad } from '../routing/planning/stops.js';
 import { appealOf } from './candidates.js';
 
 const TURN_AROUND_S = 400;
+/** For each stretch of gravel or the like. All rides pay it where a start has no other way out. */
+const SHUNNED_S = 1500;
 /** Bends count for less on a link, where nobody has checked that they are not a town's. */
 const LINK_APPEAL = 0.85;
 /** A road that turns less than this share of what the best roads do, per km, makes a ride worse. */
-const DULL_SHARE = 0.55;
+const DULL_SHARE = 0.75;
 /** For each second on a road that has been ridden before. Bends make the way back less of a chore. */
 const REPEAT = { dull: 1.4, twisty: 0.7 };
 /** So that a whole road is one pick, not several. */
@@ -54,12 +56,13 @@ function bestRate(paths, stretches, figure) {
 }
 
 export function aimFor({ options, closures }, visits, durationS) {
+  const shuns = ({ ferry, rough, highway, toll }) =>
+    ferry || rough || (highway && options.avoidHighways) || (toll && options.avoidTolls);
+
   /** A link that the rider would be warned of. At a place, gravel may be the only way. */
   function burdenOf({ leg, startS, index, to }) {
-    const { avoidHighways, avoidTolls } = options;
     const joinsRoads = index > 0 && to && isRoad(to);
-    const isUnwanted = ({ ferry, rough, highway, toll }) =>
-      ferry || (rough && joinsRoads) || (highway && avoidHighways) || (toll && avoidTolls);
+    const isUnwanted = (step) => shuns({ ...step, rough: step.rough && joinsRoads });
     return leg.steps.some(isUnwanted) || closures.on(leg, startS).length > 0 ? durationS : 0;
   }
 
@@ -77,8 +80,9 @@ export function aimFor({ options, closures }, visits, durationS) {
     const worth = Float64Array.from(stretches, ({ turningDeg }) => turningDeg / perSecond);
     for (const rival of rivals)
       for (const id of stretchesOf(estimate, rival)) worth[id] *= SHARED_WORTH;
-    const stretchCost = ({ id, metres }) =>
-      (DULL_SHARE * perMetre * metres) / perSecond - LINK_APPEAL * worth[id];
+    const stretchCost = ({ id, metres, shunned }) =>
+      (DULL_SHARE * perMetre * metres) / perSecond +
+      (shunned ? SHUNNED_S : -LINK_APPEAL * worth[id]);
     function repeatCost({ id, seconds, turningDeg }) {
       const choreS = Math.max(
         REPEAT.twisty * seconds,
@@ -100,5 +104,5 @@ export function aimFor({ options, closures }, visits, durationS) {
     };
   }
 
-  return { turnAroundS: TURN_AROUND_S, burdenOf, costsFor, isMet };
+  return { turnAroundS: TURN_AROUND_S, burdenOf, shuns, costsFor, isMet };
 }

@@ -1,7 +1,7 @@
 // Chooses which visits to make, in which order and which way round, by simulated annealing.
-// Pure, and the same every time for the same seed. Drafts and tables are those of draftCost.js.
+// Pure, and the same every time for the same seed. Drafts and `costOf` are those of draftCost.js.
 import { randomLcg } from 'd3-random';
-import { createCosting, visitOf } from './draftCost.js';
+import { admits, visitOf } from './draftCost.js';
 import { planeGapM } from './neighbours.js';
 
 const SWAP_SHARE = 0.85;
@@ -54,16 +54,6 @@ function createChanger(visits, random) {
     return keepsRanks(changed) ? changed : null;
   }
 
-  function admits(draft, { clashes, allowance }) {
-    let count = 0;
-    for (let i = 0; i < draft.length; i++) {
-      const other = visitOf(draft[i]);
-      if (clashes[other]) return false;
-      if (visits[other].allowance === allowance) count++;
-    }
-    return count < allowance.most;
-  }
-
   /** A few optional visits in a row make way for up to two that lie near. */
   function swap(draft) {
     const at = 1 + upTo(draft.length - 1);
@@ -76,7 +66,7 @@ function createChanger(visits, random) {
       const after = changed[at];
       const { near } = visits[visitOf(random() < 0.5 ? before : after)];
       const visit = near[upTo(near.length * random())];
-      if (visit === undefined || !admits(changed, visits[visit])) continue;
+      if (visit === undefined || !admits(visits, changed, visit)) continue;
       const given = 2 * visit;
       const other = turned(given);
       const givenM = crowM(before, given) + crowM(given, after);
@@ -94,10 +84,9 @@ function createChanger(visits, random) {
 }
 
 /** The cheapest draft met on a walk from `start`. A heat is the loss that a move may still accept. */
-export function anneal(table, start, { moves, heats: [firstHeat, lastHeat], seed }) {
+export function anneal(visits, costOf, start, { moves, heats: [firstHeat, lastHeat], seed }) {
   const random = randomLcg(seed);
-  const costOf = createCosting(table);
-  const change = createChanger(table.visits, random);
+  const change = createChanger(visits, random);
   const cooling = (lastHeat / firstHeat) ** (1 / moves);
   let draft = start;
   let cost = costOf(start);

@@ -35,6 +35,7 @@ function tableOf(roads) {
   };
 }
 
+const annealed = (table, start) => anneal(table.visits, createCosting(table), start, EFFORT);
 const givenOf = ({ visits }) => visits.flatMap(({ optional }, i) => (optional ? [] : 2 * i));
 const point = fc.record({ x: fc.nat(1000), y: fc.nat(1000) });
 const road = (fields) =>
@@ -46,7 +47,7 @@ test('a draft keeps every rule, and is the same each time', () => {
   const property = fc.property(own, extra, (required, optional) => {
     const table = tableOf([...required, ...optional]);
     const given = givenOf(table);
-    const draft = anneal(table, given, EFFORT);
+    const draft = annealed(table, given);
     const made = draft.map(visitOf);
     const ranks = made.map((visit) => table.visits[visit].rank).filter((rank) => rank >= 0);
     const byNumber = (a, b) => a - b;
@@ -58,7 +59,7 @@ test('a draft keeps every rule, and is the same each time', () => {
     assert.ok(draft.every((way) => way % 2 === 0 || table.visits[visitOf(way)].either));
     assert.ok(!(made.includes(required.length + 1) && made.includes(required.length + 2)));
     assert.equal(made.length - 2, Math.min(MOST_ROADS, required.length + optional.length - 1));
-    assert.deepEqual(anneal(table, given, EFFORT), draft);
+    assert.deepEqual(annealed(table, given), draft);
   });
   fc.assert(property, { seed: 1, numRuns: 30 });
 });
@@ -82,7 +83,7 @@ test('with 6 roads, it averages within 0.5% of trying every order and direction'
     const [costOf, given] = [createCosting(table), givenOf(table)];
     const drafts = [...allDrafts(table, [given[0]], given.slice(1, -1), given.at(-1))];
     const least = drafts.reduce((best, draft) => Math.min(best, costOf(draft)), Infinity);
-    return costOf(anneal(table, given, EFFORT)) / least - 1;
+    return costOf(annealed(table, given)) / least - 1;
   });
   assert.ok(excess.reduce((sum, share) => sum + share) / excess.length < 0.005, String(excess));
 });

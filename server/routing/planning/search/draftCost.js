@@ -12,6 +12,18 @@
 
 export const visitOf = (way) => way >> 1;
 
+/** Whether a draft has room for one more visit, and holds none that rules it out. */
+export function admits(visits, draft, visit) {
+  const { clashes, allowance } = visits[visit];
+  let count = 0;
+  for (let i = 0; i < draft.length; i++) {
+    const other = visitOf(draft[i]);
+    if (clashes[other]) return false;
+    if (visits[other].allowance === allowance) count++;
+  }
+  return count < allowance.most;
+}
+
 /** Returns `costOf(draft, most)`, which may stop once it exceeds `most`. */
 export function createCosting(table) {
   const { visits, step, visitCost, stretchCost, repeatCost, timeCost, turnAroundS } = table;

@@ -19,14 +19,23 @@ const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 export const sumAlong = (path, stretches, figure) =>
   path.reduce((sum, id) => sum + stretches[id][figure], 0);
 
-/** Joins the edges between two nodes into one stretch, which is all that a search has to count. */
+/**
+ * Joins the edges between two nodes into one stretch, which is all that a search has to count.
+ * A node's `exits` are each stretch's id, followed by the node that it leads to.
+ */
 function joinStretches(nodes) {
   const stretches = [];
   const exits = nodes.map(() => []);
   for (const start of nodes) {
     for (const first of start.edges) {
       if (stretches[first.stretch]?.last === first) continue;
-      const stretch = { id: stretches.length, metres: 0, seconds: 0, turningDeg: 0 };
+      const stretch = {
+        id: stretches.length,
+        metres: 0,
+        seconds: 0,
+        turningDeg: 0,
+        shunned: false,
+      };
       let vertex = start;
       for (let edge = first; edge;) {
         edge.stretch = stretch.id;
@@ -34,12 +43,13 @@ function joinStretches(nodes) {
         stretch.metres += edge.metres;
         stretch.seconds += edge.seconds;
         stretch.turningDeg += edge.turningDeg;
+        stretch.shunned ||= edge.shunned;
         vertex = across(edge, vertex);
         edge = vertex.node < 0 && vertex.edges[vertex.edges[0] === edge ? 1 : 0];
       }
       stretches.push(stretch);
-      exits[start.node].push({ stretch, to: vertex.node });
-      exits[vertex.node].push({ stretch, to: start.node });
+      exits[start.node].push(stretch.id, vertex.node);
+      exits[vertex.node].push(stretch.id, start.node);
     }
   }
   return { stretches, exits };
@@ -56,11 +66,13 @@ function growTree(exits, costs, root) {
     const soFar = queue.peekValue();
     const node = queue.pop();
     if (soFar > cost[node]) continue;
-    for (const { stretch, to } of exits[node]) {
-      const total = soFar + costs[stretch.id];
+    for (let i = 0; i < exits[node].length; i += 2) {
+      const stretch = exits[node][i];
+      const to = exits[node][i + 1];
+      const total = soFar + costs[stretch];
       if (total >= cost[to]) continue;
       queue.push(to, (cost[to] = total));
-      via[to] = stretch.id;
+      via[to] = stretch;
       before[to] = node;
     }
   }
@@ -73,10 +85,13 @@ export function createNetwork(places = []) {
   /** The vertices where a line ends or turns around, or where roads meet. */
   const nodes = [];
 
-  function vertexAt(coordinate) {
+  /** Most lines follow known roads, and the vertex `before` leads on sooner than a look-up. */
+  function vertexAt(coordinate, before) {
     const key = keyOf(coordinate);
+    for (const edge of before?.edges ?? [])
+      if (across(edge, before).key === key) return across(edge, before);
     let vertex = vertices.get(key);
-    if (!vertex) vertices.set(key, (vertex = { coordinate, edges: [], node: -1 }));
+    if (!vertex) vertices.set(key, (vertex = { key, coordinate, edges: [], node: -1 }));
     return vertex;
   }
 
@@ -87,12 +102,12 @@ export function createNetwork(places = []) {
 
   function addEdge(from, to) {
     const metres = distanceM(from.coordinate, to.coordinate);
-    const edge = { from, to, metres, seconds: -1, turningDeg: 0, stretch: -1 };
+    const edge = { from, to, metres, seconds: -1, turningDeg: 0, shunned: false, stretch: -1 };
     for (const vertex of [from, to]) if (vertex.edges.push(edge) > 2) asNode(vertex);
     return edge;
   }
 
-  const anchors = places.map(vertexAt);
+  const anchors = places.map((place) => vertexAt(place));
 
   function liesInside(anchor, from, to) {
     const { share, offM } = projectOnEdge(anchor.coordinate, from.coordinate, to.coordinate);
@@ -111,7 +126,7 @@ export function createNetwork(places = []) {
       edges.push(known ?? addEdge(from, to));
       passed.push(to);
     }
-    for (const coordinate of line) goTo(vertexAt(coordinate));
+    for (const coordinate of line) goTo(vertexAt(coordinate, passed[edges.length]));
     return { passed, edges };
   }
 
@@ -144,6 +159,15 @@ export function createNetwork(places = []) {
       [passed[0], passed.at(-1), ...turns].forEach(asNode);
       measureNewEdges({ passed, edges }, seconds);
       return { passed, edges, seconds, turnArounds: turns.length };
+    },
+
+    /** Marks a part of a line that was added. */
+    shun(line) {
+      const passed = line.map((coordinate) => vertices.get(keyOf(coordinate)));
+      passed.forEach((vertex, i) => {
+        const edge = vertex?.edges.find((one) => across(one, vertex) === passed[i + 1]);
+        if (edge) edge.shunned = true;
+      });
     },
 
     /**

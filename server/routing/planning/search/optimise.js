@@ -1,4 +1,6 @@
 // Optimise order: the search with nothing optional, and time as its only aim.
+import { early } from '../memo.js';
+import { turned } from '../stops.js';
 import { createSearch } from './search.js';
 import { listVisits } from './visits.js';
 
@@ -12,6 +14,7 @@ const DOUBT = 0.008;
 const quickest = (visits) => ({
   turnAroundS: TURN_AROUND_S,
   burdenOf: () => 0,
+  shuns: () => false,
   isMet: () => false,
   costsFor: ({ stretches }) => ({
     visitCost: new Float64Array(visits.length),
@@ -28,7 +31,10 @@ export async function optimiseTour(trip) {
   if (!visits) return trip.planTour(trip.stops);
 
   const search = createSearch(trip, visits, quickest(visits));
-  await search.survey.timeAllPairs();
+  const timing = search.survey.timeAllPairs();
+  // The matrix leaves a thread idle, and half of the roads will be turned.
+  for (const stop of trip.stops) if (stop.either) early(trip.rideAlong(turned(stop)));
+  await timing;
   const stages = [{ moves: MOVES_PER_TRIPLE * visits.length ** 3, heats: HEATS }];
   await search.run([search.given], { planning: [{ stages }, { stages, doubt: DOUBT }] });
   const [best] = search.conclude().ranked();

@@ -1,6 +1,6 @@
 // A quick and rough matrix of riding times. It knows nothing of bends, and keeps to main roads.
 import { costingFor } from '../../valhalla/costing.js';
-import { orNull, pinAt } from '../../valhalla/leg.js';
+import { orNull, placeAt } from '../../valhalla/leg.js';
 
 /** Leaving minor roads this soon takes a third of the time, and errs by about 3%. */
 export const HIERARCHY_LIMITS = {
@@ -16,7 +16,7 @@ export async function roughTimes({ engine, options }, coordinates) {
   const costing = costingFor({ ...options, needsHighway: true });
   costing.costing_options.motorcycle.hierarchy_limits = HIERARCHY_LIMITS;
   const seconds = coordinates.map(() => coordinates.map(() => null));
-  const pins = (indexes) => indexes.map((index) => pinAt(coordinates[index]));
+  const pins = (indexes) => indexes.map((index) => placeAt(coordinates[index]));
 
   async function fill(sources, targets) {
     const request = { ...costing, sources: pins(sources), targets: pins(targets), verbose: false };

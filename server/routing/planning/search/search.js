@@ -2,25 +2,24 @@
 // about the links that they use, and they are annealed again on what it said.
 // Work is counted in rounds and moves, never in time, so a request always gets the same answer.
 //
-// An aim says what is wanted: `turnAroundS`, `burdenOf(part)` and `isMet(tour)` for planned tours, and
-// `costsFor(estimate, rivals, stage)`, which gives the costs of a table in draftCost.js.
-// A round has the estimate's `doubt`, and `stages` with the annealer's `moves` and `heats`.
+// An aim says what is wanted: `turnAroundS`, `burdenOf(part)` beyond its time and `isMet(tour)` for
+// planned tours, whether it `shuns(step)` of a leg, and `costsFor(estimate, rivals, stage)`, which
+// gives the costs of a table in draftCost.js. A round has the estimate's `doubt`, `stages` with the
+// annealer's `moves` and `heats`, and how many `tries` at them to take the best of.
 import { setImmediate } from 'node:timers/promises';
-import { memo } from '../memo.js';
+import { early, memo } from '../memo.js';
 import { turned } from '../stops.js';
 import { anneal } from './anneal.js';
 import { createCosting, visitOf } from './draftCost.js';
+import { withRoadsOnTheWay } from './roadsOnTheWay.js';
 import { createSurvey } from './survey.js';
 
 const REFUSED_COST = 1e6;
 /** The first draft gets the most moves, and each later one fewer, down to this share. */
 const LEAST_EFFORT = 0.25;
 
-/** For a question that is asked ahead of time. Any failure is met where its answer is awaited. */
-const early = (asking) => asking.catch(() => {});
-
 export function createSearch(trip, visits, aim) {
-  const survey = createSurvey(trip, visits);
+  const survey = createSurvey(trip, visits, aim);
   const learnt = new Set();
   const planned = [];
   const refusedIds = new Set();
@@ -49,6 +48,23 @@ export function createSearch(trip, visits, aim) {
     return { visits, step: estimate.step, turnAroundS: aim.turnAroundS, ...costs };
   }
 
+  /** A walk can settle on a poor loop, so several short ones do better than one long one. */
+  function annealed(start, estimate, rivals, { stages, tries = 1 }) {
+    const effort = Math.max(LEAST_EFFORT, 1 / (1 + rivals.length));
+    const count = Math.ceil(tries * effort);
+    const tables = stages.map((stage) => tableFor(estimate, rivals, stage));
+    const costings = tables.map(createCosting);
+    const costOf = costings.at(-1);
+    function walk(draft, stage, i) {
+      const moves = (stage.moves * effort * tries) / count;
+      return anneal(visits, costings[i], draft, { ...stage, moves, seed: ++seed });
+    }
+    const [best] = Array.from({ length: count }, () => stages.reduce(walk, start)).sort(
+      (a, b) => costOf(a) - costOf(b),
+    );
+    return withRoadsOnTheWay(best, tables.at(-1), estimate.pathAlong);
+  }
+
   /**
    * Anneals each draft in turn, with those before it as further rivals. The router works on
    * `ask(draft)` while the next is annealed.
@@ -56,15 +72,9 @@ export function createSearch(trip, visits, aim) {
   async function improve(drafts, round, rivals = [], ask = () => {}) {
     const estimate = estimateFor(round);
     const improved = [...rivals];
-    for (let draft of drafts) {
-      for (const stage of isSettled(draft, improved.length === rivals.length) ? [] : round.stages) {
-        const moves = stage.moves * Math.max(LEAST_EFFORT, 1 / (1 + improved.length));
-        draft = anneal(tableFor(estimate, improved, stage), draft, {
-          ...stage,
-          moves,
-          seed: ++seed,
-        });
-      }
+    for (const start of drafts) {
+      const isFirst = improved.length === rivals.length;
+      const draft = isSettled(start, isFirst) ? start : annealed(start, estimate, improved, round);
       improved.push(draft);
       ask(draft);
       await setImmediate();
@@ -78,7 +88,7 @@ export function createSearch(trip, visits, aim) {
     const results = await Promise.all(fresh.map(planTour));
     results.forEach(({ tour, refusal }, i) => {
       const draft = fresh[i];
-      if (tour) planned.push({ draft, tour, links: survey.learn(draft, tour, aim.burdenOf) });
+      if (tour) planned.push({ draft, tour, links: survey.learn(draft, tour) });
       else refusedIds.add(refusal.details?.segmentId ?? null);
     });
     return fresh.length > 0;

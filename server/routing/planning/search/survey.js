@@ -14,7 +14,7 @@ import { roughTimes } from './roughTimes.js';
 /** Neighbours are probed in waves, so that the short probes can spare the long ones. */
 const WAVES = 5;
 /** Two spots need no probe if known roads join them in this many times the straight distance. */
-const ROUNDABOUT_WAY = 2.3;
+const ROUNDABOUT_WAY = 1.6;
 const NEXT_DOOR_M = 300;
 /** The straight-line speed of a link for which the matrix has no time. */
 const CROW_MPS = 10;
@@ -27,8 +27,8 @@ function onVertices({ line, vias }) {
   return inner.length > 1 ? inner : line;
 }
 
-/** `visits` are those of visits.js. A spot is an end of a visit. */
-export function createSurvey(trip, visits) {
+/** `visits` are those of visits.js, and the `aim` is a search's. A spot is an end of a visit. */
+export function createSurvey(trip, visits, aim) {
   const network = createNetwork(visits.filter(({ ride }) => !ride).map(({ ends }) => ends[0]));
   const spots = [];
 
@@ -60,6 +60,12 @@ export function createSurvey(trip, visits) {
   const addLink = (from, to, { line, durationS }) =>
     network.add([from.coordinate, ...line.slice(1, -1), to.coordinate], durationS);
 
+  /** Other links would take the same gravel or ferry, so it is the road that is remembered. */
+  function noteUnwanted({ line, steps = [] }) {
+    for (const step of steps.filter(aim.shuns))
+      network.shun(line.slice(step.begin_shape_index, step.end_shape_index + 1));
+  }
+
   const send = memo(
     ({ from, to }) => probe(trip, from.pin, to.pin),
     ({ from, to }) => `${from.id} ${to.id}`,
@@ -73,7 +79,9 @@ export function createSurvey(trip, visits) {
     const asked = pairs.filter((pair) => isUntried(pair) && pair.from.probes.set(pair.to, null));
     const legs = await Promise.all(asked.map(send));
     asked.forEach(({ from, to }, i) => {
-      if (legs[i]) from.probes.set(to, addLink(from, to, legs[i]));
+      if (!legs[i]) return;
+      from.probes.set(to, addLink(from, to, legs[i]));
+      noteUnwanted(legs[i]);
     });
   }
 
@@ -106,18 +114,16 @@ export function createSurvey(trip, visits) {
     sendProbes: (draft) => Promise.all(pairsOf(draft).filter(isUntried).map(send)),
     probeDrafts: (drafts) => probeAll(drafts.flatMap(pairsOf)),
 
-    /**
-     * Replaces estimates with the links of a draft's planned tour, and returns those.
-     * `burdenOf(part)` is what a part of the tour costs beyond its time.
-     */
-    learn(draft, tour, burdenOf) {
+    /** Replaces estimates with the links of a draft's planned tour, and returns those. */
+    learn(draft, tour) {
       const stops = draft.map((way) => visits[visitOf(way)].stop);
       return plannedLinks(stops, tour).map(({ parts, ride, ...leg }, i) => {
         const [from, to] = [ways[draft[i]], ways[draft[i + 1]]];
         const link = {
           ...addLink(from.exit, leg.line.length > 0 ? ways[draft[leg.to]].entry : from.exit, leg),
-          burdenS: parts.reduce((sum, part) => sum + burdenOf(part), 0),
+          burdenS: parts.reduce((sum, part) => sum + aim.burdenOf(part), 0),
         };
+        for (const part of parts) noteUnwanted(part.leg);
         from.links.set(to, link);
         totals.roughS += matrix ? roughS(from.exit, to.entry) : 0;
         totals.plannedS += leg.durationS;
