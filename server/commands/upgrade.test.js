@@ -17,7 +17,7 @@ import { saveValleys } from '../testing/valleys.js';
 
 const MIGRATIONS = new URL('../db/migrations/', import.meta.url);
 /** Never fetched: the database says that it has been. */
-const SOURCE = 'http://rider:secret@127.0.0.1:1/valleys.osm.pbf?token=secret';
+const SOURCE = 'http://rider:secret@127.0.0.1:1/s/secret/valleys.osm.pbf;secret?token=secret';
 const OLD_ID = 'ch-old';
 
 async function makeFirstRelease(db, dataFolder) {
@@ -67,7 +67,7 @@ test('serves at once, and start builds it again', { skip: skipWithoutPostgres() 
       await server.stop();
     }
     assert.deepEqual(await db.query('SELECT source FROM regions'), [
-      { source: 'http://127.0.0.1:1/valleys.osm.pbf' },
+      { source: 'http://127.0.0.1:1/…/valleys.osm.pbf' },
     ]);
   }
   const { output } = await runTwisty(['feedback'], { ...env, TWISTY_DATA: dataFolder });

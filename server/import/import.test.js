@@ -109,7 +109,7 @@ describeOnBothDatabases('an import', (db) => {
         ? reply.end(bytes)
         : reply.writeHead(302, { location: '/moved' }).end(),
     );
-    await run([`${url}/far%20hills-latest.osm.pbf?token=1`]);
+    await run([`${url}/token/far%20hills-latest.osm.pbf;token?token=1`]);
     assert.deepEqual(await regionNames(), ['West', 'Far Hills']);
     assert.doesNotMatch(JSON.stringify(await db.query('SELECT * FROM regions')), /token/);
     assert.deepEqual(await roadNames(), ['Pass 1', 'Pass 2', 'Pass 3']);

@@ -1,5 +1,5 @@
 /** Raise it when a release makes different tables or tiles from the same extracts. */
-export const MAP_FORMAT = 2;
+export const MAP_FORMAT = 3;
 
 /** The imported regions, in the order in which they came. */
 export const listRegions = (db) =>

@@ -15,11 +15,11 @@ export const isUrl = (source) => /^https?:\/\//i.test(source) && URL.canParse(so
 export const digestOfUrl = (source) =>
   isUrl(source) ? createHash('sha256').update(source).digest('hex') : null;
 
-/** The source to show or store: a URL's query or user may be a secret. */
+/** The source to show or store: all of a URL but its host and file name may be a secret. */
 export function describeSource(source) {
   if (!isUrl(source)) return source;
   const { origin, pathname } = new URL(source);
-  return origin + pathname;
+  return origin + pathname.replace(/^\/.*\//, '/…/').replace(/;.*/, '');
 }
 
 /** "north-carolina-latest (1).osm.pbf" is "North Carolina". */
