@@ -11,7 +11,7 @@ export const WORKER_COUNT = Math.min(availableParallelism(), 12);
 const MAP_BYTES_PER_WORKER = 2 ** 21;
 /** Idle workers end, which leaves their memory to the tile builder. */
 const IDLE_MS = 3000;
-const SCRIPT = fileURLToPath(new URL('./worker.js', import.meta.url));
+const beside = (name) => fileURLToPath(new URL(name, import.meta.url));
 
 export const callExport = async (url, name, args) => (await import(url))[name](...args);
 
@@ -32,8 +32,11 @@ function createWorkers(workerType, mapBytes) {
   const options = {
     workerType,
     maxWorkers: Math.min(WORKER_COUNT, Math.ceil(mapBytes / MAP_BYTES_PER_WORKER) || 1),
-    // The router keeps a cache for each thread that it runs on.
-    forkOpts: { env: { ...process.env, UV_THREADPOOL_SIZE: '1' }, execArgv: [] },
+    forkOpts: {
+      // The router keeps a cache for each thread that it runs on.
+      env: { ...process.env, UV_THREADPOOL_SIZE: '1' },
+      execArgv: ['--require', beside('../lowerPriority.cjs')],
+    },
     workerThreadOpts: { execArgv: [], resourceLimits: { maxYoungGenerationSizeMb: 96 } },
   };
   let [pool, calls, idleTimer, hasEnded] = [null, 0, null, false];
@@ -61,7 +64,7 @@ function createWorkers(workerType, mapBytes) {
       clearTimeout(idleTimer);
       calls++;
       try {
-        pool ??= workerpool.pool(SCRIPT, options);
+        pool ??= workerpool.pool(beside('worker.js'), options);
         return await pool.exec('callExport', task).catch(rethrow);
       } finally {
         if (--calls === 0 && !hasEnded) rest();

@@ -34,7 +34,7 @@ export function createBuilders({
   function poolFor(folder) {
     if (current && current.folder === folder) return current.pool;
     current?.pool.terminate();
-    const forkOpts = { execArgv: [YOUNG_HEAP, '--require', beside('lowerPriority.cjs')] };
+    const forkOpts = { execArgv: [YOUNG_HEAP, '--require', beside('../lowerPriority.cjs')] };
     const options = { workerType: 'process', maxWorkers, forkOpts };
     current = { folder, pool: workerpool.pool(beside('buildWorker.js'), options) };
     return current.pool;

@@ -1,8 +1,0 @@
-// Preloaded into route workers, so that searches come first when processors are short. On Linux
-// only threads that start later inherit a priority, and loading an ES module would start them.
-const { getPriority, setPriority } = require('node:os');
-
-const NICER_BY = 5;
-const LOWEST = 19;
-
-setPriority(Math.min(LOWEST, getPriority() + NICER_BY));
