@@ -1,7 +1,7 @@
 import { splitAtAntimeridian } from '../../core/bounds.js';
 import { MAX_EXACT_TOTAL, MAX_SEARCH_RESULTS } from '../../core/limits.js';
 import { isOver } from '../policy/dates.js';
-import { fromEwkb } from './ewkb.js';
+import { fromEwkb, GEOM_AS_EWKB } from './ewkb.js';
 import { RECORD_COLUMNS, toRecord } from './records.js';
 
 // search_segments is in the migrations.
@@ -19,7 +19,7 @@ const MOST_TURNING = `
 
 // Many ways share a closure, and the embedded database is slow to return each row.
 const CLOSURES = `
-  SELECT seasonal, string_agg(encode(ST_AsEWKB(geom, 'NDR'), 'hex'), ' ') AS lines FROM closures
+  SELECT seasonal, string_agg(${GEOM_AS_EWKB}, ' ') AS lines FROM closures
   WHERE geom && $1::geometry OR geom && $2::geometry GROUP BY seasonal`;
 
 const toPolygon = ([w, s, e, n]) =>

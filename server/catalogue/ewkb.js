@@ -13,6 +13,9 @@ export function toEwkb(line) {
   return bytes.toString('hex');
 }
 
+/** The SQL that gives a row's `geom` as `fromEwkb` takes it. */
+export const GEOM_AS_EWKB = `encode(ST_AsEWKB(geom, 'NDR'), 'hex')`;
+
 export function fromEwkb(hex) {
   const bytes = Buffer.from(hex, 'hex');
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);

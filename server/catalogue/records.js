@@ -1,6 +1,6 @@
 // A record, as the API gives it, and its row in the table of segments.
 import { isOver } from '../policy/dates.js';
-import { fromEwkb, toEwkb } from './ewkb.js';
+import { fromEwkb, GEOM_AS_EWKB, toEwkb } from './ewkb.js';
 
 export const summaryOf = ({ name, lengthM, curveCount, score }) => ({
   name,
@@ -21,7 +21,7 @@ export const asOwnRoad = (record) => ({
 export const isSegment = ({ id, roadSegmentIds }) => roadSegmentIds.includes(id);
 
 export const RECORD_COLUMNS = `
-  id, name, country_code, encode(ST_AsEWKB(geom, 'NDR'), 'hex') AS line, length_m, curve_count, score,
+  id, name, country_code, ${GEOM_AS_EWKB} AS line, length_m, curve_count, score,
   centroid_lat, centroid_lng, one_way, seasonal, surface_unknown, road_class, toll, dead_end, pass,
   road_id, road, road_segment_ids, retired, sample`;
 

@@ -20,9 +20,9 @@ export function createTwistyChooser(trip) {
   const twistiness = memo((leg) => twistinessOf(trip.engine, leg));
 
   return async function twistiest(direct, limitS, ask) {
-    async function matches(leg, rival) {
-      if (!leg || leg.durationS > limitS) return false;
-      if (leg.shape === rival.shape) return true;
+    const fits = (leg) => leg && leg.durationS <= limitS;
+    async function beats(leg, rival) {
+      if (leg.shape === rival.shape) return false;
       const [own, other] = await Promise.all([leg, rival].map(twistiness));
       return own.degPerM > other.degPerM && !(await addsHazards(trip, leg, direct));
     }
@@ -36,15 +36,16 @@ export function createTwistyChooser(trip) {
         if (faults.length === 0) break;
         dear = [...dear, ...(await penaltiesOn(trip.engine, leg, faults))];
         leg = await ask(curvature, dear);
-        if (leg?.shape !== best.leg.shape && (await matches(leg, best.leg)))
-          best = { leg, curvature, dear };
+        if (fits(leg) && (await beats(leg, best.leg))) best = { leg, curvature, dear };
       }
       return best;
     }
 
     for (const curvature of CURVATURES) {
       const leg = await ask(curvature);
-      if (await matches(leg, direct)) return enlivened(leg, curvature);
+      if (!fits(leg)) continue;
+      if (leg.shape === direct.shape || (await beats(leg, direct)))
+        return enlivened(leg, curvature);
     }
     return null;
   };

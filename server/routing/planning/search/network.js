@@ -13,6 +13,7 @@ const FASTEST_MPS = 36;
 
 const keyOf = ([lng, lat]) => Math.round(lng * 1e5) * 2e7 + Math.round(lat * 1e5);
 const across = (edge, vertex) => (edge.from === vertex ? edge.to : edge.from);
+const edgeBetween = (from, to) => from.edges.find((edge) => across(edge, from) === to);
 const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 
 /** A figure of the stretches, summed along a path. */
@@ -120,7 +121,7 @@ export function createNetwork(places = []) {
     function goTo(to) {
       const from = passed[edges.length];
       if (to === from) return;
-      const known = from.edges.find((edge) => across(edge, from) === to);
+      const known = edgeBetween(from, to);
       const between = !known && anchors.find((anchor) => liesInside(anchor, from, to));
       if (between) return [between, to].forEach(goTo);
       edges.push(known ?? addEdge(from, to));
@@ -165,7 +166,7 @@ export function createNetwork(places = []) {
     shun(line) {
       const passed = line.map((coordinate) => vertices.get(keyOf(coordinate)));
       passed.forEach((vertex, i) => {
-        const edge = vertex?.edges.find((one) => across(one, vertex) === passed[i + 1]);
+        const edge = vertex && edgeBetween(vertex, passed[i + 1]);
         if (edge) edge.shunned = true;
       });
     },
